@@ -1,0 +1,15 @@
+const onNode = {
+  testEnvironment: 'node',
+  testMatch: ['**/*.test.ts'],
+  transform: { '\\.[jt]s$': ['@swc/jest', { jsc: { target: 'es2022' } }] },
+  // These packages ship as ES modules only.
+  transformIgnorePatterns: ['node_modules/(?!(uuid|@noble)/)'],
+};
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    { ...onNode, displayName: 'data', rootDir: 'Data' },
+    { ...onNode, displayName: 'server', rootDir: 'packages/server' },
+  ],
+};
