@@ -1,0 +1,29 @@
+/**
+ * Turns descriptions into PDFs, off the request thread. Every string is printed
+ * as given, in any script, so format amounts and dates first. "\n" starts a
+ * new line, and empty `lines`, `facts` and `notes` are left out.
+ *
+ * @example
+ * const pdf = await renderDocument({
+ *   letterhead: { name: org.name, lines: [org.address] },
+ *   title: 'Invoice',
+ *   number: 'INV-1',
+ *   mark: 'VOID',
+ *   parties: [{ label: 'Bill to', name: party.name, lines: [party.address] }],
+ *   facts: [{ label: 'Due', value: '20 Jan 2027' }],
+ *   table: {
+ *     columns: [
+ *       { header: 'Waybill', kind: 'code' },
+ *       { header: 'Route', kind: 'text' },
+ *       { header: 'Amount', kind: 'number' },
+ *     ],
+ *     rows: [['DEL000123', 'Delhi to Mumbai', '1,000.00']],
+ *   },
+ *   totals: [{ label: 'Total', value: '₹1,000.00', strong: true }],
+ *   signatures: ['Authorised signatory'],
+ * });
+ *
+ * Tests read the result back with `pdfPages` from `./testing`.
+ */
+export type { BusinessDocument, Column, WaybillLabel } from './descriptions';
+export { renderDocument, renderLabel } from './render';

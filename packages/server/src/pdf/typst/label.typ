@@ -1,0 +1,85 @@
+#import "common.typ": *
+
+#let margin = 0.14in
+#let inset = 6pt
+#let width = 4in - 2 * margin - 2 * inset
+#let piece-width = 76pt
+
+#set document(title: "Label " + data.waybill, author: data.carrier)
+#set page(width: 4in, height: 6in, margin: margin)
+#set text(font: sans, size: 10pt)
+#set par(leading: 0.55em)
+
+// A label can't run on to a second page, so long text shrinks to fit its box.
+#let fitted(size, width, height, body) = {
+  let at(size) = block(width: width, text(size: size, body))
+  while size > 3pt and measure(at(size)).height > height { size *= 0.9 }
+  at(size)
+}
+
+#let one-line(size, width, body) = {
+  let natural = measure(text(size: size, body)).width
+  text(size: size * calc.min(1, 0.98 * width / calc.max(natural, 1pt)), body)
+}
+
+#let caption(label) = text(size: 6.5pt, weight: "bold", tracking: 0.3pt, upper(label))
+#let captioned(label, body) = stack(spacing: 5pt, caption(label), body)
+
+#let address(label, party, size, height) = captioned(label, fitted(size, width, height, {
+  strong(wrapping(party.name))
+  linebreak()
+  paragraph(lines-of(party))
+}))
+
+#let facts = filled(data.facts)
+#let stressed = data.payment.at("strong", default: false)
+
+// Everything but the piece number, laid out once however many pieces there are.
+#let form() = grid(
+  columns: 100%,
+  rows: (28pt, 76pt, 100pt, 52pt, 32pt, 30pt, 1fr),
+  stroke: 1pt,
+  inset: inset,
+  grid.cell(align: horizon, grid(
+    columns: (1fr, auto),
+    fitted(11pt, width - piece-width, 18pt, strong(wrapping(data.carrier))),
+    strong(upper(data.service)),
+  )),
+  grid(
+    columns: (1fr, piece-width),
+    rows: (44pt, 20pt),
+    align: horizon,
+    one-line(50pt, width - piece-width - inset, strong(data.destination.code)),
+    grid.cell(rowspan: 2, align: center + top, stroke: (left: 1pt), inset: (left: inset, top: 16pt), caption("Piece")),
+    fitted(12pt, width - piece-width - inset, 20pt, wrapping(data.destination.name)),
+  ),
+  address("Deliver to", data.consignee, 13pt, 78pt),
+  address("From", data.consignor, 9pt, 31pt),
+  grid(
+    columns: calc.max(facts.len(), 1) * (1fr,),
+    ..facts.map(fact => captioned(fact.label, one-line(10pt, width / facts.len() - inset, fact.value))),
+  ),
+  grid.cell(align: horizon, fill: if stressed { black }, text(
+    fill: if stressed { white } else { black },
+    weight: "bold",
+    upper(data.payment.label) + h(1fr) + one-line(16pt, width * 0.6, data.payment.value),
+  )),
+  grid.cell(align: center + horizon, stack(
+    spacing: 7pt,
+    // The space on each side is the quiet zone that a scanner needs.
+    image(bytes(data.barcode), format: "svg", width: 3in, height: 56pt, fit: "stretch"),
+    text(font: mono, size: 15pt, weight: "bold", data.waybill),
+  )),
+)
+
+#context {
+  let shared = block(height: 100%, form())
+  for piece in range(1, data.pieces + 1) {
+    pagebreak(weak: true)
+    place(top + right, dx: -inset, dy: 62pt, box(width: piece-width - inset, align(
+      center,
+      one-line(20pt, piece-width - inset, strong[#piece of #data.pieces]),
+    )))
+    shared
+  }
+}
