@@ -1,0 +1,48 @@
+import { copyFileSync, cpSync, mkdirSync, rmSync } from 'node:fs';
+import path from 'node:path';
+
+import { build, type Plugin } from 'esbuild';
+
+import { dependencies } from '../../../package.json';
+import { fontFiles } from '../src/pdf/fonts';
+
+const source = path.join(__dirname, '../src');
+const dist = path.join(__dirname, '../dist');
+
+const bundledFonts: Plugin = {
+  name: 'bundled-fonts',
+  setup: ({ onResolve }) =>
+    onResolve({ filter: /^\.\/fonts$/ }, () => ({
+      path: path.join(source, 'pdf/fonts.bundled.ts'),
+    })),
+};
+
+function copyFonts() {
+  const folder = path.join(dist, 'fonts');
+  mkdirSync(folder, { recursive: true });
+  for (const file of fontFiles) {
+    const name = path.basename(file);
+    copyFileSync(file, path.join(folder, name));
+    copyFileSync(
+      path.join(file, '../../LICENSE_FONT'),
+      path.join(folder, name.replace(/_.*/, '.LICENSE')),
+    );
+  }
+}
+
+rmSync(dist, { recursive: true, force: true });
+copyFonts();
+cpSync(path.join(source, 'pdf/typst'), path.join(dist, 'typst'), {
+  recursive: true,
+});
+build({
+  entryPoints: { haulbook: path.join(source, 'cli/main.ts') },
+  outdir: dist,
+  bundle: true,
+  platform: 'node',
+  target: 'node20',
+  // The root package depends on what can't be bundled: native code and workers.
+  external: Object.keys(dependencies),
+  plugins: [bundledFonts],
+  logLevel: 'warning',
+}).catch(() => process.exit(1));
