@@ -1,0 +1,55 @@
+import { type Day, formatDay } from './dates';
+import { memoise } from './memoise';
+import { type Money, toMoney } from './money';
+import { numberStyleOf } from './number-style';
+import type { Kilograms } from './weight';
+
+/** The settings of an organisation that decide how figures and days read. */
+export interface Region {
+  country: string;
+  currency: string;
+  timeZone: string;
+}
+
+/** Groups a plain decimal string, without passing it through a float. */
+export function formatNumber(value: string, country: string) {
+  const { decimal, group, lakh } = numberStyleOf(country);
+  const [whole = '', fraction] = value.split('.');
+  const grouped = whole.replace(
+    lakh ? /\B(?=(\d{2})*\d{3}$)/g : /\B(?=(\d{3})+$)/g,
+    group,
+  );
+  return fraction ? `${grouped}${decimal}${fraction}` : grouped;
+}
+
+const currencySign = memoise(countryAndCurrency => {
+  const [country, currency] = countryAndCurrency.split(' ');
+  const sign = new Intl.NumberFormat(`en-${country}`, {
+    style: 'currency',
+    currency,
+  })
+    .format(0)
+    .replace(/[\d.,\s]/g, '');
+  return /[a-z]$/i.test(sign) ? `${sign}\u00a0` : sign;
+});
+
+export function formatMoney(
+  amount: Money,
+  { country, currency }: Pick<Region, 'country' | 'currency'>,
+) {
+  const exact = toMoney(amount);
+  return (
+    (exact.startsWith('-') ? '−' : '') +
+    currencySign(`${country} ${currency}`) +
+    formatNumber(exact.replace('-', ''), country)
+  );
+}
+
+export const formatWeight = (
+  weight: Kilograms,
+  { country }: Pick<Region, 'country'>,
+) => `${formatNumber(weight, country)} kg`;
+
+/** "6 Jan 2027", or "6 Jan" when `today` is given and in the same year. */
+export const formatDate = (day: Day, today?: Day) =>
+  formatDay(day, today?.startsWith(day.slice(0, 4)) ? 'D MMM' : 'D MMM YYYY');

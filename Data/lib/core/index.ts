@@ -1,0 +1,14 @@
+export * from './dates';
+export * as field from './fields';
+export * from './format';
+export * from './limits';
+export * from './memoise';
+export * from './money';
+export * from './number-style';
+export * from './phone';
+export * from './problem';
+export * from './roles';
+export * from './route';
+export * from './text';
+export * from './typed-number';
+export * from './weight';

@@ -1,0 +1,26 @@
+import { text } from './fields';
+import { phoneIn } from './phone';
+import { matchesSearch } from './text';
+
+test.each([
+  ['Émile Café', 'emile', true],
+  ['Émile Café', 'CAFÉ', true],
+  ['Émile Café', 'cafe  emile', true],
+  ['Großhandel Łódź', 'gross lodz', true],
+  ['Émile Café', 'e%e', false],
+])('%p searched for %p: %p', (name, query, found) => {
+  expect(matchesSearch(name, query)).toBe(found);
+});
+
+test('text keeps every script, and drops what can’t be seen or stored', () => {
+  expect(text().parse(' शर्मा 🚚\u0000\ud800\r\n顺风 ')).toBe('शर्मा 🚚\n顺风');
+});
+
+test.each([
+  ['098765 43210', '+919876543210'],
+  ['+91-98765-43210', '+919876543210'],
+  ['+44 20 7946 0958', '+442079460958'],
+  ['12345678', undefined],
+])('in India the phone number %p is %p', (typed, stored) => {
+  expect(phoneIn('IN').safeParse(typed).data).toBe(stored);
+});
