@@ -3,7 +3,7 @@ const onNode = {
   testMatch: ['**/*.test.ts'],
   transform: { '\\.[jt]s$': ['@swc/jest', { jsc: { target: 'es2022' } }] },
   // These packages ship as ES modules only.
-  transformIgnorePatterns: ['node_modules/(?!(uuid|@noble)/)'],
+  transformIgnorePatterns: ['node_modules/(?!(uuid|@noble|cookie)/)'],
 };
 
 module.exports = {

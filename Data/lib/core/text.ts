@@ -47,3 +47,9 @@ export function matchesSearch(text: string, query: string) {
 
 export const countOf = (count: number, one: string, many = `${one}s`) =>
   `${count} ${count === 1 ? one : many}`;
+
+/** Invoice numbers and party names may hold slashes and the like. */
+export function safeFileName(name: string, extension: string) {
+  const words = name.match(/[\p{L}\p{M}\p{N}]+/gu) ?? ['file'];
+  return `${[...words.join('-')].slice(0, 60).join('')}.${extension}`;
+}

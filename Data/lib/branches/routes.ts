@@ -1,0 +1,38 @@
+import { defineRoutes, listQuery, pageOf } from '../core';
+
+import { branchInput, branchSchema } from './schema';
+
+export const branchRoutes = defineRoutes({
+  listBranches: {
+    method: 'GET',
+    path: '/branches',
+    summary: 'List branches by code',
+    permission: 'readOperations',
+    query: listQuery,
+    response: pageOf(branchSchema),
+  },
+  getBranch: {
+    method: 'GET',
+    path: '/branches/:id',
+    summary: 'Read a branch',
+    permission: 'readOperations',
+    response: branchSchema,
+  },
+  createBranch: {
+    method: 'POST',
+    path: '/branches',
+    summary: 'Add a branch',
+    permission: 'administer',
+    body: branchInput,
+    response: branchSchema,
+    creates: true,
+  },
+  updateBranch: {
+    method: 'PATCH',
+    path: '/branches/:id',
+    summary: 'Edit a branch',
+    permission: 'administer',
+    body: branchInput.partial(),
+    response: branchSchema,
+  },
+});

@@ -1,0 +1,47 @@
+import { z } from 'zod';
+
+import { branchInput } from '../branches';
+import { countryCode, field, isTimeZone } from '../core';
+
+const details = z.object({
+  name: field.text(),
+  currency: field
+    .text()
+    .toUpperCase()
+    .regex(/^[A-Z]{3}$/, 'Use a three-letter code, such as INR'),
+  taxRatePct: field.decimal(3, '100'),
+  invoicePrefix: field.optionalText(20),
+  country: countryCode,
+  timeZone: field.text().refine(isTimeZone, 'Use a zone such as Asia/Kolkata'),
+  address: field.optionalText().optional(),
+  taxId: field.optionalText(40).optional(),
+});
+
+export const organisationInput = details.extend({ branch: branchInput });
+
+export const organisationChanges = details
+  .extend({
+    nextInvoiceNo: field.wholeNumber(1, 999_999_999),
+    volumetricDivisor: field.wholeNumber(1000, 20_000),
+  })
+  .partial();
+
+export const organisationSchema = z.object({
+  id: z.string(),
+  name: z.string(),
+  currency: z.string(),
+  taxRatePct: z.string(),
+  invoicePrefix: z.string(),
+  nextInvoiceNo: z.int(),
+  nextWaybillNo: z.int(),
+  volumetricDivisor: z.int(),
+  country: z.string(),
+  timeZone: z.string(),
+  address: z.string(),
+  taxId: z.string(),
+  /** The end of the last reconciled period. */
+  closedThrough: z.string().nullable(),
+});
+
+export type OrganisationInput = z.output<typeof organisationInput>;
+export type Organisation = z.output<typeof organisationSchema>;

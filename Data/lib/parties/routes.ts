@@ -1,0 +1,47 @@
+import { defineRoutes, field, listQuery, pageOf } from '../core';
+
+import { PARTY_KINDS, partyChanges, partyInput, partySchema } from './schema';
+
+export const partyRoutes = defineRoutes({
+  listParties: {
+    method: 'GET',
+    path: '/parties',
+    summary: 'List parties by name; q searches names, phones and tax IDs',
+    permission: 'readOperations',
+    query: listQuery.extend({
+      kind: field.oneOf(PARTY_KINDS).optional(),
+      active: field.flag.optional(),
+    }),
+    response: pageOf(partySchema),
+  },
+  getParty: {
+    method: 'GET',
+    path: '/parties/:id',
+    summary: 'Read a party',
+    permission: 'readOperations',
+    response: partySchema,
+  },
+  createParty: {
+    method: 'POST',
+    path: '/parties',
+    summary: 'Add a customer or a vendor',
+    permission: 'addCustomer',
+    body: partyInput,
+    response: partySchema,
+    creates: true,
+  },
+  updateParty: {
+    method: 'PATCH',
+    path: '/parties/:id',
+    summary: 'Edit, deactivate or reactivate a party',
+    permission: 'manageParties',
+    body: partyChanges,
+    response: partySchema,
+  },
+  deleteParty: {
+    method: 'DELETE',
+    path: '/parties/:id',
+    summary: 'Delete a party that has no records',
+    permission: 'manageParties',
+  },
+});

@@ -1,0 +1,40 @@
+import { z } from 'zod';
+
+import { field, memoise, phoneIn } from '../core';
+
+export const PARTY_KINDS = ['CUSTOMER', 'VENDOR'] as const;
+export type PartyKind = (typeof PARTY_KINDS)[number];
+
+export const partyInput = memoise(country =>
+  z.object({
+    kind: field.oneOf(PARTY_KINDS),
+    name: field.text(),
+    phone: phoneIn(country),
+    address: field.optionalText(),
+    city: field.optionalText(120).optional(),
+    taxId: field.optionalText(40).nullish(),
+    creditDays: field.wholeNumber(0, 365).optional(),
+  }),
+);
+
+export const partyChanges = memoise(country =>
+  partyInput(country)
+    .omit({ kind: true })
+    .extend({ active: z.boolean() })
+    .partial(),
+);
+
+export const partySchema = z.object({
+  id: z.string(),
+  orgId: z.string(),
+  kind: z.enum(PARTY_KINDS),
+  name: z.string(),
+  phone: z.string(),
+  address: z.string(),
+  city: z.string(),
+  taxId: z.string().nullable(),
+  creditDays: z.int(),
+  active: z.boolean(),
+});
+
+export type Party = z.output<typeof partySchema>;

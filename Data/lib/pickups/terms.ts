@@ -1,0 +1,7 @@
+export const PICKUP_STATUSES = [
+  'SCHEDULED',
+  'COMPLETED',
+  'FAILED',
+  'CANCELLED',
+] as const;
+export type PickupStatus = (typeof PICKUP_STATUSES)[number];

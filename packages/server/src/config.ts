@@ -1,0 +1,37 @@
+import envPaths from 'env-paths';
+import { z } from 'zod';
+
+import { parseOrRefuse } from '@haulbook/data';
+
+const wholeNumber = z.coerce.number('Use a whole number').int().min(0);
+
+const settings = z.object({
+  HOST: z.string().default('127.0.0.1'),
+  PORT: wholeNumber.max(65_535).default(4680),
+  HAULBOOK_DATA: z.string().optional(),
+  DATABASE_URL: z.string().optional(),
+  HAULBOOK_PUBLIC_URL: z.url({ protocol: /^https?$/ }).optional(),
+  HAULBOOK_RATE_LIMIT: wholeNumber.default(3000),
+  HAULBOOK_REGISTRATION: z.enum(['open', 'invite']).default('open'),
+});
+
+export function readConfig(environment: Record<string, string | undefined>) {
+  const given = parseOrRefuse(
+    settings,
+    Object.fromEntries(
+      Object.entries(environment).filter(([, value]) => value),
+    ),
+  );
+  return {
+    host: given.HOST,
+    port: given.PORT,
+    dataFolder:
+      given.HAULBOOK_DATA ?? envPaths('haulbook', { suffix: '' }).data,
+    databaseUrl: given.DATABASE_URL,
+    publicUrl: given.HAULBOOK_PUBLIC_URL?.replace(/\/+$/, ''),
+    requestsPerMinute: given.HAULBOOK_RATE_LIMIT,
+    isRegistrationOpen: given.HAULBOOK_REGISTRATION === 'open',
+  };
+}
+
+export type Config = ReturnType<typeof readConfig>;

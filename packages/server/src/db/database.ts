@@ -1,0 +1,23 @@
+import type { Kysely } from 'kysely';
+
+import type { Tables } from './tables';
+
+export type Db = Kysely<Tables>;
+export type Work<Result> = (db: Db) => Promise<Result>;
+
+/**
+ * Work must wait on nothing but its own queries: hash passwords and draw PDFs
+ * outside it, because others are waiting for the lock.
+ */
+export interface Database {
+  /** Sees one consistent state, and only what is committed. */
+  read<Result>(work: Work<Result>): Promise<Result>;
+  /**
+   * One transaction under the organisation's write lock, or with `null` the
+   * lock for accounts. It resolves once the change is on disk.
+   */
+  write<Result>(org: number | null, work: Work<Result>): Promise<Result>;
+  /** True when the error is the disk's or the connection's, not the request's. */
+  isUnavailable(error: unknown): boolean;
+  close(): Promise<void>;
+}

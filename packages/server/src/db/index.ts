@@ -1,0 +1,6 @@
+export type * from './database';
+export * from './expressions';
+export * from './paging';
+export * from './store';
+export * from './tables';
+export { v7 as newId } from 'uuid';

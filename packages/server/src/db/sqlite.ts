@@ -1,0 +1,60 @@
+import Sqlite from 'better-sqlite3';
+import { Kysely, SqliteDialect } from 'kysely';
+import { LRUCache } from 'lru-cache';
+
+import type { Database, Db } from './database';
+import { groupCommits } from './group-commit';
+import { migrate } from './migrate';
+
+export const IN_MEMORY = ':memory:';
+
+function connect(file: string) {
+  const connection = new Sqlite(file);
+  connection.pragma('journal_mode = WAL');
+  // The default under WAL can lose answered writes in a power cut.
+  connection.pragma('synchronous = FULL');
+  connection.pragma('temp_store = MEMORY');
+  return connection;
+}
+
+function queryThrough(connection: Sqlite.Database): Db {
+  // Kysely would otherwise prepare each statement again on every call.
+  const statements = new LRUCache<string, Sqlite.Statement>({
+    max: 500,
+    maxSize: 500_000,
+    sizeCalculation: (_statement, text) => text.length,
+    memoMethod: text => connection.prepare(text),
+  });
+  return new Kysely({
+    dialect: new SqliteDialect({
+      database: {
+        prepare: text => statements.memo(text),
+        close: () => connection.close(),
+      },
+    }),
+  });
+}
+
+export async function openSqlite(file: string): Promise<Database> {
+  const connection = connect(file);
+  const writer = queryThrough(connection);
+  const inTurn = groupCommits(connection);
+  await inTurn(() => migrate(writer));
+
+  // A second connection sees only what is committed. A read never waits on
+  // anything but itself, so no commit of this process lands in the middle of it.
+  const reader = file === IN_MEMORY ? undefined : queryThrough(connect(file));
+
+  return {
+    read: work => (reader ? work(reader) : inTurn(() => work(writer))),
+    write: (_org, work) => inTurn(() => work(writer)),
+    isUnavailable: error =>
+      error instanceof Sqlite.SqliteError &&
+      /^SQLITE_(FULL|IOERR|BUSY|CANTOPEN|READONLY|NOMEM)/.test(error.code),
+    async close() {
+      await inTurn(async () => {});
+      await reader?.destroy();
+      await writer.destroy();
+    },
+  };
+}

@@ -1,0 +1,175 @@
+import type {
+  DeleteQueryBuilder,
+  DeleteResult,
+  SelectQueryBuilder,
+  UpdateQueryBuilder,
+  UpdateResult,
+} from 'kysely';
+
+import {
+  can,
+  type Day,
+  type Instant,
+  notFound,
+  type Permission,
+  type Role,
+  todayIn,
+} from '@haulbook/data';
+
+import type { Db } from './database';
+import type { Counters, OrgRow, OrgTables, Tables } from './tables';
+
+type Table = keyof OrgTables;
+type TableWithId = {
+  [Name in Table]: OrgTables[Name] extends { id: string } ? Name : never;
+}[Table];
+
+export type NewRow<Name extends Table> = Omit<OrgTables[Name], 'org'>;
+
+export interface Actor {
+  id: string;
+  name: string;
+  role: Role;
+}
+
+// Kysely can't follow a table name that is a type parameter. Inside this file
+// any one table stands in for it, and the signatures give the real types back.
+const standIn = (table: Table) => table as 'branches';
+
+// Keeps the widest insert below SQLite's 32,766 parameters.
+const ROWS_PER_INSERT = 1000;
+
+/** A service's handle on the database: one organisation, user and moment. */
+export class Store {
+  readonly today: Day;
+
+  constructor(
+    /** Unscoped. For `users` and for expressions only. */
+    readonly db: Db,
+    readonly org: OrgRow,
+    readonly user: Actor,
+    readonly now: Instant,
+  ) {
+    this.today = todayIn(org.timeZone, now);
+  }
+
+  can(permission: Permission) {
+    return can(this.user.role, permission);
+  }
+
+  from<Name extends Table>(table: Name) {
+    return this.db
+      .selectFrom(standIn(table))
+      .where(
+        `${standIn(table)}.org`,
+        '=',
+        this.org.key,
+      ) as unknown as SelectQueryBuilder<Tables, Name, {}>;
+  }
+
+  update<Name extends Table>(table: Name) {
+    return this.db
+      .updateTable(standIn(table))
+      .where(
+        `${standIn(table)}.org`,
+        '=',
+        this.org.key,
+      ) as unknown as UpdateQueryBuilder<Tables, Name, Name, UpdateResult>;
+  }
+
+  deleteFrom<Name extends Table>(table: Name) {
+    return this.db
+      .deleteFrom(standIn(table))
+      .where(
+        `${standIn(table)}.org`,
+        '=',
+        this.org.key,
+      ) as unknown as DeleteQueryBuilder<Tables, Name, DeleteResult>;
+  }
+
+  async insert<Name extends Table>(
+    table: Name,
+    rows: NewRow<Name> | NewRow<Name>[],
+  ) {
+    const list = Array.isArray(rows) ? rows : [rows];
+    const scoped = list.map(row => ({ ...row, org: this.org.key }));
+    for (let start = 0; start < scoped.length; start += ROWS_PER_INSERT) {
+      await this.db
+        .insertInto(standIn(table))
+        .values(scoped.slice(start, start + ROWS_PER_INSERT) as never)
+        .execute();
+    }
+  }
+
+  async find<Name extends TableWithId>(table: Name, id: string) {
+    const row = await this.from(standIn(table))
+      .selectAll()
+      .where('id', '=', id)
+      .executeTakeFirst();
+    return row as OrgTables[Name] | undefined;
+  }
+
+  /** Refuses with "<what> not found", as it does for another organisation's id. */
+  async get<Name extends TableWithId>(table: Name, id: string, what: string) {
+    const row = await this.find(table, id);
+    if (!row) throw notFound(what);
+    return row;
+  }
+
+  /** Like `get`, in one query. The rows come in the order of the ids. */
+  async getAll<Name extends TableWithId>(
+    table: Name,
+    ids: readonly string[],
+    what: string,
+  ) {
+    if (ids.length === 0) return [];
+    const rows = await this.from(standIn(table))
+      .selectAll()
+      .where('id', 'in', ids)
+      .execute();
+    const byId = new Map(rows.map(row => [row.id, row]));
+    return ids.map(id => {
+      if (!byId.has(id)) throw notFound(what);
+      return byId.get(id) as OrgTables[Name];
+    });
+  }
+
+  /** Saves changes to a row, and gives it back changed. Undefined means unchanged. */
+  async patch<Name extends TableWithId>(
+    table: Name,
+    row: OrgTables[Name],
+    changes: Partial<NewRow<Name>>,
+  ): Promise<OrgTables[Name]> {
+    const given = withoutUndefined(changes);
+    if (Object.keys(given).length > 0) {
+      await this.update(standIn(table))
+        .set(given)
+        .where('id', '=', row.id)
+        .execute();
+    }
+    return { ...row, ...given };
+  }
+
+  async patchOrg(changes: Partial<OrgRow>) {
+    const given = withoutUndefined(changes);
+    if (Object.keys(given).length === 0) return;
+    await this.db
+      .updateTable('orgs')
+      .set(given)
+      .where('key', '=', this.org.key)
+      .execute();
+    Object.assign(this.org, given);
+  }
+
+  /** Takes `count` serials and gives the first. The write lock keeps them unique. */
+  async takeSerial(counter: keyof Counters, count = 1) {
+    const first = this.org[counter];
+    await this.patchOrg({ [counter]: first + count });
+    return first;
+  }
+}
+
+const withoutUndefined = (changes: object) =>
+  Object.fromEntries(
+    Object.entries(changes).filter(([, value]) => value !== undefined),
+  );

@@ -1,0 +1,75 @@
+import type {
+  Day,
+  Instant,
+  ManifestStatus,
+  PickupStatus,
+  SheetStatus,
+} from '@haulbook/data';
+
+import type { Bit, Hundredths, InOrganisation } from './columns';
+
+export interface PickupRow extends InOrganisation {
+  id: string;
+  /** The origin of its first shipment. */
+  branchId: string;
+  date: Day;
+  windowFrom: string;
+  windowTo: string;
+  address: string;
+  assignee: string;
+  vendorId: string | null;
+  status: PickupStatus;
+  failReason: string | null;
+  createdAt: Instant;
+}
+
+export interface PickupShipmentRow extends InOrganisation {
+  pickupId: string;
+  shipmentId: string;
+  /** Left behind by a completed pickup. */
+  missed: Bit;
+}
+
+export interface LoadingSheetRow extends InOrganisation {
+  id: string;
+  serial: number;
+  branchId: string;
+  destBranchId: string;
+  vehicleNo: string;
+  vendorId: string | null;
+  status: SheetStatus;
+  manifestId: string | null;
+  createdAt: Instant;
+}
+
+/** Kept after dispatch, as the record of what a sheet and its manifest carried. */
+export interface SheetShipmentRow extends InOrganisation {
+  sheetId: string;
+  shipmentId: string;
+  /** Missing when the manifest was received, even if found since. */
+  receivedShort: Bit;
+}
+
+export interface ManifestRow extends InOrganisation {
+  id: string;
+  serial: number;
+  number: string;
+  originBranchId: string;
+  destBranchId: string;
+  departAt: Instant;
+  vehicleNo: string;
+  vendorId: string | null;
+  vendorCost: Hundredths;
+  status: ManifestStatus;
+  dispatchedAt: Instant | null;
+  receivedAt: Instant | null;
+  createdAt: Instant;
+}
+
+export interface DockTables {
+  pickups: PickupRow;
+  pickupShipments: PickupShipmentRow;
+  loadingSheets: LoadingSheetRow;
+  sheetShipments: SheetShipmentRow;
+  manifests: ManifestRow;
+}

@@ -1,0 +1,67 @@
+import type {
+  BillStatus,
+  Day,
+  DocType,
+  Instant,
+  InvoiceStatus,
+} from '@haulbook/data';
+
+import type { Bit, Grams, Hundredths, InOrganisation, Json } from './columns';
+
+/** An invoice or a vendor's bill. They are paid, aged and reconciled alike. */
+export interface DocumentRow extends InOrganisation {
+  id: string;
+  docType: DocType;
+  partyId: string;
+  /** From `nextBookEntryNo`, taken again on issue: the order of issue. */
+  seq: number;
+  /** Null on a draft. */
+  number: string | null;
+  /** The number after `foldForSearch`. This is what may not repeat. */
+  searchNumber: string | null;
+  /** The invoice serial in the number. Null on drafts, opening invoices and bills. */
+  serial: number | null;
+  status: InvoiceStatus | BillStatus;
+  /** Brought in from the firm's old books. */
+  opening: Bit;
+  /** The date on the paper. A draft may leave both dates to the day of issue. */
+  date: Day | null;
+  dueDate: Day | null;
+  /** The day it entered the books: `date`, or the first open day if that is later. */
+  postedOn: Day | null;
+  /** This and the amounts are zero on a draft, which is worked out as it is read. */
+  taxRatePct: string;
+  subtotal: Hundredths;
+  tax: Hundredths;
+  total: Hundredths;
+  /** The sum of its allocations. */
+  paid: Hundredths;
+  /** `total - paid`, and zero when draft or void. */
+  open: Hundredths;
+  manifestId: string | null;
+  /** Both parties' names, addresses and tax IDs as they were at issue. */
+  frozen: Json | null;
+  voidedAt: Instant | null;
+  voidedOn: Day | null;
+  voidReason: string | null;
+  createdAt: Instant;
+}
+
+/** Written at issue, and frozen. */
+export interface InvoiceLineRow extends InOrganisation {
+  invoiceId: string;
+  shipmentId: string;
+  position: number;
+  waybill: string;
+  bookedOn: Day;
+  route: string;
+  chargeableGrams: Grams;
+  amount: Hundredths;
+  /** Zero once the invoice is void. */
+  live: Bit;
+}
+
+export interface DocumentTables {
+  documents: DocumentRow;
+  invoiceLines: InvoiceLineRow;
+}

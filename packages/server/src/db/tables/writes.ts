@@ -1,0 +1,30 @@
+import type { Instant } from '@haulbook/data';
+
+import type { InOrganisation, Json } from './columns';
+
+export interface IdempotencyKeyRow extends InOrganisation {
+  /** Hashed, because the key itself unlocks a secret answer. */
+  keyHash: string;
+  requestHash: string;
+  answer: Json;
+}
+
+/** Appended, never rewritten. */
+export interface AuditEntryRow extends InOrganisation {
+  /** A version 7 uuid, so ids are in order of time. */
+  id: string;
+  at: Instant;
+  userId: string;
+  /** The route's name, such as `voidInvoice`. */
+  action: string;
+  recordId: string;
+  /** What people call the record, such as its waybill. */
+  label: string;
+  /** `{field: [old, new]}`, with values as the API gives them. */
+  changes: Json;
+}
+
+export interface WriteTables {
+  idempotencyKeys: IdempotencyKeyRow;
+  auditEntries: AuditEntryRow;
+}

@@ -1,0 +1,2 @@
+export { loadBranches } from './queries';
+export { createBranch } from './service';

@@ -1,0 +1,35 @@
+import { type Branch, type ListQuery, notFound } from '@haulbook/data';
+
+import {
+  type BranchRow,
+  mapPage,
+  type NewRow,
+  page,
+  type Store,
+} from '../../db';
+
+export const toBranch = (
+  store: Store,
+  { id, code, name, city }: NewRow<'branches'>,
+): Branch => ({ id, orgId: store.org.id, code, name, city });
+
+export const getBranch = async (store: Store, id: string) =>
+  toBranch(store, await store.get('branches', id, 'Branch'));
+
+export async function listBranches(store: Store, query: ListQuery) {
+  const rows = store.from('branches').selectAll();
+  return mapPage(await page(rows, { code: 'text' }, 'asc', query), row =>
+    toBranch(store, row),
+  );
+}
+
+/** A firm has few branches, so one query serves a whole page of records. */
+export async function loadBranches(store: Store) {
+  const rows = await store.from('branches').selectAll().execute();
+  const byId = new Map(rows.map(row => [row.id, row]));
+  return (id: string): BranchRow => {
+    const branch = byId.get(id);
+    if (!branch) throw notFound('Branch');
+    return branch;
+  };
+}

@@ -1,0 +1,1 @@
+export { toOrganisation } from './queries';

@@ -1,0 +1,6 @@
+export {
+  loadPartyNames,
+  partiesNamed,
+  requireActiveParty,
+  requireParty,
+} from './queries';

@@ -1,0 +1,31 @@
+import { partyRoutes } from '@haulbook/data';
+
+import { auditSubject, implement } from '../../http';
+
+import { getParty, listParties } from './queries';
+import { createParty, deleteParty, updateParty } from './service';
+
+export const partyEndpoints = implement(
+  partyRoutes,
+  {
+    listParties: (store, { query }) => listParties(store, query),
+    getParty: (store, { id }) => getParty(store, id),
+    createParty,
+    updateParty,
+    deleteParty,
+  },
+  auditSubject({
+    read: getParty,
+    label: party => party.name,
+    fields: [
+      'kind',
+      'name',
+      'phone',
+      'address',
+      'city',
+      'taxId',
+      'creditDays',
+      'active',
+    ],
+  }),
+);

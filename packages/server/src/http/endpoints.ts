@@ -1,0 +1,63 @@
+import type { Readable } from 'node:stream';
+
+import type { Route, RouteAnswer, RouteRequest, Routes } from '@haulbook/data';
+
+import type { Store } from '../db';
+
+import type { AuditSubject } from './audit';
+import type { Caller } from './caller';
+import type { ServerContext } from './context';
+
+/** Opens a fresh read for the same caller, such as for each page of an export. */
+export type ReadAgain = <Result>(
+  work: (store: Store) => Promise<Result>,
+) => Promise<Result>;
+
+export interface FileAnswer {
+  /** With no extension. */
+  name: string;
+  /** Called after the handler's read has ended, so it may take its time. */
+  content(read: ReadAgain): Promise<Buffer> | Readable;
+}
+
+type Answer<R extends Route> = Promise<
+  R['response'] extends string ? FileAnswer : RouteAnswer<R>
+>;
+
+/** Routes outside an organisation open their own transactions. */
+type Handler<R extends Route> = R['permission'] extends 'public'
+  ? (server: ServerContext, request: RouteRequest<R>) => Answer<R>
+  : R['permission'] extends 'signedIn'
+    ? (
+        server: ServerContext,
+        request: RouteRequest<R>,
+        caller: Caller,
+      ) => Answer<R>
+    : (
+        store: Store,
+        request: RouteRequest<R>,
+        server: ServerContext,
+      ) => Answer<R>;
+
+export interface Endpoint {
+  name: string;
+  route: Route;
+  handle(context: unknown, request: object, extra: unknown): Promise<unknown>;
+  subject?: AuditSubject;
+}
+
+/**
+ * Gives each declared route its handler. With a `subject`, a write's `:id` is
+ * that record's, and its answer is that record or nothing.
+ */
+export const implement = <Table extends Routes>(
+  routes: Table,
+  handlers: { [Name in keyof Table]: Handler<Table[Name]> },
+  subject?: AuditSubject,
+): Endpoint[] =>
+  Object.entries(routes).map(([name, route]) => ({
+    name,
+    route,
+    handle: handlers[name] as Endpoint['handle'],
+    subject,
+  }));

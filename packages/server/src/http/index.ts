@@ -1,0 +1,5 @@
+export { auditSubject, writeAuditEntry } from './audit';
+export type { Caller } from './caller';
+export type { ServerContext } from './context';
+export { type FileAnswer, implement, type ReadAgain } from './endpoints';
+export { digest, newSecret } from './secrets';

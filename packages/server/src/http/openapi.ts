@@ -1,0 +1,57 @@
+import swagger from '@fastify/swagger';
+import type { FastifyInstance, FastifySchema } from 'fastify';
+import { jsonSchemaTransform } from 'fastify-type-provider-zod';
+import { z } from 'zod';
+
+import { bodySchemaOf, field, problemSchema } from '@haulbook/data';
+
+import { version } from '../../package.json';
+
+import type { Endpoint } from './endpoints';
+import { belongsToOrganisation } from './pipeline';
+
+const keyHeader = z.object({ 'idempotency-key': field.id.optional() });
+
+export function describeRoute({ name, route }: Endpoint): FastifySchema {
+  const { response, method } = route;
+  const success = !response
+    ? { 204: z.undefined() }
+    : {
+        [route.creates ? 201 : 200]:
+          typeof response === 'string'
+            ? z
+                .string()
+                .meta({ format: 'binary', description: `A ${response} file` })
+            : response,
+      };
+  const takesKey = method !== 'GET' && belongsToOrganisation(route);
+  return {
+    operationId: name,
+    summary: route.summary,
+    description: `Permission: ${[route.permission].flat().join(' or ')}`,
+    tags: route.path.split('/').slice(1, 2),
+    security: route.permission === 'public' ? [] : [{ session: [] }],
+    ...(route.path.includes(':id') && { params: z.object({ id: field.id }) }),
+    ...(route.query && { querystring: route.query }),
+    ...(route.body && { body: bodySchemaOf(route, '') }),
+    ...(takesKey && { headers: keyHeader }),
+    response: { ...success, default: problemSchema },
+  };
+}
+
+export async function serveOpenApi(app: FastifyInstance) {
+  await app.register(swagger, {
+    openapi: {
+      openapi: '3.1.0',
+      info: { title: 'Haulbook', version },
+      components: {
+        securitySchemes: { session: { type: 'http', scheme: 'bearer' } },
+      },
+    },
+    transform: input =>
+      input.schema?.operationId
+        ? jsonSchemaTransform(input)
+        : { schema: { hide: true }, url: input.url },
+  });
+  app.get('/openapi.json', async () => app.swagger());
+}

@@ -1,0 +1,87 @@
+import type { FastifyRequest } from 'fastify';
+
+import {
+  bodySchemaOf,
+  field,
+  notFound,
+  parseOrRefuse,
+  type Route,
+} from '@haulbook/data';
+
+import { type Db, Store } from '../db';
+
+import { writeAuditEntry } from './audit';
+import type { ServerContext } from './context';
+import type { Endpoint, FileAnswer, ReadAgain } from './endpoints';
+import { answerOnce, readIdempotencyKey } from './idempotency';
+
+export type Outcome =
+  | { json: string }
+  | { fileName: string; content: Awaited<ReturnType<FileAnswer['content']>> };
+
+export const belongsToOrganisation = ({ permission }: Route) =>
+  permission !== 'public' && permission !== 'signedIn';
+
+function validate(route: Route, request: FastifyRequest) {
+  const { id } = request.params as { id?: string };
+  const pathId = id === undefined ? undefined : field.id.safeParse(id);
+  if (pathId?.success === false) throw notFound('Record');
+  const body = bodySchemaOf(route, request.caller?.membership?.country ?? '');
+  return {
+    id: pathId?.data,
+    query: route.query && parseOrRefuse(route.query, request.query),
+    body: body && parseOrRefuse(body, request.body ?? {}),
+  };
+}
+
+const toJson = (answer: unknown) => JSON.stringify(answer) ?? '';
+
+/**
+ * The one path of every admitted request: validation, then for a write the
+ * transaction, the idempotency key, the feature's service and the audit entry.
+ */
+export async function run(
+  server: ServerContext,
+  { name, route, handle, subject }: Endpoint,
+  request: FastifyRequest,
+): Promise<Outcome> {
+  const input = validate(route, request);
+  const { caller } = request;
+  if (!belongsToOrganisation(route) || !caller?.membership) {
+    return { json: toJson(await handle(server, input, caller)) };
+  }
+
+  const { org, role } = caller.membership;
+  const openStore = async (db: Db) =>
+    new Store(
+      db,
+      await db
+        .selectFrom('orgs')
+        .selectAll()
+        .where('key', '=', org)
+        .executeTakeFirstOrThrow(),
+      { ...caller.user, role },
+      server.now(),
+    );
+
+  if (route.method === 'GET' || !subject) {
+    const read: ReadAgain = work =>
+      server.database.read(async db => work(await openStore(db)));
+    const answer = await read(store => handle(store, input, server));
+    if (typeof route.response !== 'string') return { json: toJson(answer) };
+    const file = answer as FileAnswer;
+    return { fileName: file.name, content: await file.content(read) };
+  }
+
+  const key = readIdempotencyKey(request.headers['idempotency-key']);
+  const json = await server.database.write(org, async db => {
+    const store = await openStore(db);
+    return answerOnce(store, { route, key, input }, async () => {
+      const before = input.id ? await subject.read(store, input.id) : undefined;
+      const after = (await handle(store, input, server)) as typeof before;
+      await writeAuditEntry(store, name, subject, { before, after });
+      return toJson(after);
+    });
+  });
+  return { json };
+}

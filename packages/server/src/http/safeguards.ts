@@ -1,0 +1,29 @@
+import helmet from '@fastify/helmet';
+import rateLimit from '@fastify/rate-limit';
+import type { FastifyInstance } from 'fastify';
+
+import { Refusal } from '@haulbook/data';
+
+import type { ServerContext } from './context';
+
+export async function addSafeguards(
+  app: FastifyInstance,
+  { config }: ServerContext,
+) {
+  await app.register(helmet, {
+    contentSecurityPolicy: {
+      // It would break a server tried over plain HTTP on an office network.
+      directives: { upgradeInsecureRequests: null },
+    },
+  });
+  await app.register(rateLimit, {
+    global: config.requestsPerMinute > 0,
+    max: config.requestsPerMinute,
+    timeWindow: 60_000,
+    // Counted by user, after the session check: an office shares one address.
+    hook: 'preParsing',
+    keyGenerator: request => request.caller?.user.id ?? request.ip,
+    errorResponseBuilder: (_request, { after }) =>
+      new Refusal(429, 'TOO_MANY', `Too many requests. Try again in ${after}`),
+  });
+}

@@ -1,0 +1,3 @@
+export * from './client';
+export * from './firm';
+export * from './server';
