@@ -1,9 +1,8 @@
-/**
- * @format
- */
+import 'react-native-get-random-values';
 
 import { AppRegistry } from 'react-native';
-import App from './App';
-import { name as appName } from './app.json';
 
-AppRegistry.registerComponent(appName, () => App);
+import { App } from './app/App';
+import { name } from './app.json';
+
+AppRegistry.registerComponent(name, () => App);

@@ -1,0 +1,95 @@
+import { ActivityIndicator, Pressable } from 'react-native';
+
+import {
+  makeStyles,
+  sizes,
+  space,
+  type typeScale,
+  useColors,
+} from '@app/theme';
+
+import type { Action } from '../action';
+import { Icon, type IconName } from '../Icon/Icon';
+import { type Ink, inkColor, Text } from '../Text/Text';
+
+export interface ButtonLook {
+  /** `filled` for a screen's one main action, `tinted` beside it, `plain` in bars and rows. */
+  kind?: 'filled' | 'tinted' | 'plain';
+  size?: keyof typeof typeScale;
+  strong?: boolean;
+  trailingIcon?: IconName;
+}
+
+/** How a button is drawn. Dialogs use it directly, since Button itself opens dialogs. */
+export function ButtonFace({
+  label,
+  onPress,
+  icon,
+  trailingIcon,
+  disabled,
+  busy,
+  destructive,
+  accessibilityLabel,
+  kind = 'filled',
+  size = 'body',
+  strong = kind !== 'plain',
+}: Action & ButtonLook) {
+  const styles = useStyles();
+  const colors = useColors();
+  const isFilled = kind === 'filled' && !destructive;
+  const ink: Ink = destructive ? 'danger' : isFilled ? 'onFill' : 'accent';
+  return (
+    <Pressable
+      role="button"
+      aria-label={accessibilityLabel ?? label}
+      aria-busy={busy}
+      disabled={disabled || busy}
+      onPress={onPress}
+      style={({ pressed }) => [
+        styles.button,
+        kind !== 'plain' && [
+          styles.solid,
+          destructive ? styles.danger : styles[kind],
+        ],
+        pressed && styles.pressed,
+        disabled && styles.disabled,
+      ]}
+    >
+      {busy ? (
+        <ActivityIndicator aria-hidden color={inkColor(colors, ink)} />
+      ) : (
+        icon && <Icon name={icon} size={20} tone={ink} />
+      )}
+      <Text
+        variant={size}
+        tone={ink}
+        strong={strong}
+        align="center"
+        style={styles.label}
+      >
+        {label}
+      </Text>
+      {trailingIcon && <Icon name={trailingIcon} size={20} tone={ink} />}
+    </Pressable>
+  );
+}
+
+const useStyles = makeStyles(colors => ({
+  button: {
+    minHeight: sizes.target,
+    minWidth: sizes.target,
+    maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.xs,
+    borderRadius: sizes.radius,
+  },
+  solid: { paddingHorizontal: 18, paddingVertical: space.s, gap: space.s },
+  filled: { backgroundColor: colors.fill },
+  tinted: { backgroundColor: colors.tones.info.wash },
+  danger: { backgroundColor: colors.tones.danger.wash },
+  label: { flexShrink: 1 },
+  pressed: { opacity: 0.6 },
+  disabled: { opacity: 0.45 },
+}));

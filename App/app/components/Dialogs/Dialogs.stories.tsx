@@ -1,0 +1,36 @@
+import { Button, dialogs } from '..';
+
+export default { title: 'Dialogs' };
+
+const confirm = () =>
+  dialogs.confirm({
+    title: 'Finalise this sheet?',
+    message: '4 shipments will be marked Loaded.',
+    confirmLabel: 'Finalise',
+  });
+const prompt = () =>
+  dialogs.prompt({
+    title: 'Delivered',
+    label: 'Receiver’s name',
+    submit: () => Promise.reject({ detail: 'Connection needed' }),
+  });
+const menu = () =>
+  dialogs.menu({
+    items: [
+      { label: 'Confirm', icon: 'check', onPress: confirm },
+      { label: 'Prompt', icon: 'pencil', destructive: true, onPress: prompt },
+    ],
+  });
+
+export const Kinds = () => (
+  <>
+    <Button label="Confirm" onPress={confirm} />
+    <Button label="Prompt" onPress={prompt} />
+    <Button label="Menu" onPress={menu} />
+    <Button
+      label="Date"
+      onPress={() => dialogs.date({ title: 'As of', value: '2027-01-06' })}
+    />
+    <Button label="Toast" onPress={() => dialogs.toast('Booked DEL000131')} />
+  </>
+);

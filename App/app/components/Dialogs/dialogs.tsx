@@ -1,0 +1,87 @@
+import { type Maybe, present } from '../action';
+import { readProblem } from '../problem';
+
+import { DateDialog, type DateOptions } from './DateDialog';
+import { DialogFrame } from './DialogFrame';
+import { MenuDialog, type MenuItem } from './MenuDialog';
+import { PromptDialog, type PromptOptions } from './PromptDialog';
+import { openDialog, setToast } from './store';
+
+interface Notice {
+  title: string;
+  message?: string;
+}
+
+interface Question extends Notice {
+  confirmLabel: string;
+  cancelLabel?: string;
+  destructive?: boolean;
+}
+
+export const dialogs = {
+  alert: (notice: Notice) =>
+    openDialog<void>(close => (
+      <DialogFrame {...notice} cancelLabel="OK" onCancel={close} />
+    )),
+
+  confirm: ({ confirmLabel, destructive, ...text }: Question) =>
+    openDialog<boolean>(close => (
+      <DialogFrame
+        {...text}
+        onCancel={() => close(false)}
+        action={{
+          label: confirmLabel,
+          destructive,
+          onPress: () => close(true),
+        }}
+      />
+    )),
+
+  /** Resolves with the trimmed text, or undefined if cancelled. */
+  prompt: (options: PromptOptions) =>
+    openDialog<string | undefined>(close => (
+      <PromptDialog {...options} onClose={close} />
+    )),
+
+  /** Resolves with `YYYY-MM-DD`, or undefined if cancelled. */
+  date: (options: DateOptions) =>
+    openDialog<string | undefined>(close => (
+      <DateDialog {...options} onClose={close} />
+    )),
+
+  /** Runs the chosen item, and shows its failure. */
+  async menu({ title, items }: { title?: string; items: Maybe<MenuItem>[] }) {
+    const chosen = await openDialog<MenuItem | undefined>(close => (
+      <MenuDialog title={title} items={present(items)} onClose={close} />
+    ));
+    if (chosen) await attempt(chosen.onPress);
+  },
+
+  toast: (message: string) => setToast({ message }),
+};
+
+/** Awaits an action and shows its failure, with Retry where that can help. */
+export async function attempt(
+  action: () => unknown,
+  started?: Promise<unknown>,
+): Promise<void> {
+  try {
+    await (started ?? action());
+  } catch (thrown) {
+    const { detail, errors, canRetry } = readProblem(thrown);
+    const lines = new Set([detail, ...errors.map(error => error.message)]);
+    const notice = {
+      title: 'That didn’t go through',
+      message: [...lines].join('\n'),
+    };
+    if (!canRetry) return dialogs.alert(notice);
+    if (
+      await dialogs.confirm({
+        ...notice,
+        confirmLabel: 'Retry',
+        cancelLabel: 'Close',
+      })
+    )
+      await attempt(action);
+  }
+}

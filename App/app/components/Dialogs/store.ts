@@ -1,0 +1,39 @@
+import { type ReactElement, useSyncExternalStore } from 'react';
+
+interface State {
+  dialogs: { id: number; element: ReactElement }[];
+  toast?: { message: string };
+}
+
+let state: State = { dialogs: [] };
+let nextId = 0;
+const listeners = new Set<() => void>();
+
+function update(change: Partial<State>) {
+  state = { ...state, ...change };
+  listeners.forEach(listener => listener());
+}
+
+function subscribe(listener: () => void) {
+  listeners.add(listener);
+  return () => listeners.delete(listener);
+}
+
+export const useDialogState = () =>
+  useSyncExternalStore(subscribe, () => state);
+
+export const setToast = (toast: State['toast']) => update({ toast });
+
+/** Shows a dialog, and resolves with what it closes with. */
+export function openDialog<T>(
+  draw: (close: (result: T) => void) => ReactElement,
+) {
+  return new Promise<T>(resolve => {
+    const id = nextId++;
+    const element = draw(result => {
+      update({ dialogs: state.dialogs.filter(dialog => dialog.id !== id) });
+      resolve(result);
+    });
+    update({ dialogs: [...state.dialogs, { id, element }] });
+  });
+}

@@ -1,0 +1,165 @@
+import {
+  createContext,
+  type Dispatch,
+  type ReactNode,
+  type SetStateAction,
+  use,
+  useEffect,
+  useState,
+} from 'react';
+import { Pressable, TextInput, useWindowDimensions, View } from 'react-native';
+import type { FieldValues } from 'react-hook-form';
+
+import { makeStyles, sizes, space } from '@app/theme';
+
+import { RowError } from '../Group/Row';
+import { Separator } from '../Group/Separator';
+import { useFormat } from '../Region/RegionProvider';
+import { Text } from '../Text/Text';
+
+import { useInputStyles } from './FieldRow';
+import type { FieldProps } from './useField';
+import { type NumberKind, useNumberEntry } from './useNumberEntry';
+
+type Errors = Record<string, string | undefined>;
+
+const ReportError = createContext<Dispatch<SetStateAction<Errors>> | undefined>(
+  undefined,
+);
+
+/** A row of small number fields. A cell is too narrow for its error, so they go underneath. */
+export function Cells({ children }: { children: ReactNode }) {
+  const styles = useStyles();
+  const [errors, setErrors] = useState<Errors>({});
+  return (
+    <View>
+      <Separator />
+      <View style={styles.cells}>
+        <ReportError value={setErrors}>{children}</ReportError>
+      </View>
+      {Object.entries(errors).map(([label, error]) => (
+        <RowError key={label} message={error && `${label}: ${error}`} />
+      ))}
+    </View>
+  );
+}
+
+interface CellProps<Values extends FieldValues, Output> extends FieldProps<
+  Values,
+  Output
+> {
+  kind: NumberKind;
+  /** A fuller name than the label, such as "Length in cm, line 2". */
+  accessibilityLabel?: string;
+}
+
+export function NumberCell<Values extends FieldValues, Output>({
+  kind,
+  accessibilityLabel,
+  ...props
+}: CellProps<Values, Output>) {
+  const styles = useStyles();
+  const inputStyles = useInputStyles();
+  const { fontScale } = useWindowDimensions();
+  const { error, focused, focus, inputProps } = useNumberEntry(props, kind);
+  const report = use(ReportError);
+  const { label } = props;
+
+  useEffect(
+    () => report?.(errors => ({ ...errors, [label]: error })),
+    [report, label, error],
+  );
+
+  return (
+    <Pressable
+      accessible={false}
+      tabIndex={-1}
+      onPress={focus}
+      style={[
+        styles.box,
+        styles.cell,
+        { flexBasis: 52 * fontScale },
+        focused && styles.focused,
+        Boolean(error) && styles.wrong,
+      ]}
+    >
+      <Text tone="muted" style={styles.label}>
+        {label}
+      </Text>
+      <TextInput
+        {...inputProps}
+        aria-label={accessibilityLabel ?? label}
+        style={[
+          inputStyles.input,
+          styles.cellInput,
+          props.disabled && inputStyles.disabled,
+        ]}
+      />
+    </Pressable>
+  );
+}
+
+/** An amount for a Row's `trailing`. Its label is read out, not drawn; its hint goes underneath. */
+export function AmountCell<Values extends FieldValues, Output>(
+  props: FieldProps<Values, Output>,
+) {
+  const styles = useStyles();
+  const inputStyles = useInputStyles();
+  const format = useFormat();
+  const { error, focused, inputProps } = useNumberEntry(props, 'money');
+  const { fontScale } = useWindowDimensions();
+  const note = error ?? props.hint;
+  return (
+    <View
+      style={[
+        styles.amount,
+        { width: Math.max(118, inputProps.value.length * 10 + 16) * fontScale },
+      ]}
+    >
+      <TextInput
+        {...inputProps}
+        placeholder={format.number('0.00')}
+        style={[
+          inputStyles.input,
+          styles.box,
+          styles.amountInput,
+          focused && styles.focused,
+          Boolean(error) && styles.wrong,
+        ]}
+      />
+      {note ? (
+        <Text
+          role={error ? 'alert' : undefined}
+          variant="caption"
+          tone={error ? 'danger' : 'muted'}
+          align="right"
+        >
+          {note}
+        </Text>
+      ) : null}
+    </View>
+  );
+}
+
+const useStyles = makeStyles(colors => ({
+  cells: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: 6,
+    paddingHorizontal: space.l,
+    paddingVertical: space.s,
+  },
+  box: {
+    borderRadius: sizes.radius,
+    borderWidth: 1,
+    borderColor: colors.background,
+    backgroundColor: colors.background,
+  },
+  cell: { flexGrow: 1, paddingLeft: 6, paddingRight: 2, paddingTop: space.xs },
+  label: { fontSize: 11 },
+  cellInput: { width: '100%', minHeight: 28 },
+  amount: { maxWidth: '100%', gap: 2, paddingVertical: 6 },
+  amountInput: { paddingHorizontal: space.s, textAlign: 'right' },
+  focused: { borderColor: colors.accent },
+  wrong: { borderColor: colors.tones.danger.text },
+}));

@@ -1,0 +1,61 @@
+import { TextInput } from 'react-native';
+import type { FieldValues } from 'react-hook-form';
+
+import { useFormat } from '../Region/RegionProvider';
+
+import { FieldRow, useInputStyles } from './FieldRow';
+import type { FieldProps } from './useField';
+import { type NumberKind, useNumberEntry } from './useNumberEntry';
+
+interface Props<Values extends FieldValues, Output> extends FieldProps<
+  Values,
+  Output
+> {
+  kind: NumberKind;
+  /** Shown after the value: "kg", "%", "days". */
+  unit?: string;
+  placeholder?: string;
+  /** Large and bold, for a form's main figure. */
+  prominent?: boolean;
+  autoFocus?: boolean;
+}
+
+export function NumberField<Values extends FieldValues, Output>({
+  kind,
+  unit,
+  placeholder,
+  prominent,
+  autoFocus,
+  ...props
+}: Props<Values, Output>) {
+  const styles = useInputStyles();
+  const format = useFormat();
+  const { error, focused, focus, inputProps } = useNumberEntry(
+    props,
+    kind,
+    unit,
+  );
+  return (
+    <FieldRow
+      label={props.label}
+      hint={props.hint}
+      error={error}
+      focused={focused}
+      onPressLabel={focus}
+    >
+      <TextInput
+        {...inputProps}
+        placeholder={
+          placeholder ?? (kind === 'money' ? format.number('0.00') : unit)
+        }
+        autoFocus={autoFocus}
+        style={[
+          styles.input,
+          styles.beside,
+          prominent && styles.prominent,
+          props.disabled && styles.disabled,
+        ]}
+      />
+    </FieldRow>
+  );
+}

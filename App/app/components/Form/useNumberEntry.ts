@@ -1,0 +1,91 @@
+import { useEffect, useState } from 'react';
+import type { FieldValues } from 'react-hook-form';
+
+import { numberStyleOf, parseTypedNumber, toMoney } from '@haulbook/data';
+
+import { useFormat } from '../Region/RegionProvider';
+
+import { mountedFields } from './registry';
+import type { FieldProps } from './useField';
+import { useTextEntry } from './useTextEntry';
+
+/** The form holds a number for `integer`, a decimal string for the others, and "" for nothing. */
+export type NumberKind = 'integer' | 'money' | 'decimal';
+
+const KINDS = {
+  integer: { decimals: 0, store: Number },
+  money: { decimals: 2, store: toMoney },
+  decimal: { decimals: 3, store: String },
+};
+
+interface Typed {
+  text: string;
+  value: string | number;
+  mistake?: string;
+}
+
+/** Shows the text as typed while it is edited, and then the value that was understood. */
+export function useNumberEntry<Values extends FieldValues, Output>(
+  props: FieldProps<Values, Output>,
+  kind: NumberKind,
+  unit?: string,
+) {
+  const format = useFormat();
+  const { field, focused, focus, inputProps } = useTextEntry(props);
+  const [lastTyped, setTyped] = useState<Typed>();
+  const [selectAll, setSelectAll] = useState(false);
+  const value: string | number = field.value ?? '';
+  // A value set from elsewhere replaces what was typed.
+  const typed = lastTyped?.value === value ? lastTyped : undefined;
+
+  const note = (mistake: string | undefined) => {
+    const mounted = mountedFields(props.control).get(props.name);
+    if (mounted) mounted.mistake = mistake;
+  };
+  useEffect(() => note(typed?.mistake));
+  useEffect(() => setSelectAll(false), [selectAll]);
+
+  function onChangeText(text: string) {
+    const { decimals, store } = KINDS[kind];
+    const read = parseTypedNumber(text, { country: format.country, decimals });
+    const next: Typed =
+      'error' in read
+        ? { text, value: '', mistake: read.error }
+        : { text, value: read.value && store(read.value) };
+    note(next.mistake);
+    setTyped(next);
+    field.onChange(next.value);
+  }
+
+  function shownText() {
+    if (typed && (focused || typed.mistake)) return typed.text;
+    if (value === '') return '';
+    if (focused)
+      return String(value).replace('.', numberStyleOf(format.country).decimal);
+    if (kind === 'money') return format.money(String(value));
+    return [kind === 'integer' ? value : format.number(value), unit]
+      .join(' ')
+      .trim();
+  }
+
+  const text = shownText();
+  const error = (!focused && typed?.mistake) || field.error;
+  return {
+    error,
+    focused,
+    focus,
+    inputProps: {
+      ...inputProps,
+      'aria-invalid': Boolean(error),
+      inputMode: kind === 'integer' ? 'numeric' : 'decimal',
+      value: text,
+      // The text changes on focus, which selectTextOnFocus doesn't wait for.
+      selection: selectAll ? { start: 0, end: text.length } : undefined,
+      onChangeText,
+      onFocus() {
+        inputProps.onFocus();
+        setSelectAll(!props.disabled);
+      },
+    } as const,
+  };
+}

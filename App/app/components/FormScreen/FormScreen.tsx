@@ -1,0 +1,92 @@
+import { ScrollView } from 'react-native';
+import type { ReactNode } from 'react';
+
+import { space } from '@app/theme';
+
+import { Banner } from '../Banner/Banner';
+import type { FormStatus } from '../Form/useSchemaForm';
+import { InsetList, type ListProps } from '../ListScreen/InsetList';
+import { Frame, useBodyStyle } from '../Screen/Frame';
+import { Heading, type HeadingProps } from '../Screen/Heading';
+import { isUnsettled, Unsettled } from '../Screen/loading';
+
+import { UnsavedGuard } from './UnsavedGuard';
+
+interface Props<T> extends Pick<HeadingProps, 'subtitle' | 'state'> {
+  title: string;
+  form: FormStatus;
+  saveLabel?: string;
+  /** A control in place of Cancel. */
+  left?: ReactNode;
+  /** Stays in sight under the bar. */
+  pinned?: ReactNode;
+  footer?: ReactNode;
+  /** A virtualised list after the fields, for choices that can run to thousands. `state` is its fetch. */
+  list?: ListProps<T> & { whenEmpty?: ReactNode };
+  children: ReactNode;
+}
+
+export function FormScreen<T>({
+  title,
+  subtitle,
+  state,
+  form,
+  saveLabel = 'Save',
+  left,
+  pinned,
+  footer,
+  list,
+  children,
+}: Props<T>) {
+  const bodyStyle = useBodyStyle();
+  const { failure, submit } = form;
+  const fields = (
+    <>
+      <Heading
+        {...{ title, subtitle, state }}
+        hasContent={!list || Boolean(list.items?.length)}
+      />
+      {children}
+    </>
+  );
+
+  return (
+    <Frame
+      {...{ title, left, footer }}
+      actions={[{ label: saveLabel, onPress: submit, busy: form.isSubmitting }]}
+      fixed={
+        (failure || pinned) && (
+          <>
+            {failure && (
+              <Banner
+                tone="danger"
+                action={failure.canRetry && { label: 'Retry', onPress: submit }}
+              >
+                {failure.message}
+              </Banner>
+            )}
+            {pinned}
+          </>
+        )
+      }
+    >
+      {form.isDirty && <UnsavedGuard unless={form.isSavingNow} />}
+      {list ? (
+        <InsetList
+          {...list}
+          before={fields}
+          whenEmpty={
+            isUnsettled(state) ? <Unsettled state={state} /> : list.whenEmpty
+          }
+        />
+      ) : (
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[bodyStyle, { gap: space.m }]}
+        >
+          {fields}
+        </ScrollView>
+      )}
+    </Frame>
+  );
+}

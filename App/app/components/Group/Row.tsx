@@ -1,0 +1,157 @@
+import { Pressable, Switch, View } from 'react-native';
+import type { ReactNode } from 'react';
+
+import { makeStyles, sizes, space, useColors } from '@app/theme';
+
+import { type Action, type Maybe, present } from '../action';
+import { Button } from '../Button/Button';
+import { usePress } from '../Button/usePress';
+import { Icon, type IconName } from '../Icon/Icon';
+import { type Ink, Text } from '../Text/Text';
+
+import { RowContent, type RowContentProps } from './RowContent';
+import { Separator } from './Separator';
+
+export interface RowProps extends RowContentProps {
+  icon?: IconName;
+  iconTone?: Ink;
+  onPress?: Maybe<() => unknown>;
+  disabled?: boolean;
+  /** By default a row that opens something has one, unless it shows a pill. */
+  chevron?: boolean;
+  /** Makes the row a checkbox, which `onPress` toggles. */
+  checked?: boolean;
+  toggle?: { value: boolean; onChange: (value: boolean) => void };
+  /** Text buttons at the row's end. */
+  actions?: Maybe<Action>[];
+  /** A control of its own at the row's end, such as an amount cell. */
+  trailing?: ReactNode;
+  error?: string;
+  accessibilityLabel?: string;
+}
+
+export function Row({
+  icon,
+  iconTone = 'accent',
+  onPress,
+  disabled,
+  chevron,
+  checked,
+  toggle,
+  actions,
+  trailing,
+  error,
+  accessibilityLabel,
+  ...content
+}: RowProps) {
+  const styles = useStyles();
+  const colors = useColors();
+  const { press, pending } = usePress(onPress || undefined);
+  const buttons = present(actions);
+  const isCheckbox = checked !== undefined;
+  const hasControls = Boolean(buttons.length || toggle || trailing);
+  const opens =
+    Boolean(onPress) &&
+    !disabled &&
+    !isCheckbox &&
+    !hasControls &&
+    !content.pill &&
+    !content.tone;
+
+  const body = (
+    <>
+      {isCheckbox && (
+        <Icon
+          name={checked ? 'check-circle' : 'circle-outline'}
+          size={24}
+          tone={checked ? 'accent' : 'muted'}
+        />
+      )}
+      {icon && <Icon name={icon} tone={iconTone} />}
+      <RowContent dimmed={disabled || pending} {...content} />
+      {(chevron ?? opens) && (
+        <View style={styles.chevron}>
+          <Icon name="chevron-right" />
+        </View>
+      )}
+    </>
+  );
+
+  return (
+    <View>
+      <Separator />
+      <View style={styles.row}>
+        {onPress ? (
+          <Pressable
+            role={isCheckbox ? 'checkbox' : 'button'}
+            aria-checked={checked}
+            aria-label={accessibilityLabel}
+            disabled={disabled}
+            onPress={press}
+            style={({ pressed }) => [styles.body, pressed && styles.pressed]}
+          >
+            {body}
+          </Pressable>
+        ) : (
+          <View style={styles.body}>{body}</View>
+        )}
+        {hasControls && (
+          <View style={styles.controls}>
+            {trailing}
+            {buttons.map(action => (
+              <Button key={action.label} kind="plain" strong {...action} />
+            ))}
+            {toggle && (
+              <Switch
+                aria-label={accessibilityLabel ?? String(content.title)}
+                value={toggle.value}
+                onValueChange={toggle.onChange}
+                disabled={disabled}
+                trackColor={{ true: colors.fill }}
+              />
+            )}
+          </View>
+        )}
+      </View>
+      <RowError message={error} />
+    </View>
+  );
+}
+
+export function RowError({ message }: { message: string | undefined }) {
+  const styles = useStyles();
+  if (!message) return null;
+  return (
+    <Text role="alert" variant="caption" tone="danger" style={styles.error}>
+      {message}
+    </Text>
+  );
+}
+
+const useStyles = makeStyles(colors => ({
+  // The controls drop to a line of their own when the text would be squeezed.
+  row: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end' },
+  body: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: 190,
+    minHeight: sizes.row,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    paddingHorizontal: space.l,
+    paddingVertical: space.s,
+  },
+  pressed: { backgroundColor: colors.pressed },
+  chevron: { marginLeft: -space.xs, marginRight: -6 },
+  controls: {
+    maxWidth: '100%',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    alignContent: 'center',
+    columnGap: space.l,
+    paddingRight: space.l,
+  },
+  error: { paddingHorizontal: space.l, paddingBottom: space.s },
+}));

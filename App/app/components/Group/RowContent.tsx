@@ -1,0 +1,98 @@
+import { StyleSheet, View } from 'react-native';
+import type { ReactNode } from 'react';
+
+import { space } from '@app/theme';
+
+import { type Ink, Text } from '../Text/Text';
+
+export interface RowContentProps {
+  title: ReactNode;
+  mono?: boolean;
+  /** Colours the title: `accent` for a row that is a link, `danger` for one that destroys. */
+  tone?: Ink;
+  subtitle?: ReactNode;
+  value?: ReactNode;
+  monoValue?: boolean;
+  valueTone?: Ink;
+  /** A bold value, for a total. */
+  strong?: boolean;
+  subValue?: ReactNode;
+  pill?: ReactNode;
+  /** For a record that is pending or no longer active. */
+  dimmed?: boolean;
+  /** Drawn under the text, across the row. */
+  children?: ReactNode;
+}
+
+const isShown = (node: ReactNode) => Boolean(node) || node === 0;
+
+export function RowContent({
+  title,
+  mono,
+  tone,
+  subtitle,
+  value,
+  monoValue,
+  valueTone,
+  strong,
+  subValue,
+  pill,
+  dimmed,
+  children,
+}: RowContentProps) {
+  // Beside a bare label the value is an answer, in grey. Beside a record it is a figure.
+  const isFigure = !dimmed && Boolean(strong || subtitle || subValue);
+  return (
+    <View style={styles.content}>
+      <View style={styles.line}>
+        <View style={subtitle ? styles.record : styles.label}>
+          <Text mono={mono} tone={dimmed ? 'muted' : tone}>
+            {title}
+          </Text>
+          {isShown(subtitle) && (
+            <Text variant="caption" tone="muted">
+              {subtitle}
+            </Text>
+          )}
+        </View>
+        {(isShown(value) || isShown(subValue) || isShown(pill)) && (
+          <View style={[styles.end, Boolean(subtitle) && styles.endOfRecord]}>
+            {isShown(value) && (
+              <Text
+                align="right"
+                mono={monoValue}
+                strong={strong}
+                tone={valueTone ?? (isFigure ? 'text' : 'muted')}
+                style={styles.figures}
+              >
+                {value}
+              </Text>
+            )}
+            {isShown(subValue) && (
+              <Text
+                variant="caption"
+                tone="muted"
+                align="right"
+                style={styles.figures}
+              >
+                {subValue}
+              </Text>
+            )}
+            {pill}
+          </View>
+        )}
+      </View>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flex: 1, gap: 6 },
+  line: { flexDirection: 'row', alignItems: 'center', gap: space.m },
+  record: { flex: 1, gap: 2 },
+  label: { flexGrow: 1, flexShrink: 1, minWidth: '30%' },
+  end: { maxWidth: '66%', alignItems: 'flex-end', gap: 2 },
+  endOfRecord: { maxWidth: '58%' },
+  figures: { maxWidth: '100%' },
+});

@@ -1,0 +1,34 @@
+import { Fragment, type ReactNode } from 'react';
+import { StatusBar, View } from 'react-native';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+
+import { makeStyles, useIsDark } from '@app/theme';
+
+import { useDialogState } from './Dialogs/store';
+import { Toast } from './Dialogs/Toast';
+
+/** The root that the kit needs: safe areas, the status bar, dialogs and toasts. */
+export function KitProvider({ children }: { children: ReactNode }) {
+  const styles = useStyles();
+  const { dialogs, toast } = useDialogState();
+  return (
+    <SafeAreaProvider style={styles.root}>
+      <StatusBar barStyle={useIsDark() ? 'light-content' : 'dark-content'} />
+      <View
+        aria-hidden={dialogs.length > 0}
+        collapsable={false}
+        style={styles.root}
+      >
+        {children}
+      </View>
+      {toast && <Toast toast={toast} />}
+      {dialogs.map(({ id, element }) => (
+        <Fragment key={id}>{element}</Fragment>
+      ))}
+    </SafeAreaProvider>
+  );
+}
+
+const useStyles = makeStyles(colors => ({
+  root: { flex: 1, backgroundColor: colors.background },
+}));

@@ -1,0 +1,122 @@
+import {
+  FlatList,
+  type RefreshControlProps,
+  StyleSheet,
+  View,
+} from 'react-native';
+import type { ReactElement, ReactNode } from 'react';
+
+import { space } from '@app/theme';
+
+import type { Action, Maybe } from '../action';
+import { CardSlice, GroupNote } from '../Group/Group';
+import { GroupHeader } from '../Group/GroupHeader';
+import { useBodyStyle } from '../Screen/Frame';
+
+export interface ListProps<T> {
+  items: readonly T[] | undefined;
+  keyOf: (item: T) => string;
+  /** Returns a Row. */
+  renderItem: (item: T, index: number) => ReactNode;
+  /** Neighbours with the same answer share a card, with that answer as its header. */
+  sectionOf?: (item: T) => string;
+  /** The header of a list without sections. */
+  listTitle?: string;
+  listAction?: Maybe<Action>;
+  /** Explains the list, under its last row. */
+  listNote?: ReactNode;
+  /** Filter controls, beside the first header. */
+  filters?: ReactNode;
+  /** Loads the next page. */
+  onEndReached?: () => unknown;
+  /** Scrolls with the list, after its rows. */
+  after?: ReactNode;
+}
+
+interface Props<T> extends ListProps<T> {
+  before: ReactNode;
+  whenEmpty?: ReactNode;
+  refreshControl?: ReactElement<RefreshControlProps>;
+}
+
+/** A virtualised list that looks like Groups. */
+export function InsetList<T>({
+  items = [],
+  keyOf,
+  renderItem,
+  sectionOf,
+  listTitle,
+  listAction,
+  listNote,
+  filters,
+  onEndReached,
+  before,
+  after,
+  whenEmpty,
+  refreshControl,
+}: Props<T>) {
+  const hasRows = items.length > 0;
+  const sectionAt = (index: number) => {
+    const item = items[index];
+    return item === undefined
+      ? undefined
+      : (sectionOf?.(item) ?? listTitle ?? '');
+  };
+
+  return (
+    <FlatList
+      data={items}
+      keyExtractor={keyOf}
+      renderItem={({ item, index }) => {
+        const section = sectionAt(index);
+        const first = section !== sectionAt(index - 1);
+        return (
+          <>
+            {first && index > 0 && (
+              <View style={styles.section}>
+                <GroupHeader title={section} />
+              </View>
+            )}
+            <CardSlice first={first} last={section !== sectionAt(index + 1)}>
+              {renderItem(item, index)}
+            </CardSlice>
+          </>
+        );
+      }}
+      ListHeaderComponent={
+        <>
+          <View style={styles.before}>{before}</View>
+          <GroupHeader
+            title={sectionAt(0)}
+            controls={filters}
+            action={listAction}
+          />
+        </>
+      }
+      ListEmptyComponent={<View style={styles.empty}>{whenEmpty}</View>}
+      ListFooterComponent={
+        <>
+          {hasRows && listNote ? <GroupNote>{listNote}</GroupNote> : null}
+          {after ? <View style={styles.after}>{after}</View> : null}
+        </>
+      }
+      onEndReached={() => hasRows && onEndReached?.()}
+      onEndReachedThreshold={1}
+      initialNumToRender={20}
+      maxToRenderPerBatch={20}
+      windowSize={7}
+      // Android would otherwise detach a focused field as it scrolls out of sight.
+      removeClippedSubviews={false}
+      keyboardShouldPersistTaps="handled"
+      refreshControl={refreshControl}
+      contentContainerStyle={useBodyStyle()}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  before: { gap: space.m, paddingBottom: space.m },
+  section: { paddingTop: space.m },
+  empty: { flexGrow: 1 },
+  after: { gap: space.m, paddingTop: space.l },
+});

@@ -1,0 +1,78 @@
+import { type ReactNode, use, useEffect } from 'react';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { makeStyles, sizes, space } from '@app/theme';
+
+import { PlacementContext } from './placement';
+import { type BarProps, TopBar } from './TopBar';
+
+interface Props extends BarProps {
+  title?: string;
+  /** Stays between the bar and the scrolling body. */
+  fixed?: ReactNode;
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+/** What every screen shares: safe areas, the bar, the footer, and room for the keyboard. */
+export function Frame({ title, fixed, footer, children, ...bar }: Props) {
+  const styles = useStyles();
+  const page = usePageStyle();
+  const insets = useSafeAreaInsets();
+  const { isModal, onTitle } = use(PlacementContext);
+
+  useEffect(() => (title ? onTitle?.(title) : undefined), [title, onTitle]);
+
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.frame}>
+      <View style={[page, { marginTop: insets.top }]}>
+        <TopBar {...bar} title={isModal ? title : undefined} />
+        {fixed ? <View style={styles.fixed}>{fixed}</View> : null}
+      </View>
+      {children}
+      {footer ? (
+        <View
+          style={[
+            styles.footer,
+            { paddingBottom: Math.max(insets.bottom, space.m) },
+          ]}
+        >
+          <View style={page}>{footer}</View>
+        </View>
+      ) : null}
+    </KeyboardAvoidingView>
+  );
+}
+
+/** The page's margins and bounded width. */
+function usePageStyle() {
+  const { left, right } = useSafeAreaInsets();
+  const { isModal, leave, tab } = use(PlacementContext);
+  // Sign-in and the like stand alone, outside any tab or stack.
+  const isNarrow = isModal || (!leave && !tab);
+  return {
+    width: '100%',
+    maxWidth: isNarrow ? sizes.form : sizes.page,
+    alignSelf: 'center',
+    paddingLeft: space.l + left,
+    paddingRight: space.l + right,
+  } as const;
+}
+
+/** For the content of a frame's scrolling body. */
+export function useBodyStyle() {
+  const { bottom } = useSafeAreaInsets();
+  return { ...usePageStyle(), flexGrow: 1, paddingBottom: space.xl + bottom };
+}
+
+const useStyles = makeStyles(colors => ({
+  frame: { flex: 1, backgroundColor: colors.background },
+  fixed: { gap: space.m, paddingBottom: space.m },
+  footer: {
+    paddingTop: space.m,
+    borderTopWidth: StyleSheet.hairlineWidth,
+    borderColor: colors.separator,
+    backgroundColor: colors.card,
+  },
+}));

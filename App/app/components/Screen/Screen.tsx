@@ -1,0 +1,58 @@
+import { Children, type ReactNode } from 'react';
+import { ScrollView } from 'react-native';
+
+import { space } from '@app/theme';
+
+import { Frame, useBodyStyle } from './Frame';
+import { Heading, type HeadingProps } from './Heading';
+import { isUnsettled, Unsettled, usePullToRefresh } from './loading';
+import type { BarProps } from './TopBar';
+
+export interface PageProps extends BarProps, HeadingProps {
+  /** Stays in sight under the title, such as a scan field and its answer. */
+  pinned?: ReactNode;
+  /** Stays at the bottom: usually a Footer. */
+  footer?: ReactNode;
+  /** With no children yet, `state` decides between a spinner and an error. */
+  children?: ReactNode;
+}
+
+export function Screen({
+  left,
+  actions,
+  menu,
+  pinned,
+  footer,
+  children,
+  ...top
+}: PageProps) {
+  const { title, state } = top;
+  const hasContent = Children.toArray(children).length > 0;
+  const heading = <Heading {...top} hasContent={hasContent} />;
+  return (
+    <Frame
+      {...{ title, left, actions, menu, footer }}
+      fixed={
+        pinned && (
+          <>
+            {heading}
+            {pinned}
+          </>
+        )
+      }
+    >
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        refreshControl={usePullToRefresh(state)}
+        contentContainerStyle={[useBodyStyle(), { gap: space.m }]}
+      >
+        {!pinned && heading}
+        {!hasContent && isUnsettled(state) ? (
+          <Unsettled state={state} />
+        ) : (
+          children
+        )}
+      </ScrollView>
+    </Frame>
+  );
+}

@@ -1,0 +1,122 @@
+import { type ReactNode, use } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { sizes, space } from '@app/theme';
+
+import { type Action, type Maybe, present } from '../action';
+import { Button } from '../Button/Button';
+import { dialogs } from '../Dialogs/dialogs';
+import { IconButton } from '../IconButton/IconButton';
+import { Text } from '../Text/Text';
+
+import { PlacementContext } from './placement';
+import { ScreenSlots } from './slots';
+
+export interface BarProps {
+  /** A control in place of Back, such as a filter. */
+  left?: ReactNode;
+  /** On the right: drawn as an icon if the action has one, or else as text. */
+  actions?: Maybe<Action>[];
+  /** Behind a "More" button, which shows only if there are any. */
+  menu?: Maybe<Action>[];
+}
+
+export function TopBar({
+  title,
+  left,
+  actions,
+  menu,
+}: BarProps & { title?: string }) {
+  const { leave, isModal, backTitle = 'Back', tab } = use(PlacementContext);
+  const { SyncIcon } = use(ScreenSlots);
+  const items = present(menu);
+  const sync = tab && SyncIcon && (
+    <View style={left ? styles.lastIcon : styles.firstIcon}>
+      <SyncIcon />
+    </View>
+  );
+  const back =
+    leave &&
+    (isModal ? (
+      <Button kind="plain" size="action" label="Cancel" onPress={leave} />
+    ) : (
+      <View style={styles.back}>
+        <Button
+          kind="plain"
+          size="action"
+          icon="chevron-left"
+          label={title || backTitle.length > 22 ? 'Back' : backTitle}
+          accessibilityLabel="Back"
+          onPress={leave}
+        />
+      </View>
+    ));
+
+  return (
+    <View style={styles.bar}>
+      <View style={[styles.side, styles.start]}>{left || back || sync}</View>
+      {title ? (
+        <Text
+          role="heading"
+          variant="headline"
+          numberOfLines={1}
+          style={styles.title}
+        >
+          {title}
+        </Text>
+      ) : null}
+      <View style={[styles.side, styles.end]}>
+        {Boolean(left) && sync}
+        {present(actions).map(({ icon, ...action }) =>
+          icon ? (
+            <View key={action.label} style={styles.lastIcon}>
+              <IconButton icon={icon} {...action} />
+            </View>
+          ) : (
+            <Button
+              key={action.label}
+              kind="plain"
+              size="action"
+              strong={isModal}
+              {...action}
+            />
+          ),
+        )}
+        {items.length > 0 && (
+          <View style={styles.lastIcon}>
+            <IconButton
+              icon="dots-horizontal-circle-outline"
+              label="More"
+              onPress={() => dialogs.menu({ items })}
+            />
+          </View>
+        )}
+      </View>
+    </View>
+  );
+}
+
+// An icon's target is wider than its drawing, which lines up with the page's margin.
+const OVERHANG = -9;
+
+const styles = StyleSheet.create({
+  bar: {
+    minHeight: sizes.row,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.s,
+  },
+  side: {
+    flexGrow: 1,
+    minWidth: 64,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: -OVERHANG,
+  },
+  start: { flexShrink: 1 },
+  end: { justifyContent: 'flex-end' },
+  title: { flexShrink: 8 },
+  back: { flexShrink: 1, marginLeft: -6 },
+  firstIcon: { marginLeft: OVERHANG },
+  lastIcon: { marginRight: OVERHANG },
+});

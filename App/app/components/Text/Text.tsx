@@ -1,0 +1,71 @@
+import { createContext, use } from 'react';
+import { StyleSheet, Text as NativeText, type TextProps } from 'react-native';
+
+import {
+  type Colors,
+  monospace,
+  type Tone,
+  typeScale,
+  useColors,
+} from '@app/theme';
+
+export type Ink = Tone | 'text' | 'muted' | 'accent' | 'onFill';
+
+export function inkColor(colors: Colors, ink: Ink) {
+  switch (ink) {
+    case 'text':
+    case 'muted':
+    case 'accent':
+    case 'onFill':
+      return colors[ink];
+    default:
+      return colors.tones[ink].text;
+  }
+}
+
+interface Props extends TextProps {
+  variant?: keyof typeof typeScale;
+  tone?: Ink;
+  /** For reference numbers: waybills, invoices, manifests. */
+  mono?: boolean;
+  strong?: boolean;
+  align?: 'center' | 'right';
+}
+
+const IsNested = createContext(false);
+
+/** Text in the app's type scale. Inside another Text it inherits what it doesn't set. */
+export function Text({
+  variant,
+  tone,
+  mono,
+  strong,
+  align,
+  style,
+  ...props
+}: Props) {
+  const colors = useColors();
+  const isNested = use(IsNested);
+  const scale = variant ?? (isNested ? undefined : 'body');
+  const ink = tone ?? (isNested ? undefined : 'text');
+  return (
+    <IsNested value>
+      <NativeText
+        {...props}
+        style={[
+          scale && typeScale[scale],
+          ink && { color: inkColor(colors, ink) },
+          align && { textAlign: align },
+          strong && styles.strong,
+          mono && styles.mono,
+          style,
+        ]}
+      />
+    </IsNested>
+  );
+}
+
+const styles = StyleSheet.create({
+  strong: { fontWeight: '600' },
+  mono: { fontFamily: monospace, letterSpacing: -0.3 },
+});

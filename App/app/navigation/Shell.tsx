@@ -1,0 +1,64 @@
+import { StyleSheet, View } from 'react-native';
+import {
+  getFocusedRouteNameFromRoute,
+  type NavigationAction,
+  type NavigationState,
+  StackActions,
+} from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import {
+  SafeAreaInsetsContext,
+  useSafeAreaInsets,
+} from 'react-native-safe-area-context';
+
+import { useIsWide } from '@app/theme';
+
+import { SCREENS } from './registry';
+import { TabBar } from './TabBar';
+
+interface Props {
+  state: NavigationState;
+  navigation: { dispatch: (action: NavigationAction) => void };
+  children: ReactNode;
+}
+
+/** Draws the tabs around the stack, so that they stay while a detail screen is open. */
+export function Shell({ state, navigation, children }: Props) {
+  const isWide = useIsWide();
+  const insets = useSafeAreaInsets();
+  const [home] = state.routes;
+  const top = SCREENS[state.routes[state.index]?.name ?? ''];
+  const hasBottomBar = !isWide && !top?.modal && !top?.hideTabs;
+  const tabBar = (
+    <TabBar
+      isSidebar={isWide}
+      current={(home && getFocusedRouteNameFromRoute(home)) ?? 'Dashboard'}
+      onSelect={screen =>
+        navigation.dispatch(StackActions.popTo('Home', { screen }))
+      }
+    />
+  );
+
+  return (
+    <View style={[styles.fill, isWide && styles.row]}>
+      {isWide && tabBar}
+      <View role="main" style={styles.fill}>
+        <SafeAreaInsetsContext
+          value={{
+            ...insets,
+            left: isWide ? 0 : insets.left,
+            bottom: hasBottomBar ? 0 : insets.bottom,
+          }}
+        >
+          {children}
+        </SafeAreaInsetsContext>
+      </View>
+      {hasBottomBar && tabBar}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  row: { flexDirection: 'row' },
+});

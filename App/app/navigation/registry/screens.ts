@@ -1,0 +1,2 @@
+// One line for each feature: the `Screens` that its entry exports.
+export {};

@@ -1,0 +1,2 @@
+// One line for each section, under the name that `tabs.ts` gives it.
+export {};

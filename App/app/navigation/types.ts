@@ -1,0 +1,44 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { ComponentType } from 'react';
+
+import type { Permission } from '@haulbook/data';
+
+export type TabName =
+  'Dashboard' | 'Operations' | 'Billing' | 'Parties' | 'Settings';
+
+export type TabParams = Record<TabName, { section?: string } | undefined>;
+
+declare global {
+  /** Each screen's name and params. A feature adds its own by declaring this again. */
+  interface ScreenParams {
+    Home: NavigatorScreenParams<TabParams> | undefined;
+  }
+}
+
+export type StackParams = { [Name in keyof ScreenParams]: ScreenParams[Name] };
+
+export type ScreenProps<Name extends keyof ScreenParams> =
+  NativeStackScreenProps<StackParams, Name>;
+
+export type Can = (permission: Permission | readonly Permission[]) => boolean;
+
+export interface ScreenOptions {
+  /** Its address under /app/. Params that it doesn't name go in the query string. */
+  path: string;
+  /** Reads the params that are not strings from an address. */
+  parse?: Record<string, (text: string) => unknown>;
+  /** A form: it covers the screen under it, and has Cancel in place of Back. */
+  modal?: boolean;
+  /** Gives the tab bar's room to the screen's own footer. */
+  hideTabs?: boolean;
+  /** Without it, the screen says "Not allowed for your role". */
+  permission?: Permission | readonly Permission[];
+}
+
+/** What a feature exports for `registry/screens.ts`. */
+export type Screens = {
+  [Name in keyof ScreenParams]?: ScreenOptions & {
+    component: ComponentType<ScreenProps<Name>>;
+  };
+};

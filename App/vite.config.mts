@@ -1,0 +1,30 @@
+import { fileURLToPath } from 'node:url';
+
+import react from '@vitejs/plugin-react';
+import { defineConfig } from 'vite';
+
+const plain = ['.tsx', '.ts', '.mjs', '.js', '.jsx'];
+const extensions = [...plain.map(ending => `.web${ending}`), ...plain, '.json'];
+
+export default defineConfig(({ mode }) => ({
+  root: 'web',
+  base: '/app/',
+  plugins: [react()],
+  define: { global: 'globalThis', __DEV__: mode !== 'production' },
+  resolve: {
+    extensions,
+    alias: {
+      '@app': fileURLToPath(new URL('app', import.meta.url)),
+      'react-native': 'react-native-web',
+    },
+  },
+  optimizeDeps: { rolldownOptions: { resolve: { extensions } } },
+  build: {
+    outDir: '../dist',
+    emptyOutDir: true,
+    // The server's content security policy allows files, not data: addresses.
+    assetsInlineLimit: 0,
+    // One bundle, so that every screen opens after the connection drops.
+    chunkSizeWarningLimit: 2500,
+  },
+}));

@@ -1,0 +1,28 @@
+@font-face {
+  font-family: MaterialDesignIcons;
+  font-display: block;
+  src: url('@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf');
+}
+
+html,
+body,
+#root {
+  height: 100%;
+  margin: 0;
+}
+
+#root {
+  display: flex;
+  overflow: hidden;
+}
+
+/* Inside the control, where a card's rounded edge can't clip it. */
+:focus-visible {
+  outline-offset: -2px;
+}
+
+/* The kit's fields show their own focus, across the whole row. */
+input:not([type='checkbox']):focus-visible,
+textarea:focus-visible {
+  outline: none;
+}
