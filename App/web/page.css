@@ -4,6 +4,10 @@
   src: url('@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf');
 }
 
+:root {
+  color-scheme: light dark;
+}
+
 html,
 body,
 #root {
@@ -22,7 +26,7 @@ body,
 }
 
 /* The kit's fields show their own focus, across the whole row. */
-input:not([type='checkbox']):focus-visible,
+input:not([type='checkbox'], [type='date'], [type='time']):focus-visible,
 textarea:focus-visible {
   outline: none;
 }

@@ -67,7 +67,7 @@ export function DateTimeInput({
     Platform.OS === 'ios'
       ? onChange(first)
       : DateTimePickerAndroid.open({ ...picker, is24Hour: true });
-  const text = value ? show(value) : 'Choose';
+  const text = value ? show(value) : `Choose ${mode}`;
   return (
     <Pressable
       role="button"

@@ -58,7 +58,9 @@ export function ButtonFace({
       {busy ? (
         <ActivityIndicator aria-hidden color={inkColor(colors, ink)} />
       ) : (
-        icon && <Icon name={icon} size={20} tone={ink} />
+        icon && (
+          <Icon name={icon} size={size === 'action' ? 28 : 20} tone={ink} />
+        )
       )}
       <Text
         variant={size}
@@ -82,7 +84,7 @@ const useStyles = makeStyles(colors => ({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
-    gap: space.xs,
+    gap: 2,
     borderRadius: sizes.radius,
   },
   solid: { paddingHorizontal: 18, paddingVertical: space.s, gap: space.s },

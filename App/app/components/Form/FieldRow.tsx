@@ -66,6 +66,7 @@ const useStyles = makeStyles(() => ({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
+    alignContent: 'center',
     columnGap: space.m,
     paddingHorizontal: space.l,
   },

@@ -46,7 +46,8 @@ export function NumberField<Values extends FieldValues, Output>({
       <TextInput
         {...inputProps}
         placeholder={
-          placeholder ?? (kind === 'money' ? format.number('0.00') : unit)
+          placeholder ??
+          (kind === 'money' ? format.number('0.00') : (unit ?? '0'))
         }
         autoFocus={autoFocus}
         style={[

@@ -44,7 +44,7 @@ interface Props<Values extends FieldValues, Output> extends FieldProps<
 
 export function TextField<Values extends FieldValues, Output>({
   kind = 'text',
-  placeholder,
+  placeholder = 'Add',
   stacked = kind === 'multiline',
   autoFocus,
   ...props

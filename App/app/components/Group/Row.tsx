@@ -1,4 +1,5 @@
-import { Pressable, Switch, View } from 'react-native';
+import { Pressable, View } from 'react-native';
+import { Switch } from 'react-native-paper';
 import type { ReactNode } from 'react';
 
 import { makeStyles, sizes, space, useColors } from '@app/theme';
@@ -58,6 +59,7 @@ export function Row({
     !content.pill &&
     !content.tone;
 
+  const bodyStyle = [styles.body, buttons.length > 1 && styles.roomy];
   const body = (
     <>
       {isCheckbox && (
@@ -88,12 +90,12 @@ export function Row({
             aria-label={accessibilityLabel}
             disabled={disabled}
             onPress={press}
-            style={({ pressed }) => [styles.body, pressed && styles.pressed]}
+            style={({ pressed }) => [bodyStyle, pressed && styles.pressed]}
           >
             {body}
           </Pressable>
         ) : (
-          <View style={styles.body}>{body}</View>
+          <View style={bodyStyle}>{body}</View>
         )}
         {hasControls && (
           <View style={styles.controls}>
@@ -107,7 +109,7 @@ export function Row({
                 value={toggle.value}
                 onValueChange={toggle.onChange}
                 disabled={disabled}
-                trackColor={{ true: colors.fill }}
+                color={colors.accent}
               />
             )}
           </View>
@@ -142,6 +144,7 @@ const useStyles = makeStyles(colors => ({
     paddingHorizontal: space.l,
     paddingVertical: space.s,
   },
+  roomy: { flexBasis: 280 },
   pressed: { backgroundColor: colors.pressed },
   chevron: { marginLeft: -space.xs, marginRight: -6 },
   controls: {

@@ -116,7 +116,7 @@ const styles = StyleSheet.create({
   start: { flexShrink: 1 },
   end: { justifyContent: 'flex-end' },
   title: { flexShrink: 8 },
-  back: { flexShrink: 1, marginLeft: -6 },
+  back: { flexShrink: 1, marginLeft: -8 },
   firstIcon: { marginLeft: OVERHANG },
   lastIcon: { marginRight: OVERHANG },
 });
