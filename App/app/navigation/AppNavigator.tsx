@@ -1,10 +1,10 @@
-import type { ComponentProps } from 'react';
 import {
   DarkTheme,
   DefaultTheme,
   NavigationContainer,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ComponentProps } from 'react';
 
 import { useColors, useIsDark } from '@app/theme';
 

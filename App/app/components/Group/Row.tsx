@@ -1,6 +1,6 @@
 import { Pressable, View } from 'react-native';
-import { Switch } from 'react-native-paper';
 import type { ReactNode } from 'react';
+import { Switch } from 'react-native-paper';
 
 import { makeStyles, sizes, space, useColors } from '@app/theme';
 
