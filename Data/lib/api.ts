@@ -1,11 +1,26 @@
+import { auditRoutes } from './audit';
+import { authRoutes } from './auth';
 import { branchRoutes } from './branches';
-import { foundingRoutes } from './organisations';
+import { foundingRoutes, organisationRoutes } from './organisations';
 import { partyRoutes } from './parties';
+import {
+  inviteRoutes,
+  joiningRoutes,
+  memberRoutes,
+  resetLinkRoutes,
+} from './staff';
 
 /** Every call of the API, by name. */
 export const API = {
+  ...auditRoutes,
+  ...authRoutes,
   ...branchRoutes,
   ...foundingRoutes,
+  ...inviteRoutes,
+  ...joiningRoutes,
+  ...memberRoutes,
+  ...organisationRoutes,
+  ...resetLinkRoutes,
   ...partyRoutes,
 };
 

@@ -1,4 +1,6 @@
 export * from './api';
+export * from './audit';
+export * from './auth';
 export * from './bills';
 export * from './branches';
 export * from './core';
@@ -12,3 +14,4 @@ export * from './payments';
 export * from './pickups';
 export * from './reconciliation';
 export * from './shipments';
+export * from './staff';

@@ -78,3 +78,10 @@ export const instant = z.iso
 
 /** A yes or no in a query string. */
 export const flag = z.union([z.boolean(), z.stringbool()], 'Use true or false');
+
+export const email = text(254)
+  .toLowerCase()
+  .regex(
+    /^[^\s@]+@[^\s@.]+(\.[^\s@.]+)+$/,
+    'Enter an address such as desk@example.com',
+  );

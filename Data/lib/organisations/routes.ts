@@ -1,6 +1,10 @@
 import { defineRoutes } from '../core';
 
-import { organisationInput, organisationSchema } from './schema';
+import {
+  organisationChanges,
+  organisationInput,
+  organisationSchema,
+} from './schema';
 
 export const foundingRoutes = defineRoutes({
   createOrganisation: {
@@ -11,5 +15,23 @@ export const foundingRoutes = defineRoutes({
     body: organisationInput,
     response: organisationSchema,
     creates: true,
+  },
+});
+
+export const organisationRoutes = defineRoutes({
+  getOrganisation: {
+    method: 'GET',
+    path: '/orgs/:id',
+    summary: 'Read the organisation’s settings',
+    permission: 'readOperations',
+    response: organisationSchema,
+  },
+  updateOrganisation: {
+    method: 'PATCH',
+    path: '/orgs/:id',
+    summary: 'Change the organisation’s settings',
+    permission: 'administer',
+    body: organisationChanges,
+    response: organisationSchema,
   },
 });

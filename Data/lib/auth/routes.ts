@@ -1,0 +1,39 @@
+import { defineRoutes } from '../core';
+
+import {
+  meSchema,
+  passwordChangeInput,
+  sessionInput,
+  sessionSchema,
+} from './schema';
+
+export const authRoutes = defineRoutes({
+  createSession: {
+    method: 'POST',
+    path: '/auth/session',
+    summary: 'Exchange the one-time code of the sign-in page for a token',
+    permission: 'public',
+    body: sessionInput,
+    response: sessionSchema,
+  },
+  getMe: {
+    method: 'GET',
+    path: '/me',
+    summary: 'Read the caller, their organisation, role and pending invites',
+    permission: 'signedIn',
+    response: meSchema,
+  },
+  signOut: {
+    method: 'POST',
+    path: '/auth/signout',
+    summary: 'End this session',
+    permission: 'signedIn',
+  },
+  changePassword: {
+    method: 'POST',
+    path: '/auth/password',
+    summary: 'Change the caller’s password, and end their other sessions',
+    permission: 'signedIn',
+    body: passwordChangeInput,
+  },
+});

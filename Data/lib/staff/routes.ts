@@ -1,0 +1,95 @@
+import { z } from 'zod';
+
+import { defineRoutes, field, listQuery, pageOf, ROLES } from '../core';
+
+import {
+  inviteInput,
+  inviteSchema,
+  memberChanges,
+  memberSchema,
+} from './schema';
+
+export const memberRoutes = defineRoutes({
+  listMembers: {
+    method: 'GET',
+    path: '/members',
+    summary: 'List staff, in the order in which they joined',
+    permission: 'administer',
+    query: listQuery.extend({
+      role: field.oneOf(ROLES).optional(),
+      active: field.flag.optional(),
+    }),
+    response: pageOf(memberSchema),
+  },
+  getMember: {
+    method: 'GET',
+    path: '/members/:id',
+    summary: 'Read a member',
+    permission: 'administer',
+    response: memberSchema,
+  },
+  updateMember: {
+    method: 'PATCH',
+    path: '/members/:id',
+    summary: 'Change a member’s role, remove them or restore them',
+    permission: 'administer',
+    body: memberChanges,
+    response: memberSchema,
+  },
+});
+
+export const resetLinkRoutes = defineRoutes({
+  createResetLink: {
+    method: 'POST',
+    path: '/members/:id/reset-link',
+    summary: 'Make a one-time link that sets a member’s password',
+    permission: 'administer',
+    response: memberSchema.extend({ url: z.string() }),
+    secretAnswer: true,
+  },
+});
+
+export const inviteRoutes = defineRoutes({
+  listInvites: {
+    method: 'GET',
+    path: '/invites',
+    summary: 'List the invites that can still be used, newest first',
+    permission: 'administer',
+    query: listQuery,
+    response: pageOf(inviteSchema),
+  },
+  getInvite: {
+    method: 'GET',
+    path: '/invites/:id',
+    summary: 'Read an invite, without its secret link',
+    permission: 'administer',
+    response: inviteSchema,
+  },
+  createInvite: {
+    method: 'POST',
+    path: '/invites',
+    summary: 'Make a single-use link to join; it replaces any for that email',
+    permission: 'administer',
+    body: inviteInput,
+    response: inviteSchema.extend({ url: z.string() }),
+    creates: true,
+    secretAnswer: true,
+  },
+  revokeInvite: {
+    method: 'DELETE',
+    path: '/invites/:id',
+    summary: 'Revoke an invite',
+    permission: 'administer',
+  },
+});
+
+export const joiningRoutes = defineRoutes({
+  acceptInvite: {
+    method: 'POST',
+    path: '/invites/accept',
+    summary: 'Join the organisation of one of the caller’s pending invites',
+    permission: 'signedIn',
+    body: z.object({ inviteId: field.id }),
+    response: memberSchema,
+  },
+});
