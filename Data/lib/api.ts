@@ -2,6 +2,7 @@ import { auditRoutes } from './audit';
 import { authRoutes } from './auth';
 import { branchRoutes } from './branches';
 import { foundingRoutes, organisationRoutes } from './organisations';
+import { outstandingRoutes } from './outstanding';
 import { partyRoutes } from './parties';
 import {
   inviteRoutes,
@@ -20,8 +21,9 @@ export const API = {
   ...joiningRoutes,
   ...memberRoutes,
   ...organisationRoutes,
-  ...resetLinkRoutes,
+  ...outstandingRoutes,
   ...partyRoutes,
+  ...resetLinkRoutes,
 };
 
 export type Api = typeof API;

@@ -1,1 +1,4 @@
+export * from './ageing';
+export * from './routes';
+export * from './schema';
 export * from './terms';

@@ -1,0 +1,113 @@
+import { sql } from 'kysely';
+
+import {
+  AGEING_BUCKETS,
+  type AgeingBucket,
+  type Day,
+  dueDatesByBucket,
+  type OutstandingFilters,
+  type PartyKind,
+} from '@haulbook/data';
+
+import { exactSum, hasEveryWord, type Store } from '../../db';
+
+export const FIGURES = [...AGEING_BUCKETS, 'unallocated', 'balance'] as const;
+export type Figure = (typeof FIGURES)[number];
+
+const SIDES = {
+  CUSTOMER: { docType: 'INVOICE', direction: 'IN' },
+  VENDOR: { docType: 'VENDOR_BILL', direction: 'OUT' },
+} as const;
+
+const noDueDate = sql<Day | null>`cast(null as text)`.as('dueDate');
+const negated = (column: string) =>
+  sql<number>`-${sql.ref(column)}`.as('amount');
+
+/**
+ * Signed amounts that add up to each party's balance at the end of a day: what
+ * is open now, less all that was dated later. Those with no due date are
+ * unallocated money. For today nothing is later, so only open work is read.
+ */
+function amountsAsOf(store: Store, kind: PartyKind, asOf: Day) {
+  const openNow = store
+    .from('documents')
+    .select(['partyId', 'dueDate', 'open as amount'])
+    .where('docType', '=', SIDES[kind].docType)
+    .where('open', '>', sql.lit(0));
+  const unallocatedNow = store
+    .from('payments')
+    .select(['partyId', noDueDate, negated('unallocated')])
+    .where('direction', '=', SIDES[kind].direction)
+    .where('unallocated', '>', sql.lit(0));
+  const laterEntries = store
+    .from('ledgerEntries')
+    .leftJoin('documents', join =>
+      join
+        .onRef('documents.org', '=', 'ledgerEntries.org')
+        .onRef('documents.id', '=', 'ledgerEntries.docId'),
+    )
+    .select([
+      'ledgerEntries.partyId',
+      'documents.dueDate',
+      negated('ledgerEntries.amount'),
+    ])
+    .where('ledgerEntries.date', '>', asOf);
+  // A left join keeps SQLite from starting at the documents and reading them all.
+  const laterAllocations = store
+    .from('allocations')
+    .leftJoin('documents', join =>
+      join
+        .onRef('documents.org', '=', 'allocations.org')
+        .onRef('documents.id', '=', 'allocations.docId'),
+    )
+    .where('allocations.date', '>', asOf)
+    .select('documents.partyId')
+    .$narrowType<{ partyId: string }>();
+
+  return openNow
+    .unionAll(unallocatedNow)
+    .unionAll(laterEntries)
+    .unionAll(
+      laterAllocations.select(['documents.dueDate', 'allocations.amount']),
+    )
+    .unionAll(
+      laterAllocations.select([noDueDate, negated('allocations.amount')]),
+    );
+}
+
+/** Each party that has anything open, with its figures in hundredths. */
+export async function loadBalances(
+  store: Store,
+  { kind, asOf = store.today, partyId, q }: OutstandingFilters,
+) {
+  const dueDates = dueDatesByBucket(asOf);
+  const sumOf = (bucket: AgeingBucket) => {
+    const [first, last] = dueDates[bucket];
+    return exactSum(
+      sql`case when "dueDate" between ${first} and ${last} then amount end`,
+    ).as(bucket);
+  };
+  let sums = store.db
+    .selectFrom(amountsAsOf(store, kind, asOf).as('amounts'))
+    .select([
+      'partyId',
+      ...AGEING_BUCKETS.map(sumOf),
+      exactSum(sql`case when "dueDate" is null then -amount end`).as(
+        'unallocated',
+      ),
+      exactSum('amount').as('balance'),
+    ])
+    .groupBy('partyId');
+  if (partyId) sums = sums.where('partyId', '=', partyId);
+
+  let parties = store
+    .from('parties')
+    .innerJoin(sums.as('sums'), 'sums.partyId', 'parties.id')
+    .selectAll('sums')
+    .select(['name', 'searchName', 'active'])
+    .where('kind', '=', kind);
+  if (q) parties = parties.where(hasEveryWord('searchName', q));
+
+  const rows = await parties.execute();
+  return rows.filter(row => FIGURES.some(figure => row[figure] !== '0'));
+}

@@ -1,0 +1,1 @@
+export { listOutstanding, outstandingTotals } from './queries';
