@@ -1,4 +1,4 @@
-import Fastify, { type FastifyServerOptions } from 'fastify';
+import Fastify, { type FastifyServerOptions, LogController } from 'fastify';
 
 import { type Instant, LIMITS, notFound } from '@haulbook/data';
 
@@ -32,7 +32,7 @@ export async function buildApp({
   const app = Fastify({
     logger,
     // Addresses can hold sign-in codes and invite secrets.
-    disableRequestLogging: true,
+    logController: new LogController({ disableRequestLogging: true }),
     bodyLimit: LIMITS.bodyBytes,
     frameworkErrors: (_error, _request, reply) =>
       sendProblem(reply, notFound('Address')),

@@ -1,7 +1,12 @@
+import path from 'node:path';
+
 import envPaths from 'env-paths';
 import { z } from 'zod';
 
 import { parseOrRefuse } from '@haulbook/data';
+
+/** The same from `src/` and from the bundle in `dist/`. */
+export const WEB_APP_FOLDER = path.join(__dirname, '../../../App/dist');
 
 const wholeNumber = z.coerce.number('Use a whole number').int().min(0);
 
@@ -9,7 +14,10 @@ const settings = z.object({
   HOST: z.string().default('127.0.0.1'),
   PORT: wholeNumber.max(65_535).default(4680),
   HAULBOOK_DATA: z.string().optional(),
-  DATABASE_URL: z.string().optional(),
+  DATABASE_URL: z
+    .string()
+    .regex(/^postgres(ql)?:\/\//, 'Use a postgres:// address')
+    .optional(),
   HAULBOOK_PUBLIC_URL: z.url({ protocol: /^https?$/ }).optional(),
   HAULBOOK_RATE_LIMIT: wholeNumber.default(3000),
   HAULBOOK_REGISTRATION: z.enum(['open', 'invite']).default('open'),

@@ -21,3 +21,8 @@ export interface Database {
   isUnavailable(error: unknown): boolean;
   close(): Promise<void>;
 }
+
+export interface OpenOptions {
+  /** False opens only a database that exists and is up to date. */
+  upgrade?: boolean;
+}

@@ -1,10 +1,13 @@
+import { existsSync } from 'node:fs';
+
 import Sqlite from 'better-sqlite3';
 import { Kysely, SqliteDialect } from 'kysely';
 import { LRUCache } from 'lru-cache';
 
-import type { Database, Db } from './database';
+import type { Database, Db, OpenOptions } from './database';
 import { groupCommits } from './group-commit';
-import { migrate } from './migrate';
+import { migrate, requireCurrentSchema, schemaState } from './migrate';
+import { backupFileBeside, createPrivateFile, snapshot } from './sqlite-file';
 
 export const IN_MEMORY = ':memory:';
 
@@ -13,6 +16,7 @@ function connect(file: string) {
   connection.pragma('journal_mode = WAL');
   // The default under WAL can lose answered writes in a power cut.
   connection.pragma('synchronous = FULL');
+  connection.pragma('fullfsync = ON');
   connection.pragma('temp_store = MEMORY');
   return connection;
 }
@@ -35,15 +39,33 @@ function queryThrough(connection: Sqlite.Database): Db {
   });
 }
 
-export async function openSqlite(file: string): Promise<Database> {
+export async function openSqlite(
+  file: string,
+  { upgrade = true }: OpenOptions = {},
+): Promise<Database> {
+  if (file !== IN_MEMORY && !existsSync(file)) {
+    if (!upgrade) throw new Error(`There is no database at ${file}`);
+    createPrivateFile(file);
+  }
   const connection = connect(file);
   const writer = queryThrough(connection);
   const inTurn = groupCommits(connection);
-  await inTurn(() => migrate(writer));
+  try {
+    if (!upgrade) await requireCurrentSchema(writer);
+    const state = await schemaState(writer);
+    if (state === 'behind') {
+      await snapshot(file, backupFileBeside(file, 'before-upgrade'));
+    }
+    if (state !== 'current') await inTurn(() => migrate(writer));
+  } catch (error) {
+    connection.close();
+    throw error;
+  }
 
   // A second connection sees only what is committed. A read never waits on
   // anything but itself, so no commit of this process lands in the middle of it.
-  const reader = file === IN_MEMORY ? undefined : queryThrough(connect(file));
+  const reading = file === IN_MEMORY ? undefined : connect(file);
+  const reader = reading && queryThrough(reading);
 
   return {
     read: work => (reader ? work(reader) : inTurn(() => work(writer))),
@@ -53,8 +75,8 @@ export async function openSqlite(file: string): Promise<Database> {
       /^SQLITE_(FULL|IOERR|BUSY|CANTOPEN|READONLY|NOMEM)/.test(error.code),
     async close() {
       await inTurn(async () => {});
-      await reader?.destroy();
-      await writer.destroy();
+      reading?.close();
+      connection.close();
     },
   };
 }

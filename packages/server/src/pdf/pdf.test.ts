@@ -103,6 +103,20 @@ describe('a business document', () => {
     expect(await textOf(invoice(['A\u0000B\ud83dC\tD']))).toContain('A B C D');
   });
 
+  it('refuses more rows than it can hold in memory', async () => {
+    await expect(
+      renderDocument(invoice(Array(6001).fill('A'))),
+    ).rejects.toMatchObject({ status: 422, code: 'PDF_TOO_LONG' });
+  });
+
+  it('turns jobs away when too many are waiting, and finishes the rest', async () => {
+    const jobs = await Promise.allSettled(
+      Array.from({ length: 80 }, () => renderDocument(invoice([]))),
+    );
+    expect(jobs[0].status).toBe('fulfilled');
+    expect(jobs[79]).toMatchObject({ reason: { status: 429 } });
+  });
+
   it('wraps a long word and keeps all of it', async () => {
     const lines = (await textOf(invoice(['Q'.repeat(200)]))).match(/Q+/g) ?? [];
     expect(lines.length).toBeGreaterThan(2);

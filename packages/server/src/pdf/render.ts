@@ -3,8 +3,15 @@ import path from 'node:path';
 import { toSVG } from 'bwip-js/node';
 import Piscina from 'piscina';
 
+import { Refusal } from '@haulbook/data';
+
 import type { BusinessDocument, WaybillLabel } from './descriptions';
 import { fontFiles } from './fonts';
+
+// Typst holds the whole document in memory, at about 0.1 MB a row.
+const MOST_ROWS = 6000;
+const MOST_LABELS = 2000;
+const MOST_WAITING = 64;
 
 // One thread bounds the memory. It starts with the first job, never holds the
 // process open, and gives its memory back after a quiet spell.
@@ -13,7 +20,6 @@ const pool = new Piscina({
   workerData: { fontFiles },
   minThreads: 0,
   maxThreads: 1,
-  maxQueue: 64,
   idleTimeout: 5 * 60_000,
   atomics: 'disabled',
 });
@@ -25,6 +31,13 @@ const printable = (_key: string, value: unknown) =>
     : value;
 
 async function render(template: string, description: object) {
+  if (pool.queueSize >= MOST_WAITING) {
+    throw new Refusal(
+      429,
+      'TOO_MANY',
+      'The server is busy with other PDFs. Try again shortly',
+    );
+  }
   const pdf: Uint8Array = await pool.run({
     template,
     json: JSON.stringify(description, printable),
@@ -32,11 +45,22 @@ async function render(template: string, description: object) {
   return Buffer.from(pdf.buffer, pdf.byteOffset, pdf.byteLength);
 }
 
-export function renderDocument(document: BusinessDocument) {
+function refuseAbove(most: number, count: number, what: string) {
+  if (count <= most) return;
+  throw new Refusal(
+    422,
+    'PDF_TOO_LONG',
+    `A PDF holds at most ${most} ${what}, and this one needs ${count}`,
+  );
+}
+
+export async function renderDocument(document: BusinessDocument) {
+  refuseAbove(MOST_ROWS, document.table.rows.length, 'rows');
   return render('document.typ', document);
 }
 
-export function renderLabel(label: WaybillLabel) {
+export async function renderLabel(label: WaybillLabel) {
+  refuseAbove(MOST_LABELS, label.pieces, 'labels');
   const barcode = toSVG({ bcid: 'code128', text: label.waybill });
   return render('label.typ', { ...label, barcode });
 }

@@ -1,0 +1,53 @@
+import type { FastifyInstance } from 'fastify';
+
+import { buildApp } from '../app';
+import { type Config, WEB_APP_FOLDER } from '../config';
+import { describeStorage, openDatabase, using } from '../db/open';
+
+const GRACE_MS = 10_000;
+
+const stopSignal = () =>
+  new Promise(resolve => {
+    // Not `once`: under npm, one Ctrl+C arrives twice.
+    process.on('SIGINT', resolve).on('SIGTERM', resolve);
+  });
+
+async function listen(app: FastifyInstance, { host, port }: Config) {
+  await app.listen({ host, port }).catch((error: NodeJS.ErrnoException) => {
+    if (error.code !== 'EADDRINUSE') throw error;
+    throw new Error(`Port ${port} is in use. Stop what uses it, or set PORT.`);
+  });
+}
+
+/** Answers the requests in hand, and cuts off any that outlast the grace. */
+async function shutDown(app: FastifyInstance) {
+  const sweep = setInterval(() => app.server.closeIdleConnections(), 50);
+  const deadline = setTimeout(() => app.server.closeAllConnections(), GRACE_MS);
+  await app.close();
+  clearInterval(sweep);
+  clearTimeout(deadline);
+}
+
+export function serve(config: Config) {
+  return using(openDatabase(config), async database => {
+    const app = await buildApp({
+      database,
+      config,
+      webAppFolder: WEB_APP_FOLDER,
+      logger: { level: 'error' },
+    });
+    await listen(app, config);
+    const stopped = stopSignal();
+    console.log(
+      `Haulbook is at ${config.publicUrl ?? app.listeningOrigin}/app/\n` +
+        `Its data is in ${describeStorage(config)}`,
+    );
+    if (!config.publicUrl && ['0.0.0.0', '::'].includes(config.host)) {
+      console.warn(
+        'Set HAULBOOK_PUBLIC_URL to the address that people use. Sign-in and invites need it.',
+      );
+    }
+    await stopped;
+    await shutDown(app);
+  });
+}
