@@ -11,5 +11,6 @@ module.exports = {
   projects: [
     { ...onNode, displayName: 'data', rootDir: 'Data' },
     { ...onNode, displayName: 'server', rootDir: 'packages/server' },
+    ...require('./App/jest/projects'),
   ],
 };

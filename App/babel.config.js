@@ -1,9 +1,7 @@
-const path = require('node:path');
-
 module.exports = {
   presets: ['module:@react-native/babel-preset'],
   plugins: [
-    ['module-resolver', { alias: { '@app': path.join(__dirname, 'app') } }],
+    ['module-resolver', { cwd: __dirname, alias: { '@app': './app' } }],
     // zod uses `export * as`, which React Native's preset leaves as it is.
     '@babel/plugin-transform-export-namespace-from',
   ],

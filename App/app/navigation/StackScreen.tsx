@@ -9,6 +9,7 @@ import {
 
 import {
   EmptyState,
+  ErrorBoundary,
   type GuardProps,
   PlacementContext,
   Screen,
@@ -75,7 +76,7 @@ export function StackScreen({
   return (
     <PlacementContext value={placement}>
       {!permission || can(permission) ? (
-        children
+        <ErrorBoundary>{children}</ErrorBoundary>
       ) : (
         <Screen>
           <EmptyState

@@ -6,7 +6,12 @@ import {
 } from '@react-navigation/bottom-tabs';
 import { useNavigationState } from '@react-navigation/native';
 
-import { PlacementContext, Screen, Segments } from '@app/components';
+import {
+  ErrorBoundary,
+  PlacementContext,
+  Screen,
+  Segments,
+} from '@app/components';
 
 import { useAllowedTabs } from './access';
 import { SECTIONS, type Tab } from './registry';
@@ -73,7 +78,9 @@ function TabScreen({
   return (
     <View style={isShown ? styles.shown : styles.hidden}>
       <PlacementContext value={{ tab: { title: tab.name, switcher } }}>
-        <Section key={section} />
+        <ErrorBoundary key={section}>
+          <Section />
+        </ErrorBoundary>
       </PlacementContext>
     </View>
   );

@@ -1,6 +1,7 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { AccessibilityInfo, Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { FullWindowOverlay } from 'react-native-screens';
 
 import { makeStyles, space } from '@app/theme';
 
@@ -21,7 +22,7 @@ export function Toast({ toast }: { toast: { message: string } }) {
     return () => clearTimeout(timer);
   }, [toast]);
 
-  return (
+  const content = (
     <View role="status" style={[styles.place, { bottom }]}>
       <View style={styles.toast}>
         <Text variant="callout" style={styles.text}>
@@ -29,6 +30,14 @@ export function Toast({ toast }: { toast: { message: string } }) {
         </Text>
       </View>
     </View>
+  );
+
+  // On iOS an open form is presented above the root view.
+  if (Platform.OS !== 'ios') return content;
+  return (
+    <FullWindowOverlay unstable_accessibilityContainerViewIsModal={false}>
+      {content}
+    </FullWindowOverlay>
   );
 }
 

@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import {
   type DefaultValues,
   type FieldPath,
@@ -9,6 +9,7 @@ import {
 import { toNestErrors } from '@hookform/resolvers';
 import type { z } from 'zod';
 
+import { dialogs } from '../Dialogs/dialogs';
 import { readProblem } from '../problem';
 
 import { flattenErrors } from './errors';
@@ -44,6 +45,14 @@ export function useSchemaForm<Values extends FieldValues, Output>(
 ): SchemaForm<Values, Output> {
   const [refused, setRefused] = useState<FormStatus['failure']>();
   const saving = useRef(false);
+  const isOpen = useRef(true);
+
+  useEffect(() => {
+    isOpen.current = true;
+    return () => {
+      isOpen.current = false;
+    };
+  }, []);
 
   const form: UseFormReturn<Values, unknown, Output> = useForm<
     Values,
@@ -71,6 +80,9 @@ export function useSchemaForm<Values extends FieldValues, Output>(
       await onSubmit(values);
     } catch (thrown) {
       const { detail, errors, canRetry } = readProblem(thrown);
+      // The system's Back can close a form while it saves.
+      if (!isOpen.current)
+        return dialogs.alert({ title: 'That wasn’t saved', message: detail });
       const atFields = errors.filter(({ path }) => path);
       if (atFields.length === 0) setRefused({ message: detail, canRetry });
       atFields.forEach(({ path, message }, index) =>

@@ -1,12 +1,10 @@
-import { ScrollView } from 'react-native';
 import type { ReactNode } from 'react';
-
-import { space } from '@app/theme';
 
 import { Banner } from '../Banner/Banner';
 import type { FormStatus } from '../Form/useSchemaForm';
 import { InsetList, type ListProps } from '../ListScreen/InsetList';
-import { Frame, useBodyStyle } from '../Screen/Frame';
+import { Body } from '../Screen/Body';
+import { Frame } from '../Screen/Frame';
 import { Heading, type HeadingProps } from '../Screen/Heading';
 import { isUnsettled, Unsettled } from '../Screen/loading';
 
@@ -38,7 +36,6 @@ export function FormScreen<T>({
   list,
   children,
 }: Props<T>) {
-  const bodyStyle = useBodyStyle();
   const { failure, submit } = form;
   const fields = (
     <>
@@ -53,6 +50,7 @@ export function FormScreen<T>({
   return (
     <Frame
       {...{ title, left, footer }}
+      locked={form.isSubmitting}
       actions={[{ label: saveLabel, onPress: submit, busy: form.isSubmitting }]}
       fixed={
         (failure || pinned) && (
@@ -80,12 +78,7 @@ export function FormScreen<T>({
           }
         />
       ) : (
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={[bodyStyle, { gap: space.m }]}
-        >
-          {fields}
-        </ScrollView>
+        <Body>{fields}</Body>
       )}
     </Frame>
   );

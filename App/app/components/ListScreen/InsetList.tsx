@@ -1,10 +1,10 @@
+import { type ReactElement, type ReactNode, useRef } from 'react';
 import {
   FlatList,
   type RefreshControlProps,
   StyleSheet,
   View,
 } from 'react-native';
-import type { ReactElement, ReactNode } from 'react';
 
 import { space } from '@app/theme';
 
@@ -12,6 +12,7 @@ import type { Action, Maybe } from '../action';
 import { CardSlice, GroupNote } from '../Group/Group';
 import { GroupHeader } from '../Group/GroupHeader';
 import { useBodyStyle } from '../Screen/Frame';
+import { useRevealFocus } from '../Screen/useRevealFocus';
 
 export interface ListProps<T> {
   items: readonly T[] | undefined;
@@ -55,6 +56,10 @@ export function InsetList<T>({
   whenEmpty,
   refreshControl,
 }: Props<T>) {
+  const list = useRef<FlatList<T>>(null);
+  const reveal = useRevealFocus(offset =>
+    list.current?.scrollToOffset({ offset }),
+  );
   const hasRows = items.length > 0;
   const sectionAt = (index: number) => {
     const item = items[index];
@@ -65,6 +70,8 @@ export function InsetList<T>({
 
   return (
     <FlatList
+      ref={list}
+      {...reveal}
       data={items}
       keyExtractor={keyOf}
       renderItem={({ item, index }) => {

@@ -1,14 +1,13 @@
-import { type ReactNode, use, useEffect } from 'react';
+import { type ComponentProps, type ReactNode, use, useEffect } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { makeStyles, sizes, space } from '@app/theme';
 
 import { PlacementContext } from './placement';
-import { type BarProps, TopBar } from './TopBar';
+import { TopBar } from './TopBar';
 
-interface Props extends BarProps {
-  title?: string;
+interface Props extends ComponentProps<typeof TopBar> {
   /** Stays between the bar and the scrolling body. */
   fixed?: ReactNode;
   footer?: ReactNode;

@@ -1,9 +1,7 @@
 import { Children, type ReactNode } from 'react';
-import { ScrollView } from 'react-native';
 
-import { space } from '@app/theme';
-
-import { Frame, useBodyStyle } from './Frame';
+import { Body } from './Body';
+import { Frame } from './Frame';
 import { Heading, type HeadingProps } from './Heading';
 import { isUnsettled, Unsettled, usePullToRefresh } from './loading';
 import type { BarProps } from './TopBar';
@@ -41,18 +39,14 @@ export function Screen({
         )
       }
     >
-      <ScrollView
-        keyboardShouldPersistTaps="handled"
-        refreshControl={usePullToRefresh(state)}
-        contentContainerStyle={[useBodyStyle(), { gap: space.m }]}
-      >
+      <Body refreshControl={usePullToRefresh(state)}>
         {!pinned && heading}
         {!hasContent && isUnsettled(state) ? (
           <Unsettled state={state} />
         ) : (
           children
         )}
-      </ScrollView>
+      </Body>
     </Frame>
   );
 }

@@ -21,12 +21,13 @@ export interface BarProps {
   menu?: Maybe<Action>[];
 }
 
-export function TopBar({
-  title,
-  left,
-  actions,
-  menu,
-}: BarProps & { title?: string }) {
+interface Props extends BarProps {
+  title?: string;
+  /** Disables Cancel, while a save is under way. */
+  locked?: boolean;
+}
+
+export function TopBar({ title, locked, left, actions, menu }: Props) {
   const { leave, isModal, backTitle = 'Back', tab } = use(PlacementContext);
   const { SyncIcon } = use(ScreenSlots);
   const items = present(menu);
@@ -38,7 +39,13 @@ export function TopBar({
   const back =
     leave &&
     (isModal ? (
-      <Button kind="plain" size="action" label="Cancel" onPress={leave} />
+      <Button
+        kind="plain"
+        size="action"
+        label="Cancel"
+        disabled={locked}
+        onPress={leave}
+      />
     ) : (
       <View style={styles.back}>
         <Button

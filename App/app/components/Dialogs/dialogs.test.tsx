@@ -1,0 +1,64 @@
+import { act, render, screen, userEvent } from '@testing-library/react-native';
+
+import { Button, dialogs, KitProvider } from '..';
+
+const press = name => userEvent.press(screen.getByRole('button', { name }));
+
+const showAction = onPress =>
+  render(
+    <KitProvider>
+      <Button label="Go" onPress={onPress} />
+    </KitProvider>,
+  );
+
+test('a prompt needs an answer, and keeps it through a failure', async () => {
+  const submit = jest
+    .fn()
+    .mockRejectedValueOnce({ detail: 'Connection needed' });
+  showAction(() =>
+    dialogs.prompt({ title: 'Delivered', label: 'Receiver', submit }),
+  );
+  await press('Go');
+  expect(screen.queryByRole('button', { name: 'Go' })).toBeNull();
+
+  await press('Save');
+  expect(submit).not.toHaveBeenCalled();
+
+  await userEvent.paste(screen.getByLabelText('Receiver'), ' Gate desk ');
+  await press('Save');
+  expect(screen.getByText('Connection needed')).toBeOnTheScreen();
+
+  await press('Save');
+  expect(submit.mock.calls).toEqual([['Gate desk'], ['Gate desk']]);
+  expect(screen.getByRole('button', { name: 'Go' })).toBeEnabled();
+});
+
+test('an action that fails offers Retry', async () => {
+  const onPress = jest.fn().mockRejectedValueOnce(new Error('Timed out'));
+  showAction(onPress);
+  await press('Go');
+  expect(screen.getByText('Timed out')).toBeOnTheScreen();
+  await press('Retry');
+  expect(onPress).toHaveBeenCalledTimes(2);
+});
+
+test('a refusal is shown without Retry', async () => {
+  showAction(() =>
+    Promise.reject({ status: 403, detail: 'Not allowed for your role' }),
+  );
+  await press('Go');
+  expect(screen.getByText('Not allowed for your role')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Retry' })).toBeNull();
+  await press('OK');
+});
+
+test('an action can’t start again until it has ended', async () => {
+  let finish;
+  const onPress = jest.fn(() => new Promise(resolve => (finish = resolve)));
+  showAction(onPress);
+  await press('Go');
+  await press('Go');
+  expect(onPress).toHaveBeenCalledTimes(1);
+  await act(async () => finish());
+  expect(screen.getByRole('button', { name: 'Go' })).toBeEnabled();
+});
