@@ -60,6 +60,10 @@ module.exports = [
     rules: { '@typescript-eslint/no-explicit-any': 'error' },
   },
   {
+    files: ['*.js'],
+    languageOptions: { parserOptions: { requireConfigFile: false } },
+  },
+  {
     files: ['Data/**'],
     rules: forbid({
       regex: '^(react|@react|fastify|kysely|node:|@app/|@haulbook/)',

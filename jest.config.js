@@ -10,7 +10,15 @@ module.exports = {
   testTimeout: 60_000,
   projects: [
     { ...onNode, displayName: 'data', rootDir: 'Data' },
-    { ...onNode, displayName: 'server', rootDir: 'packages/server' },
+    {
+      ...onNode,
+      displayName: 'server',
+      rootDir: 'packages/server',
+      // These need the server that `npm run test:postgres` starts.
+      testPathIgnorePatterns: process.env.TEST_DATABASE_URL
+        ? []
+        : ['\\.postgres\\.test\\.ts$'],
+    },
     ...require('./App/jest/projects'),
   ],
 };

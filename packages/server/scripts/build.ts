@@ -7,7 +7,9 @@ import { dependencies } from '../../../package.json';
 import { fontFiles } from '../src/pdf/fonts';
 
 const source = path.join(__dirname, '../src');
-const dist = path.join(__dirname, '../dist');
+// Tests name an empty folder of their own.
+const [, , folderForTests] = process.argv;
+const dist = folderForTests ?? path.join(__dirname, '../dist');
 
 const bundledFonts: Plugin = {
   name: 'bundled-fonts',
@@ -30,7 +32,7 @@ function copyFonts() {
   }
 }
 
-rmSync(dist, { recursive: true, force: true });
+if (!folderForTests) rmSync(dist, { recursive: true, force: true });
 copyFonts();
 cpSync(path.join(source, 'pdf/typst'), path.join(dist, 'typst'), {
   recursive: true,

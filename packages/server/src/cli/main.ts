@@ -4,16 +4,62 @@ import { program } from 'commander';
 import { description, version } from '../../../../package.json';
 import { readConfig } from '../config';
 
+import { backup } from './backup';
+import { restore } from './restore';
 import { serve } from './serve';
+import { migrateToPostgres } from './to-postgres';
+import { verify } from './verify';
+
+const REPLACE_HELP =
+  'replace existing data, after setting it aside in a backup';
+
+const SETTINGS_HELP = `
+Settings come from the environment:
+  HOST, PORT           where it listens (127.0.0.1, 4680)
+  HAULBOOK_DATA        the folder for the SQLite database and for backups
+  DATABASE_URL         a PostgreSQL database, in place of SQLite
+  HAULBOOK_PUBLIC_URL  the address that people reach it at
+The rest are in docs/server.md.`;
 
 const settings = () => readConfig(process.env);
 
-program.name('haulbook').description(description).version(version);
+program
+  .name('haulbook')
+  .description(description)
+  .version(version)
+  .addHelpText('after', SETTINGS_HELP)
+  .showHelpAfterError();
 
 program
   .command('serve', { isDefault: true })
-  .description('serve the API and the app')
+  .description('serve the API and the app (the default)')
   .action(() => serve(settings()));
+
+program
+  .command('backup')
+  .description('copy all data to one file; the server may be running')
+  .argument('[file]', 'a new file (default: backups/ in the data folder)')
+  .action(file => backup(settings(), file));
+
+program
+  .command('restore')
+  .description('load a backup; stop the server first')
+  .argument('<file>', 'a file made by backup')
+  .option('--replace', REPLACE_HELP)
+  .action((file, options) => restore(settings(), file, options));
+
+program
+  .command('verify')
+  .description('recompute every stored balance and counter from the records')
+  .action(() => verify(settings()));
+
+program
+  .command('migrate-to-postgres')
+  .description(
+    'copy the SQLite database to DATABASE_URL; stop the server first',
+  )
+  .option('--replace', REPLACE_HELP)
+  .action(options => migrateToPostgres(settings(), options));
 
 program.parseAsync().catch((error: Error) => {
   console.error(error.message);

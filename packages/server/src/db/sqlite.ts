@@ -80,3 +80,18 @@ export async function openSqlite(
     },
   };
 }
+
+/** Refuses a file that this version couldn't serve. It changes nothing. */
+export async function checkBackup(file: string) {
+  if (!existsSync(file)) throw new Error(`There is no file at ${file}`);
+  const connection = new Sqlite(file, { readonly: true });
+  try {
+    const state = await schemaState(queryThrough(connection));
+    if (state === 'empty') throw new Error(`${file} is not a Haulbook backup.`);
+  } catch (error) {
+    if (!(error instanceof Sqlite.SqliteError)) throw error;
+    throw new Error(`${file} can't be read as a backup: ${error.message}`);
+  } finally {
+    connection.close();
+  }
+}
