@@ -1,6 +1,4 @@
-// Hermes has no `crypto`, and React Native's own `URL` accepts anything and reads only http(s).
-import 'react-native-get-random-values';
-import 'react-native-url-polyfill/auto';
+import './app/platform/polyfills';
 
 import { AppRegistry } from 'react-native';
 
