@@ -9,11 +9,15 @@ const root = path.join(__dirname, '..');
 const WORKSPACES = { server: 'packages/server', app: 'App' };
 const NOT_SOURCE = /^(\..*|node_modules|dist|android|ios)$/;
 
-function npm(...args) {
+function npm(folder, ...args) {
   const { status } = spawnSync(
     process.execPath,
-    [process.env.npm_execpath, ...args],
-    { cwd: root, stdio: 'inherit' },
+    [process.env.npm_execpath, ...args, '--global=false'],
+    {
+      cwd: path.join(root, folder),
+      stdio: 'inherit',
+      env: { ...process.env, HAULBOOK_SETTING_UP: '1' },
+    },
   );
   if (status !== 0) {
     console.error(`Set-up stopped, because "npm ${args.join(' ')}" failed.`);
@@ -59,12 +63,15 @@ function build(part) {
   const stamp = path.join(workspace, 'dist', '.sources');
   if (read(stamp) === fingerprint) return;
   console.log(`Building the ${part}…`);
-  npm('run', '--silent', 'build', '--workspace', workspace);
+  npm(workspace, 'run', '--silent', 'build');
   fs.writeFileSync(path.join(root, stamp), fingerprint);
 }
 
+// The install below runs this script again, as the package's `prepare` step.
+if (process.env.HAULBOOK_SETTING_UP) process.exit();
+
 if (!isInstalled()) {
   console.log('Installing dependencies. The first time takes a few minutes…');
-  npm('ci', '--include=dev', '--no-audit', '--no-fund');
+  npm('.', 'ci', '--include=dev', '--no-audit', '--no-fund');
 }
 process.argv.slice(2).forEach(build);

@@ -35,9 +35,35 @@ const overHttp = origin => ({
   },
 });
 
+export async function startServerProcess(command, settings) {
+  const child = spawn(process.execPath, [command], {
+    env: { PORT: '0', HAULBOOK_RATE_LIMIT: '0', ...settings },
+  });
+  const exited = once(child, 'close');
+  const server = {
+    output: '',
+    async stop(signal = 'SIGTERM') {
+      child.kill(signal);
+      return (await exited)[0];
+    },
+    as: ({ token }) => clientFor(overHttp(server.origin), token),
+  };
+  await new Promise((resolve, reject) => {
+    for (const stream of [child.stdout, child.stderr]) {
+      stream.on('data', text => {
+        server.output += text;
+        server.origin ??= /Haulbook is at (\S+)\/app/.exec(server.output)?.[1];
+        if (server.origin) resolve();
+      });
+    }
+    exited.then(() => reject(new Error(server.output)));
+  });
+  return server;
+}
+
 /** Builds the `haulbook` command for the tests of a file, and runs it for real. */
 export function commandForTests() {
-  const running = new Set();
+  const started = [];
   let build, scratch;
 
   beforeAll(() => {
@@ -53,13 +79,13 @@ export function commandForTests() {
     );
   });
   afterEach(() =>
-    Promise.all([...running].map(server => server.stop('SIGKILL'))),
+    Promise.all(started.splice(0).map(server => server.stop('SIGKILL'))),
   );
   afterAll(() => {
     for (const folder of [build, scratch]) rmSync(folder, { recursive: true });
   });
 
-  const commandLine = args => [path.join(build, 'haulbook.js'), ...args];
+  const command = () => path.join(build, 'haulbook.js');
   const newFolder = () => mkdtempSync(path.join(scratch, 'folder-'));
   const sqliteSettings = () => ({
     HAULBOOK_DATA: path.join(newFolder(), 'data'),
@@ -77,39 +103,15 @@ export function commandForTests() {
       new Promise(resolve => {
         execFile(
           process.execPath,
-          commandLine(args),
+          [command(), ...args],
           { env: settings },
           (error, stdout, stderr) =>
             resolve({ code: error?.code ?? 0, stdout, stderr }),
         );
       }),
     async serve(settings) {
-      const child = spawn(process.execPath, commandLine([]), {
-        env: { PORT: '0', HAULBOOK_RATE_LIMIT: '0', ...settings },
-      });
-      const exited = once(child, 'close');
-      const server = {
-        output: '',
-        async stop(signal = 'SIGTERM') {
-          running.delete(server);
-          child.kill(signal);
-          return (await exited)[0];
-        },
-        as: ({ token }) => clientFor(overHttp(server.origin), token),
-      };
-      running.add(server);
-      await new Promise((resolve, reject) => {
-        for (const stream of [child.stdout, child.stderr]) {
-          stream.on('data', text => {
-            server.output += text;
-            server.origin ??= /Haulbook is at (\S+)\/app/.exec(
-              server.output,
-            )?.[1];
-            if (server.origin) resolve();
-          });
-        }
-        exited.then(() => reject(new Error(server.output)));
-      });
+      const server = await startServerProcess(command(), settings);
+      started.push(server);
       return server;
     },
   };
