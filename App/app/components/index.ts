@@ -25,6 +25,7 @@ export { Icon, type IconName } from './Icon/Icon';
 export { IconButton } from './IconButton/IconButton';
 export { KitProvider } from './KitProvider';
 export { ListScreen, type ListScreenProps } from './ListScreen/ListScreen';
+export { Logo } from './Logo/Logo';
 export { type Option, optionsOf } from './option';
 export { PickerSheet } from './PickerSheet/PickerSheet';
 export { Pill } from './Pill/Pill';

@@ -1,7 +1,7 @@
 import { Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Icon, Text } from '@app/components';
+import { Icon, Logo, Text } from '@app/components';
 import { makeStyles, sizes, space } from '@app/theme';
 
 import { useAllowedTabs } from './access';
@@ -34,9 +34,12 @@ export function TabBar({ current, onSelect, isSidebar }: Props) {
       }
     >
       {isSidebar && (
-        <Text variant="title" style={styles.name}>
-          Haulbook
-        </Text>
+        <View style={styles.name}>
+          <Logo size={26} />
+          <Text variant="title" maxFontSizeMultiplier={1.2}>
+            Haulbook
+          </Text>
+        </View>
       )}
       <View
         role="tablist"
@@ -96,7 +99,13 @@ const useStyles = makeStyles(colors => ({
     borderColor: colors.separator,
     backgroundColor: colors.card,
   },
-  name: { paddingHorizontal: 22, paddingVertical: 18 },
+  name: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.s,
+    paddingHorizontal: 20,
+    paddingVertical: 18,
+  },
   column: { paddingHorizontal: 10 },
   sideTab: {
     minHeight: sizes.target,

@@ -94,6 +94,16 @@ export function Row({
           >
             {body}
           </Pressable>
+        ) : toggle ? (
+          // The switch is too small a target, so its label works it too.
+          <Pressable
+            accessible={false}
+            tabIndex={-1}
+            onPress={() => !disabled && toggle.onChange(!toggle.value)}
+            style={bodyStyle}
+          >
+            {body}
+          </Pressable>
         ) : (
           <View style={bodyStyle}>{body}</View>
         )}

@@ -21,8 +21,14 @@ export function PickerSheet<T>({
   onClose,
   ...list
 }: Props<T>) {
+  function close() {
+    // It reopens with an empty search field.
+    list.search?.onSearch('');
+    onClose();
+  }
+
   return (
-    <Sheet title={list.title} onClose={onClose}>
+    <Sheet title={list.title} onClose={close}>
       <ListScreen
         {...list}
         renderItem={item => (
@@ -36,7 +42,7 @@ export function PickerSheet<T>({
             chevron={false}
             onPress={() => {
               onPick(item);
-              onClose();
+              close();
             }}
           />
         )}
