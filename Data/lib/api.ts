@@ -4,6 +4,7 @@ import { branchRoutes } from './branches';
 import { foundingRoutes, organisationRoutes } from './organisations';
 import { outstandingRoutes } from './outstanding';
 import { partyRoutes } from './parties';
+import { shipmentRoutes } from './shipments';
 import {
   inviteRoutes,
   joiningRoutes,
@@ -24,6 +25,7 @@ export const API = {
   ...outstandingRoutes,
   ...partyRoutes,
   ...resetLinkRoutes,
+  ...shipmentRoutes,
 };
 
 export type Api = typeof API;

@@ -40,6 +40,8 @@ export interface ShipmentRow extends InOrganisation {
   invoiceId: string | null;
   /** The returned shipment that this one carries back. */
   returnOfId: string | null;
+  /** The booking that carries this one back, unless that was cancelled. */
+  returnId: string | null;
   /** The number of its last event. */
   eventCount: number;
   bookedOn: Day;

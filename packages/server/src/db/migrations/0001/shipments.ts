@@ -22,6 +22,7 @@ create table shipments (
   "manifestId" text,
   "invoiceId" text,
   "returnOfId" text,
+  "returnId" text,
   "eventCount" integer not null,
   "bookedOn" text not null,
   "movedAt" text not null,
@@ -41,16 +42,19 @@ create table shipments (
   foreign key (org, "sheetId") references "loadingSheets",
   foreign key (org, "manifestId") references manifests,
   foreign key (org, "invoiceId") references documents,
-  foreign key (org, "returnOfId") references shipments
+  foreign key (org, "returnOfId") references shipments,
+  foreign key (org, "returnId") references shipments
 );
 create index shipments_by_day on shipments (org, "bookedOn", serial);
 create index shipments_by_customer on shipments (org, "customerId", "bookedOn", serial);
 create index shipments_by_status on shipments (org, status, "bookedOn", serial);
 create index shipments_by_movement on shipments (org, "movedAt", serial) where status <> 'BOOKED';
+create index shipments_by_status_movement on shipments (org, status, "movedAt", serial) where status <> 'BOOKED';
 create index shipments_on_sheet on shipments (org, "sheetId") where "sheetId" is not null;
 create index shipments_on_manifest on shipments (org, "manifestId") where "manifestId" is not null;
 create index shipments_on_invoice on shipments (org, "invoiceId") where "invoiceId" is not null;
-create index shipments_returning on shipments (org, "returnOfId") where "returnOfId" is not null;
+create index shipments_unbilled on shipments (org, "bookedOn", serial)
+  where "invoiceId" is null and "returnId" is null and status in ('DELIVERED', 'RETURNED');
 create index shipments_not_invoiced on shipments (org, "customerId", serial)
   where "invoiceId" is null and status in ('BOOKED', 'DELIVERED');
 

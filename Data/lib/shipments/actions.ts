@@ -1,0 +1,74 @@
+import { can, isPositive, type Role } from '../core';
+
+import { bookingEditRefusal, issuedInvoiceOf } from './editing';
+import { whyShipmentCantMoveAlone } from './lifecycle';
+import type { Shipment } from './schema';
+import type { ShipmentStatus } from './terms';
+
+/** The actions that change a status, and the status that each leads to. */
+export const SHIPMENT_MOVES = {
+  receiveAtCounter: 'PICKED_UP',
+  found: 'AT_BRANCH',
+  sendOut: 'OUT_FOR_DELIVERY',
+  deliver: 'DELIVERED',
+  return: 'RETURNED',
+  cancel: 'CANCELLED',
+} as const satisfies Record<string, ShipmentStatus>;
+
+export type ShipmentMove = keyof typeof SHIPMENT_MOVES;
+
+type Rule = (shipment: Shipment, role: Role) => boolean;
+
+const operating =
+  (applies: (shipment: Shipment) => boolean = () => true): Rule =>
+  (shipment, role) =>
+    can(role, 'operate') && applies(shipment);
+
+const moving = (move: ShipmentMove) =>
+  operating(
+    shipment => !whyShipmentCantMoveAlone(shipment, SHIPMENT_MOVES[move]),
+  );
+
+/** In the order of a menu. */
+const ACTION_RULES = {
+  receiveAtCounter: moving('receiveAtCounter'),
+  found: moving('found'),
+  sendOut: moving('sendOut'),
+  deliver: moving('deliver'),
+  bookReturn: operating(
+    ({ status, returnId }) => status === 'RETURNED' && !returnId,
+  ),
+  schedulePickup: operating(
+    ({ status, pickupId }) => status === 'BOOKED' && !pickupId,
+  ),
+  collect: ({ toCollect }, role) =>
+    can(role, 'collect') && toCollect !== null && isPositive(toCollect),
+  failAttempt: operating(({ status }) => status === 'OUT_FOR_DELIVERY'),
+  edit: (shipment, role) => !bookingEditRefusal(shipment, 'consignee', role),
+  correctFreight: (shipment, role) =>
+    can(role, 'bill') && !bookingEditRefusal(shipment, 'freight', role),
+  note: operating(),
+  bookAgain: operating(),
+  return: moving('return'),
+  cancel: (shipment, role) =>
+    moving('cancel')(shipment, role) && !issuedInvoiceOf(shipment),
+} satisfies Record<string, Rule>;
+
+export type ShipmentAction = keyof typeof ACTION_RULES;
+
+const NEXT_STEPS: ShipmentAction[] = [
+  'receiveAtCounter',
+  'found',
+  'sendOut',
+  'deliver',
+  'bookReturn',
+];
+
+/** What this role can do with a shipment now. `main` is its next step, if it has one. */
+export function shipmentActions(shipment: Shipment, role: Role) {
+  const allowed = (Object.keys(ACTION_RULES) as ShipmentAction[]).filter(
+    action => ACTION_RULES[action](shipment, role),
+  );
+  const main = allowed.find(action => NEXT_STEPS.includes(action));
+  return { main, others: allowed.filter(action => action !== main) };
+}

@@ -1,0 +1,63 @@
+import { can, conflict, forbidden, type Role } from '../core';
+
+import type { BookingChanges } from './inputs';
+import { isFinalStatus, statusInWords } from './lifecycle';
+import type { Shipment } from './schema';
+
+export type BookingField = keyof BookingChanges;
+
+export type EditableShipment = Pick<
+  Shipment,
+  'waybill' | 'status' | 'sheetId' | 'invoice'
+>;
+
+export const issuedInvoiceOf = ({ invoice }: Pick<Shipment, 'invoice'>) =>
+  invoice?.status === 'DRAFT' ? null : invoice;
+
+/** Why this role can't change that field now, or undefined if it can. */
+export function bookingEditRefusal(
+  shipment: EditableShipment,
+  name: BookingField,
+  role: Role,
+) {
+  const { waybill, status, sheetId } = shipment;
+  const correctsFreight = name === 'freight' && can(role, 'bill');
+  if (!correctsFreight && !can(role, 'operate')) return forbidden();
+
+  const invoice = issuedInvoiceOf(shipment);
+  if (invoice && (name === 'freight' || name === 'customerId')) {
+    return conflict(
+      'SHIPMENT_INVOICED',
+      `${waybill} is on invoice ${invoice.number}. Void that to change its freight or customer`,
+    );
+  }
+  if (correctsFreight) return undefined;
+
+  const locked = (what: string) =>
+    conflict(
+      'SHIPMENT_LOCKED',
+      `${waybill} is ${statusInWords(status)}, so ${what}`,
+    );
+  if (isFinalStatus(status)) return locked('it can’t be edited');
+  if (name === 'consignee') return undefined;
+
+  const wasLoaded = status !== 'BOOKED' && status !== 'PICKED_UP';
+  if (wasLoaded && name !== 'destBranchId') {
+    return locked(
+      name === 'freight'
+        ? 'only Accounts can correct its freight'
+        : 'only its consignee and destination can change',
+    );
+  }
+  if (name !== 'destBranchId' && name !== 'originBranchId') return undefined;
+  if (status === 'IN_TRANSIT' || status === 'OUT_FOR_DELIVERY') {
+    return locked('its destination can’t change');
+  }
+  if (sheetId) {
+    return conflict(
+      'SHIPMENT_ON_SHEET',
+      `Take ${waybill} off its loading sheet before changing its route`,
+    );
+  }
+  return undefined;
+}

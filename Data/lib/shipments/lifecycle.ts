@@ -1,0 +1,108 @@
+import type { Instant } from '../core';
+
+import type { ShipmentSummary } from './schema';
+import { SHIPMENT_STATUS_LABELS, type ShipmentStatus } from './terms';
+
+/** What decides where a shipment may go next. */
+export type ShipmentPosition = Pick<
+  ShipmentSummary,
+  | 'waybill'
+  | 'status'
+  | 'short'
+  | 'sheetId'
+  | 'currentBranchId'
+  | 'destBranchId'
+>;
+
+const NEXT_STATUSES: Record<ShipmentStatus, ShipmentStatus[]> = {
+  BOOKED: ['PICKED_UP', 'CANCELLED'],
+  PICKED_UP: ['LOADED', 'CANCELLED'],
+  LOADED: ['IN_TRANSIT', 'RETURNED'],
+  IN_TRANSIT: ['AT_BRANCH', 'RETURNED'],
+  AT_BRANCH: ['LOADED', 'OUT_FOR_DELIVERY', 'RETURNED'],
+  OUT_FOR_DELIVERY: ['DELIVERED', 'RETURNED'],
+  DELIVERED: [],
+  RETURNED: [],
+  CANCELLED: [],
+};
+
+export const isFinalStatus = (status: ShipmentStatus) =>
+  NEXT_STATUSES[status].length === 0;
+
+/** For the middle of a sentence: "DEL000123 is in transit". */
+export const statusInWords = (status: ShipmentStatus) =>
+  status === 'AT_BRANCH'
+    ? 'at a branch'
+    : SHIPMENT_STATUS_LABELS[status].toLowerCase();
+
+/** The reason that the lifecycle forbids this move, or undefined. */
+export function whyShipmentCantMove(
+  shipment: ShipmentPosition,
+  to: ShipmentStatus,
+) {
+  const { waybill, status } = shipment;
+  if (status === to) return `${waybill} is already ${statusInWords(to)}`;
+  if (!NEXT_STATUSES[status].includes(to)) {
+    return `${waybill} is ${statusInWords(status)}, so it can’t be marked “${SHIPMENT_STATUS_LABELS[to]}”`;
+  }
+  if (to === 'RETURNED' && status === 'LOADED' && shipment.sheetId) {
+    return `Take ${waybill} off its loading sheet before returning it`;
+  }
+  if (to === 'RETURNED' && status === 'IN_TRANSIT' && !shipment.short) {
+    return `Receive the manifest that carries ${waybill} before returning it`;
+  }
+  if (
+    to === 'OUT_FOR_DELIVERY' &&
+    shipment.currentBranchId !== shipment.destBranchId
+  ) {
+    return `${waybill} hasn’t reached its destination branch`;
+  }
+  return undefined;
+}
+
+/** As above for one shipment alone, which can't make a sheet's or a manifest's moves. */
+export function whyShipmentCantMoveAlone(
+  shipment: ShipmentPosition,
+  to: ShipmentStatus,
+) {
+  const reason = whyShipmentCantMove(shipment, to);
+  if (reason) return reason;
+  if (to === 'LOADED') return 'Finalise a loading sheet to load a shipment';
+  if (to === 'IN_TRANSIT') return 'Dispatch a manifest to send a shipment';
+  if (to === 'AT_BRANCH' && !shipment.short) {
+    return `Receive the manifest that carries ${shipment.waybill}`;
+  }
+  return undefined;
+}
+
+/** Only a drop-off and a short shipment turn up where the records don't expect them. */
+export const moveNamesBranch = (
+  { short }: Pick<ShipmentPosition, 'short'>,
+  to: ShipmentStatus,
+) => short || to === 'PICKED_UP';
+
+const DAY_MS = 24 * 60 * 60 * 1000;
+const LONGEST_OFFLINE_MS = 30 * DAY_MS;
+
+/**
+ * When something happened: the time that the device gives, unless its clock is
+ * plainly wrong, and never before the shipment's last move.
+ */
+export function believedEventTime(
+  claimed: string | null | undefined,
+  now: Instant,
+  lastMovedAt?: Instant,
+): Instant {
+  const current = Date.parse(now);
+  const lastMove = Date.parse(lastMovedAt ?? now);
+  const earliest = Math.min(lastMove, current - LONGEST_OFFLINE_MS);
+  const given = Date.parse(claimed ?? now);
+  const time = given >= earliest && given <= current ? given : current;
+  return new Date(lastMovedAt ? Math.max(time, lastMove) : time).toISOString();
+}
+
+const STALLED_AFTER_MS = 3 * DAY_MS;
+
+/** An unfinished shipment that last moved by this time has stalled. */
+export const stalledBefore = (now: Instant): Instant =>
+  new Date(Date.parse(now) - STALLED_AFTER_MS).toISOString();

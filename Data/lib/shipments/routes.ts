@@ -1,0 +1,61 @@
+import { defineRoutes, pageOf } from '../core';
+
+import {
+  bookingChanges,
+  bookingInput,
+  shipmentEventInput,
+  shipmentListQuery,
+} from './inputs';
+import { shipmentSchema, shipmentSummarySchema } from './schema';
+
+export const shipmentRoutes = defineRoutes({
+  listShipments: {
+    method: 'GET',
+    path: '/shipments',
+    summary:
+      'List shipments, newest first; q searches waybills, customers and booking dates, best match first',
+    permission: 'readOperations',
+    query: shipmentListQuery,
+    response: pageOf(shipmentSummarySchema),
+  },
+  getShipment: {
+    method: 'GET',
+    path: '/shipments/:id',
+    summary: 'Read a shipment with its timeline',
+    permission: 'readOperations',
+    response: shipmentSchema,
+  },
+  getShipmentLabel: {
+    method: 'GET',
+    path: '/shipments/:id/label',
+    summary: 'Print the waybill label, one 4×6 in page for each piece',
+    permission: 'readOperations',
+    response: 'pdf',
+  },
+  createShipment: {
+    method: 'POST',
+    path: '/shipments',
+    summary: 'Book a shipment, and give it a waybill',
+    permission: 'operate',
+    body: bookingInput,
+    response: shipmentSchema,
+    creates: true,
+  },
+  updateShipment: {
+    method: 'PATCH',
+    path: '/shipments/:id',
+    summary: 'Edit a booking, or correct its freight',
+    permission: ['operate', 'bill'],
+    body: bookingChanges,
+    response: shipmentSchema,
+  },
+  addShipmentEvent: {
+    method: 'POST',
+    path: '/shipments/:id/events',
+    summary: 'Change a shipment’s status, or add a note to its timeline',
+    permission: 'operate',
+    body: shipmentEventInput,
+    response: shipmentSchema,
+    creates: true,
+  },
+});

@@ -1,0 +1,100 @@
+import {
+  fromGrams,
+  fromHundredths,
+  type Money,
+  type ShipmentBrief,
+  type ShipmentContact,
+  type ShipmentSummary,
+} from '@haulbook/data';
+
+import type { BranchRow, NewRow, ShipmentRow, Store } from '../../db';
+import { loadBranches } from '../branches';
+import { loadPartyNames } from '../parties';
+
+export interface Names {
+  branch(id: string): BranchRow;
+  customerName(id: string): string;
+}
+
+export async function loadNames(
+  store: Store,
+  rows: ShipmentRow[],
+): Promise<Names> {
+  return {
+    branch: await loadBranches(store),
+    customerName: await loadPartyNames(
+      store,
+      rows.map(row => row.customerId),
+    ),
+  };
+}
+
+const sharedFields = (row: NewRow<'shipments'>, names: Names) => ({
+  id: row.id,
+  waybill: row.waybill,
+  customerName: names.customerName(row.customerId),
+  originBranchId: row.originBranchId,
+  originCode: names.branch(row.originBranchId).code,
+  destBranchId: row.destBranchId,
+  destCode: names.branch(row.destBranchId).code,
+  pieces: row.pieces,
+  actualWeightKg: fromGrams(row.actualGrams),
+  chargeableWeightKg: fromGrams(row.chargeableGrams),
+  freight: fromHundredths(row.freight),
+  paymentMode: row.paymentMode,
+  status: row.status,
+  short: row.short === 1,
+  bookedOn: row.bookedOn,
+});
+
+export const toSummary = (
+  store: Store,
+  row: NewRow<'shipments'>,
+  names: Names,
+  toCollect: Money | null,
+): ShipmentSummary => ({
+  ...sharedFields(row, names),
+  orgId: store.org.id,
+  customerId: row.customerId,
+  consignor: JSON.parse(row.consignor),
+  consignee: JSON.parse(row.consignee),
+  originName: names.branch(row.originBranchId).name,
+  destName: names.branch(row.destBranchId).name,
+  currentBranchId: row.currentBranchId,
+  currentBranchName:
+    row.currentBranchId && names.branch(row.currentBranchId).name,
+  serviceType: row.serviceType,
+  declaredValue: fromHundredths(row.declaredValue),
+  packages: JSON.parse(row.packages),
+  toCollect,
+  pickupId: row.pickupId,
+  sheetId: row.sheetId,
+  manifestId: row.manifestId,
+  invoiceId: row.invoiceId,
+  returnOfId: row.returnOfId,
+  returnId: row.returnId,
+  movedAt: row.movedAt,
+  createdAt: row.createdAt,
+  updatedAt: row.updatedAt,
+});
+
+export async function describeShipments(store: Store, rows: ShipmentRow[]) {
+  if (rows.length === 0) return [];
+  const names = await loadNames(store, rows);
+  const toCollect = new Map<string, Money>();
+  return rows.map(row =>
+    toSummary(store, row, names, toCollect.get(row.id) ?? null),
+  );
+}
+
+export async function briefShipments(
+  store: Store,
+  rows: ShipmentRow[],
+): Promise<ShipmentBrief[]> {
+  if (rows.length === 0) return [];
+  const names = await loadNames(store, rows);
+  return rows.map(row => {
+    const { name, city }: ShipmentContact = JSON.parse(row.consignee);
+    return { ...sharedFields(row, names), consignee: { name, city } };
+  });
+}

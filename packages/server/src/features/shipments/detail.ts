@@ -1,0 +1,90 @@
+import type {
+  InvoiceStatus,
+  Money,
+  Shipment,
+  ShipmentEvent,
+} from '@haulbook/data';
+
+import type { NewRow, ShipmentRow, Store } from '../../db';
+
+import { loadNames, type Names, toSummary } from './describe';
+
+export const toEvent = (
+  row: NewRow<'shipmentEvents'> & { userName: string },
+  names: Names,
+): ShipmentEvent => ({
+  id: `${row.shipmentId}:${row.number}`,
+  shipmentId: row.shipmentId,
+  status: row.status,
+  branchId: row.branchId,
+  branchName: row.branchId && names.branch(row.branchId).name,
+  at: row.at,
+  userId: row.userId,
+  userName: row.userName,
+  note: row.note,
+  receiverName: row.receiverName,
+});
+
+export const eventsOf = (store: Store, shipmentId: string) =>
+  store
+    .from('shipmentEvents')
+    .innerJoin('users', 'users.id', 'shipmentEvents.userId')
+    .selectAll('shipmentEvents')
+    .select('users.name as userName')
+    .where('shipmentId', '=', shipmentId);
+
+async function follow<Link>(
+  id: string | null,
+  read: (id: string) => { executeTakeFirstOrThrow(): Promise<Link> },
+) {
+  return id ? read(id).executeTakeFirstOrThrow() : null;
+}
+
+export const invoiceOf = (store: Store, { invoiceId }: ShipmentRow) =>
+  follow(invoiceId, id =>
+    store
+      .from('documents')
+      .select(['id', 'number', 'status'])
+      .where('id', '=', id)
+      .$narrowType<{ status: InvoiceStatus }>(),
+  );
+
+async function linksOf(store: Store, row: ShipmentRow) {
+  const shipment = (id: string) =>
+    store.from('shipments').select(['id', 'waybill']).where('id', '=', id);
+  return {
+    pickup: await follow(row.pickupId, id =>
+      store
+        .from('pickups')
+        .select(['id', 'date', 'status'])
+        .where('id', '=', id),
+    ),
+    sheet: await follow(row.sheetId, id =>
+      store
+        .from('loadingSheets')
+        .select(['id', 'vehicleNo'])
+        .where('id', '=', id),
+    ),
+    manifest: await follow(row.manifestId, id =>
+      store.from('manifests').select(['id', 'number']).where('id', '=', id),
+    ),
+    invoice: await invoiceOf(store, row),
+    returnOf: await follow(row.returnOfId, shipment),
+    returnedBy: await follow(row.returnId, shipment),
+  };
+}
+
+export async function getShipment(store: Store, id: string): Promise<Shipment> {
+  const row = await store.get('shipments', id, 'Shipment');
+  const names = await loadNames(store, [row]);
+  const toCollect = new Map<string, Money>();
+  const events = await eventsOf(store, id)
+    .orderBy('at')
+    .orderBy('number')
+    .execute();
+  return {
+    ...toSummary(store, row, names, toCollect.get(id) ?? null),
+    ...(await linksOf(store, row)),
+    events: events.map(event => toEvent(event, names)),
+  };
+}

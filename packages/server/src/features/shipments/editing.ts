@@ -1,0 +1,70 @@
+import { isDeepStrictEqual } from 'node:util';
+
+import {
+  type BookingChanges,
+  bookingEditRefusal,
+  type BookingField,
+  type Shipment,
+  toHundredths,
+} from '@haulbook/data';
+
+import type { Store } from '../../db';
+import { requireActiveParty } from '../parties';
+
+import { packageColumns } from './booking';
+import { getShipment } from './detail';
+
+/** A form sends every field, so only those that differ need to be allowed. */
+function allowedChanges(
+  store: Store,
+  shipment: Shipment,
+  body: BookingChanges,
+): BookingChanges {
+  const changed = (Object.keys(body) as BookingField[]).filter(
+    name => !isDeepStrictEqual(body[name], shipment[name]),
+  );
+  const [refusal] = changed
+    .flatMap(name => bookingEditRefusal(shipment, name, store.user.role) ?? [])
+    .sort((a, b) => a.status - b.status);
+  if (refusal) throw refusal;
+  return Object.fromEntries(changed.map(name => [name, body[name]]));
+}
+
+export async function updateShipment(
+  store: Store,
+  { id, body }: { id: string; body: BookingChanges },
+) {
+  const shipment = await getShipment(store, id);
+  const changes = allowedChanges(store, shipment, body);
+  if (Object.keys(changes).length === 0) return shipment;
+
+  const { consignor, consignee, declaredValue, freight, packages, ...plain } =
+    changes;
+  const { customerId, originBranchId, destBranchId } = plain;
+  await store.getAll(
+    'branches',
+    [originBranchId, destBranchId].filter(branchId => branchId !== undefined),
+    'Branch',
+  );
+  if (customerId) {
+    await requireActiveParty(store, customerId, 'CUSTOMER', 'customerId');
+  }
+  const isAtOrigin = shipment.currentBranchId === shipment.originBranchId;
+  await store
+    .update('shipments')
+    .set({
+      ...plain,
+      ...(consignor && { consignor: JSON.stringify(consignor) }),
+      ...(consignee && { consignee: JSON.stringify(consignee) }),
+      ...(declaredValue && { declaredValue: toHundredths(declaredValue) }),
+      ...(freight && { freight: toHundredths(freight) }),
+      ...(packages && packageColumns(store, packages)),
+      // The draft that held it belongs to the old customer.
+      ...(customerId && { invoiceId: null }),
+      ...(originBranchId && isAtOrigin && { currentBranchId: originBranchId }),
+      updatedAt: store.now,
+    })
+    .where('id', '=', id)
+    .execute();
+  return getShipment(store, id);
+}

@@ -1,0 +1,92 @@
+import { type Expression, expressionBuilder, sql, type SqlBool } from 'kysely';
+
+import {
+  isFinalStatus,
+  SHIPMENT_STATUSES,
+  type ShipmentFilters,
+  stalledBefore,
+} from '@haulbook/data';
+
+import type { Store, Tables } from '../../db';
+
+export const eb = expressionBuilder<Tables, 'shipments'>();
+
+export type Condition = Expression<SqlBool>;
+
+// Statuses are literals, since a partial index isn't used for a parameter.
+const statusIn = (...statuses: string[]) =>
+  sql<SqlBool>`status in (${sql.join(statuses.map(sql.lit))})`;
+
+const touchesBranch = (store: Store, branchId: string) =>
+  eb.or([
+    eb('originBranchId', '=', branchId),
+    eb('currentBranchId', '=', branchId),
+    eb.and([
+      statusIn('IN_TRANSIT'),
+      eb.or([
+        eb('destBranchId', '=', branchId),
+        eb.exists(
+          store
+            .from('manifests')
+            .select('manifests.id')
+            .where('manifests.id', '=', sql.ref<string>('shipments.manifestId'))
+            .where(manifest =>
+              manifest.or([
+                manifest('manifests.originBranchId', '=', branchId),
+                manifest('manifests.destBranchId', '=', branchId),
+              ]),
+            ),
+        ),
+      ]),
+    ]),
+  ]);
+
+const when = <Value>(
+  value: Value | undefined,
+  build: (value: Value) => Condition,
+) => (value === undefined ? [] : [build(value)]);
+
+const whether = (wanted: boolean | undefined, ...conditions: Condition[]) =>
+  when(wanted, yes => (yes ? eb.and(conditions) : eb.not(eb.and(conditions))));
+
+const UNFINISHED = SHIPMENT_STATUSES.filter(status => !isFinalStatus(status));
+
+const conditionsOf = (store: Store, filters: ShipmentFilters) => [
+  ...when(filters.status, status => statusIn(status)),
+  ...when(filters.customerId, id => eb('customerId', '=', id)),
+  ...when(filters.branchId, id => touchesBranch(store, id)),
+  ...when(filters.originBranchId, id => eb('originBranchId', '=', id)),
+  ...when(filters.destBranchId, id => eb('destBranchId', '=', id)),
+  ...when(filters.bookedOn, day => eb('bookedOn', '=', day)),
+  ...when(filters.from, day => eb('bookedOn', '>=', day)),
+  ...when(filters.to, day => eb('bookedOn', '<=', day)),
+  ...(filters.view === 'movement' ? [sql<SqlBool>`status <> 'BOOKED'`] : []),
+  ...whether(filters.short, statusIn('IN_TRANSIT'), eb('short', '=', 1)),
+  ...whether(
+    filters.stalled,
+    statusIn(...UNFINISHED),
+    eb('movedAt', '<=', stalledBefore(store.now)),
+  ),
+  ...whether(
+    filters.uninvoiced,
+    eb('invoiceId', 'is', null),
+    eb('returnId', 'is', null),
+    statusIn('DELIVERED', 'RETURNED'),
+  ),
+  ...whether(
+    filters.awaitingPickup,
+    statusIn('BOOKED'),
+    eb('pickupId', 'is', null),
+  ),
+];
+
+/** Lists and counts both start here, so a dashboard tile equals its list. */
+export const filterShipments = (store: Store, filters: ShipmentFilters) =>
+  store.from('shipments').where(eb.and(conditionsOf(store, filters)));
+
+export async function countShipments(store: Store, filters: ShipmentFilters) {
+  const { count } = await filterShipments(store, filters)
+    .select(({ fn }) => fn.countAll().as('count'))
+    .executeTakeFirstOrThrow();
+  return Number(count);
+}

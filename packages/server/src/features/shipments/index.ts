@@ -1,0 +1,3 @@
+export { briefShipments, describeShipments } from './describe';
+export { countShipments } from './filters';
+export { movedByConflict, moveShipments, noteShipments } from './timeline';
