@@ -69,3 +69,9 @@ export function instantAt(timeZone: string, day: Day, time: string): Instant {
   // The second pass matters when the clocks change between guess and answer.
   return new Date(correct(correct(wanted))).toISOString();
 }
+
+export const timeAfter = (
+  from: Instant,
+  count: number,
+  unit: 'minute' | 'hour' | 'day',
+): Instant => dayjs.utc(from).add(count, unit).toISOString();

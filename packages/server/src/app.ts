@@ -5,6 +5,7 @@ import { type Instant, LIMITS, notFound } from '@haulbook/data';
 import type { Config } from './config';
 import type { Database } from './db';
 import { ENDPOINTS } from './features';
+import { signInPages } from './features/auth';
 import type { ServerContext } from './http';
 import { acceptEmptyJson } from './http/json-body';
 import { serveOpenApi } from './http/openapi';
@@ -33,6 +34,7 @@ export async function buildApp({
     logger,
     // Addresses can hold sign-in codes and invite secrets.
     logController: new LogController({ disableRequestLogging: true }),
+    trustProxy: config.trustedProxies,
     bodyLimit: LIMITS.bodyBytes,
     frameworkErrors: (_error, _request, reply) =>
       sendProblem(reply, notFound('Address')),
@@ -49,6 +51,7 @@ export async function buildApp({
   await addSafeguards(app, server);
   await serveOpenApi(app);
   addRoutes(app, server, ENDPOINTS);
+  await app.register(signInPages(server));
   if (webAppFolder) await serveWebApp(app, webAppFolder);
 
   app.get('/health', { config: { rateLimit: false } }, async () => {

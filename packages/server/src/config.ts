@@ -20,6 +20,7 @@ const settings = z.object({
     .optional(),
   HAULBOOK_PUBLIC_URL: z.url({ protocol: /^https?$/ }).optional(),
   HAULBOOK_RATE_LIMIT: wholeNumber.default(3000),
+  HAULBOOK_TRUST_PROXY: z.string().optional(),
   HAULBOOK_REGISTRATION: z.enum(['open', 'invite']).default('open'),
 });
 
@@ -38,6 +39,8 @@ export function readConfig(environment: Record<string, string | undefined>) {
     databaseUrl: given.DATABASE_URL,
     publicUrl: given.HAULBOOK_PUBLIC_URL?.replace(/\/+$/, ''),
     requestsPerMinute: given.HAULBOOK_RATE_LIMIT,
+    /** Addresses or ranges, with commas between, whose X-Forwarded-For is believed. */
+    trustedProxies: given.HAULBOOK_TRUST_PROXY,
     isRegistrationOpen: given.HAULBOOK_REGISTRATION === 'open',
   };
 }

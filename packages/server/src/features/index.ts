@@ -1,11 +1,17 @@
+import { auditEndpoints } from './audit/routes';
+import { authEndpoints } from './auth/routes';
 import { branchEndpoints } from './branches/routes';
 import { organisationEndpoints } from './organisations/routes';
 import { outstandingEndpoints } from './outstanding/routes';
 import { partyEndpoints } from './parties/routes';
 import { shipmentEndpoints } from './shipments/routes';
+import { staffEndpoints } from './staff/routes';
 
 export const ENDPOINTS = [
+  auditEndpoints,
+  authEndpoints,
   branchEndpoints,
+  staffEndpoints,
   organisationEndpoints,
   outstandingEndpoints,
   partyEndpoints,

@@ -12,8 +12,12 @@ export async function addSafeguards(
 ) {
   await app.register(helmet, {
     contentSecurityPolicy: {
-      // It would break a server tried over plain HTTP on an office network.
-      directives: { upgradeInsecureRequests: null },
+      directives: {
+        fontSrc: ["'self'", 'data:'],
+        styleSrc: ["'self'", "'unsafe-inline'"],
+        // It would break a server tried over plain HTTP on an office network.
+        upgradeInsecureRequests: null,
+      },
     },
   });
   await app.register(rateLimit, {

@@ -1,3 +1,4 @@
 export * from './client';
 export * from './firm';
 export * from './server';
+export * from './sign-in';

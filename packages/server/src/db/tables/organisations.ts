@@ -37,6 +37,23 @@ export interface MemberRow extends InOrganisation {
   createdAt: Instant;
 }
 
+/** Deleted once accepted, revoked or expired; the audit trail keeps its story. */
+export interface InviteRow extends InOrganisation {
+  id: string;
+  email: string;
+  role: Role;
+  secretHash: string;
+  createdBy: string;
+  /** The user who went through the link, and who alone may accept. */
+  claimedBy: string | null;
+  expiresAt: Instant;
+}
+
+/** A code that a branch gave up, which old waybills still start with. */
+export interface FormerBranchCodeRow extends InOrganisation {
+  code: string;
+}
+
 export interface BranchRow extends InOrganisation {
   id: string;
   code: string;
@@ -60,6 +77,8 @@ export interface PartyRow extends InOrganisation {
 
 export interface DirectoryTables {
   members: MemberRow;
+  invites: InviteRow;
   branches: BranchRow;
+  formerBranchCodes: FormerBranchCodeRow;
   parties: PartyRow;
 }

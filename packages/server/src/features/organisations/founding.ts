@@ -1,9 +1,11 @@
-import { conflict, type OrganisationInput } from '@haulbook/data';
+import type { OrganisationInput } from '@haulbook/data';
 
 import { newId, type OrgRow, Store } from '../../db';
-import type { Caller, ServerContext } from '../../http';
+import { type Caller, type ServerContext, writeAuditEntry } from '../../http';
 import { createBranch } from '../branches';
+import { addMember } from '../staff';
 
+import { ORGANISATION } from './audit';
 import { toOrganisation } from './queries';
 
 export const createOrganisation = (
@@ -12,18 +14,6 @@ export const createOrganisation = (
   { user }: Caller,
 ) =>
   database.write(null, async db => {
-    const membership = await db
-      .selectFrom('members')
-      .select('id')
-      .where('userId', '=', user.id)
-      .where(eb => eb('active', '=', eb.lit(1)))
-      .executeTakeFirst();
-    if (membership) {
-      throw conflict(
-        'ALREADY_A_MEMBER',
-        'You already belong to an organisation',
-      );
-    }
     const last = await db
       .selectFrom('orgs')
       .select('key')
@@ -47,14 +37,13 @@ export const createOrganisation = (
     };
     await db.insertInto('orgs').values(org).execute();
     const store = new Store(db, org, { ...user, role: 'ADMIN' }, org.createdAt);
-    await store.insert('members', {
-      id: newId(),
+    await addMember(store, {
       userId: user.id,
+      email: user.email,
       role: 'ADMIN',
-      active: 1,
-      invitedEmail: user.email,
-      createdAt: store.now,
     });
     await createBranch(store, branch);
-    return toOrganisation(org);
+    const after = toOrganisation(org);
+    await writeAuditEntry(store, 'createOrganisation', ORGANISATION, { after });
+    return after;
   });

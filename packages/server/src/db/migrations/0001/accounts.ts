@@ -14,4 +14,23 @@ create table sessions (
   "expiresAt" text not null
 );
 create index sessions_by_user on sessions ("userId");
+create index sessions_by_expiry on sessions ("expiresAt");
+
+create table tickets (
+  "secretHash" text primary key,
+  purpose text not null,
+  "userId" text not null references users,
+  challenge text,
+  "issuedBy" text references users,
+  "expiresAt" text not null
+);
+
+create table "failedSignIns" (
+  "emailHash" text not null,
+  address text not null,
+  "expiresAt" text not null
+);
+create index failures_by_email on "failedSignIns" ("emailHash");
+create index failures_by_address on "failedSignIns" (address);
+create index failures_by_expiry on "failedSignIns" ("expiresAt");
 `;

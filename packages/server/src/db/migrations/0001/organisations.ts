@@ -32,6 +32,26 @@ create table members (
   unique (org, "userId")
 );
 create unique index one_active_membership on members ("userId") where active = 1;
+create index members_by_user on members ("userId");
+
+create table invites (
+  org integer not null references orgs,
+  id text not null,
+  email text not null,
+  role text not null,
+  "secretHash" text not null unique,
+  "createdBy" text not null references users,
+  "claimedBy" text references users,
+  "expiresAt" text not null,
+  primary key (org, id)
+);
+create index invites_by_claimant on invites ("claimedBy");
+
+create table "formerBranchCodes" (
+  org integer not null references orgs,
+  code text not null,
+  primary key (org, code)
+);
 
 create table branches (
   org integer not null references orgs,

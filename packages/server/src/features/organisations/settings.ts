@@ -1,0 +1,29 @@
+import { type Api, conflict, type RouteRequest } from '@haulbook/data';
+
+import type { Store } from '../../db';
+
+import { toOrganisation } from './queries';
+
+async function checkCurrencyIsFree(store: Store) {
+  const money =
+    (await store.from('documents').select('id').limit(1).executeTakeFirst()) ??
+    (await store.from('payments').select('id').limit(1).executeTakeFirst());
+  if (money) {
+    throw conflict(
+      'CURRENCY_IN_USE',
+      `The currency can’t change, since the books already hold amounts in ${store.org.currency}`,
+    );
+  }
+}
+
+export async function updateOrganisation(
+  store: Store,
+  { body }: RouteRequest<Api['updateOrganisation']>,
+) {
+  const { org } = store;
+  if (body.currency && body.currency !== org.currency) {
+    await checkCurrencyIsFree(store);
+  }
+  await store.patchOrg(body);
+  return toOrganisation(org);
+}

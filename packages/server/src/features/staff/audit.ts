@@ -1,0 +1,15 @@
+import { auditSubject } from '../../http';
+
+import { getInvite, getMember } from './queries';
+
+export const MEMBER = auditSubject({
+  read: getMember,
+  label: member => member.name,
+  fields: ['role', 'active'],
+});
+
+export const INVITE = auditSubject({
+  read: getInvite,
+  label: invite => invite.email,
+  fields: ['role'],
+});
