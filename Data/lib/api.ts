@@ -1,9 +1,12 @@
 import { auditRoutes } from './audit';
 import { authRoutes } from './auth';
 import { branchRoutes } from './branches';
+import { loadingRoutes, sheetTickRoutes } from './loading';
+import { manifestRoutes } from './manifests';
 import { foundingRoutes, organisationRoutes } from './organisations';
 import { outstandingRoutes } from './outstanding';
 import { partyRoutes } from './parties';
+import { pickupRoutes } from './pickups';
 import { shipmentRoutes } from './shipments';
 import {
   inviteRoutes,
@@ -26,6 +29,10 @@ export const API = {
   ...partyRoutes,
   ...resetLinkRoutes,
   ...shipmentRoutes,
+  ...pickupRoutes,
+  ...loadingRoutes,
+  ...sheetTickRoutes,
+  ...manifestRoutes,
 };
 
 export type Api = typeof API;

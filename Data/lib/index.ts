@@ -4,6 +4,7 @@ export * from './auth';
 export * from './bills';
 export * from './branches';
 export * from './core';
+export * from './dock';
 export * from './invoices';
 export * from './loading';
 export * from './manifests';

@@ -1,9 +1,12 @@
 import { auditEndpoints } from './audit/routes';
 import { authEndpoints } from './auth/routes';
 import { branchEndpoints } from './branches/routes';
+import { loadingEndpoints } from './loading/routes';
+import { manifestEndpoints } from './manifests/routes';
 import { organisationEndpoints } from './organisations/routes';
 import { outstandingEndpoints } from './outstanding/routes';
 import { partyEndpoints } from './parties/routes';
+import { pickupEndpoints } from './pickups/routes';
 import { shipmentEndpoints } from './shipments/routes';
 import { staffEndpoints } from './staff/routes';
 
@@ -16,4 +19,7 @@ export const ENDPOINTS = [
   outstandingEndpoints,
   partyEndpoints,
   shipmentEndpoints,
+  pickupEndpoints,
+  loadingEndpoints,
+  manifestEndpoints,
 ].flat();

@@ -1,4 +1,5 @@
 export * from './client';
 export * from './firm';
+export * from './journeys';
 export * from './server';
 export * from './sign-in';

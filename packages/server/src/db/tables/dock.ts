@@ -19,7 +19,11 @@ export interface PickupRow extends InOrganisation {
   assignee: string;
   vendorId: string | null;
   status: PickupStatus;
+  /** The user who gave it that status. */
+  movedBy: string | null;
   failReason: string | null;
+  /** Its driver, address and customers, after `foldForSearch`. */
+  searchText: string;
   createdAt: Instant;
 }
 
@@ -38,7 +42,11 @@ export interface LoadingSheetRow extends InOrganisation {
   vehicleNo: string;
   vendorId: string | null;
   status: SheetStatus;
+  /** The user who gave it that status. */
+  movedBy: string | null;
   manifestId: string | null;
+  /** Goes up with each tick, edit and change of status. */
+  revision: number;
   createdAt: Instant;
 }
 
@@ -61,6 +69,8 @@ export interface ManifestRow extends InOrganisation {
   vendorId: string | null;
   vendorCost: Hundredths;
   status: ManifestStatus;
+  /** The user who gave it that status. */
+  movedBy: string | null;
   dispatchedAt: Instant | null;
   receivedAt: Instant | null;
   createdAt: Instant;

@@ -10,14 +10,16 @@ create table pickups (
   assignee text not null,
   "vendorId" text,
   status text not null,
+  "movedBy" text references users,
   "failReason" text,
+  "searchText" text not null,
   "createdAt" text not null,
   primary key (org, id),
   foreign key (org, "branchId") references branches,
   foreign key (org, "vendorId") references parties
 );
-create index pickups_by_status on pickups (org, status, date, id);
-create index pickups_by_day on pickups (org, date, id);
+create index pickups_by_status on pickups (org, status, date, "windowFrom", id);
+create index pickups_by_day on pickups (org, date, "windowFrom", id);
 create index pickups_by_vendor on pickups (org, "vendorId") where "vendorId" is not null;
 
 create table manifests (
@@ -32,6 +34,7 @@ create table manifests (
   "vendorId" text,
   "vendorCost" bigint not null check ("vendorCost" >= 0),
   status text not null,
+  "movedBy" text references users,
   "dispatchedAt" text,
   "receivedAt" text,
   "createdAt" text not null,
@@ -54,7 +57,9 @@ create table "loadingSheets" (
   "vehicleNo" text not null,
   "vendorId" text,
   status text not null,
+  "movedBy" text references users,
   "manifestId" text,
+  revision integer not null,
   "createdAt" text not null,
   primary key (org, id),
   unique (org, serial),

@@ -1,0 +1,72 @@
+import { z } from 'zod';
+
+import { field } from '../core';
+import { cargoSchema } from '../dock';
+import { MANIFEST_STATUSES } from '../manifests/terms';
+import { shipmentBriefSchema } from '../shipments';
+
+import { SHEET_STATUSES } from './terms';
+
+export const vehicleNumber = field.text(40);
+
+export const sheetInput = z.object({
+  branchId: field.id,
+  destBranchId: field.id,
+  vehicleNo: vehicleNumber,
+  vendorId: field.id.nullish(),
+  shipmentIds: field.ids().optional(),
+});
+
+export const sheetChanges = sheetInput.partial();
+
+export const sheetShipmentsInput = z.object({
+  shipmentIds: field.ids().min(1, 'Choose at least one shipment'),
+});
+
+export const loadingSheetSchema = cargoSchema.extend({
+  id: z.string(),
+  number: z.string(),
+  branchId: z.string(),
+  branchCode: z.string(),
+  destBranchId: z.string(),
+  destCode: z.string(),
+  vehicleNo: z.string(),
+  vendorId: z.string().nullable(),
+  vendorName: z.string().nullable(),
+  status: z.enum(SHEET_STATUSES),
+  manifestId: z.string().nullable(),
+  manifestNumber: z.string().nullable(),
+  manifestStatus: z.enum(MANIFEST_STATUSES).nullable(),
+  /** Each add or remove raises it by one, so a loader can tell when another has been at work. */
+  revision: z.int(),
+  createdAt: z.string(),
+});
+
+/** The answer to a scan, which stays this small however full the sheet is. */
+export const sheetTallySchema = loadingSheetSchema
+  .pick({
+    id: true,
+    number: true,
+    revision: true,
+    totalPackages: true,
+    totalWeightKg: true,
+  })
+  .extend({ shipmentCount: z.int() });
+
+/** A shipment with all that decides whether it can go on a sheet. */
+export const checklistItemSchema = shipmentBriefSchema.extend({
+  currentBranchId: z.string().nullable(),
+  currentBranchCode: z.string().nullable(),
+  sheetId: z.string().nullable(),
+  sheetNumber: z.string().nullable(),
+});
+
+export const checklistSchema = z.object({
+  sheet: loadingSheetSchema,
+  /** Those on the sheet and, while it is open, those that could be. */
+  items: z.array(checklistItemSchema),
+});
+
+export type LoadingSheet = z.output<typeof loadingSheetSchema>;
+export type ChecklistItem = z.output<typeof checklistItemSchema>;
+export type Checklist = z.output<typeof checklistSchema>;

@@ -1,0 +1,82 @@
+import { defineRoutes, field, listQuery, pageOf } from '../core';
+
+import {
+  manifestChanges,
+  manifestInput,
+  manifestSchema,
+  manifestSummarySchema,
+  receiptInput,
+} from './schema';
+import { MANIFEST_STATUSES } from './terms';
+
+export const manifestRoutes = defineRoutes({
+  listManifests: {
+    method: 'GET',
+    path: '/manifests',
+    summary:
+      'List manifests, newest first; q searches numbers, vehicles and vendors',
+    permission: 'readOperations',
+    query: listQuery.extend({
+      status: field.oneOf(MANIFEST_STATUSES).optional(),
+      branchId: field.id.optional().describe('Leaving from it or coming to it'),
+      originBranchId: field.id.optional(),
+      destBranchId: field.id.optional(),
+      vendorId: field.id.optional(),
+    }),
+    response: pageOf(manifestSummarySchema),
+  },
+  getManifest: {
+    method: 'GET',
+    path: '/manifests/:id',
+    summary: 'Read a manifest with its sheets and shipments',
+    permission: 'readOperations',
+    response: manifestSchema,
+  },
+  getManifestPdf: {
+    method: 'GET',
+    path: '/manifests/:id/pdf',
+    summary: 'Print a manifest',
+    permission: 'readOperations',
+    response: 'pdf',
+  },
+  createManifest: {
+    method: 'POST',
+    path: '/manifests',
+    summary: 'Draft a manifest from final sheets of one route',
+    permission: 'operate',
+    body: manifestInput,
+    response: manifestSchema,
+    creates: true,
+  },
+  updateManifest: {
+    method: 'PATCH',
+    path: '/manifests/:id',
+    summary:
+      'Edit a draft; after dispatch, change only the vehicle, vendor and cost',
+    permission: 'operate',
+    body: manifestChanges,
+    response: manifestSchema,
+  },
+  deleteManifest: {
+    method: 'DELETE',
+    path: '/manifests/:id',
+    summary: 'Delete a draft, which frees its sheets',
+    permission: 'operate',
+  },
+  dispatchManifest: {
+    method: 'POST',
+    path: '/manifests/:id/dispatch',
+    summary: 'Dispatch a manifest, which moves its shipments to IN_TRANSIT',
+    permission: 'operate',
+    response: manifestSchema,
+  },
+  receiveManifest: {
+    method: 'POST',
+    path: '/manifests/:id/receive',
+    summary:
+      'Receive a manifest: its shipments move to AT_BRANCH, apart from the short ones',
+    permission: 'operate',
+    body: receiptInput,
+    response: manifestSchema,
+  },
+});

@@ -1,0 +1,66 @@
+import { z } from 'zod';
+
+import { field, LIMITS } from '../core';
+import { cargoSchema } from '../dock';
+import { loadingSheetSchema, vehicleNumber } from '../loading';
+import { shipmentBriefSchema } from '../shipments';
+
+import { NO_SHEETS_MESSAGE } from './rules';
+import { MANIFEST_STATUSES } from './terms';
+
+export const manifestInput = z.object({
+  originBranchId: field.id,
+  destBranchId: field.id,
+  loadingSheetIds: field.ids(LIMITS.pageSize).min(1, NO_SHEETS_MESSAGE),
+  departAt: field.instant,
+  vehicleNo: vehicleNumber
+    .nullish()
+    .describe('The first sheet’s, when left out'),
+  vendorId: field.id.nullish(),
+  vendorCost: field.money,
+});
+
+export const manifestChanges = manifestInput.partial();
+
+export const receiptInput = z.object({
+  shortShipmentIds: field.ids().nullish(),
+  partlyArrived: z
+    .array(
+      z.object({ shipmentId: field.id, pieces: field.wholeNumber(1, 1e7) }),
+    )
+    .max(LIMITS.shipmentsAtOnce)
+    .nullish()
+    .describe('The pieces that did arrive, for short shipments that had some'),
+});
+
+export const manifestSummarySchema = cargoSchema.extend({
+  id: z.string(),
+  number: z.string(),
+  originBranchId: z.string(),
+  originCode: z.string(),
+  destBranchId: z.string(),
+  destCode: z.string(),
+  loadingSheetIds: z.array(z.string()),
+  departAt: z.string(),
+  vehicleNo: z.string(),
+  vendorId: z.string().nullable(),
+  vendorName: z.string().nullable(),
+  vendorCost: z.string(),
+  /** The freight of all that it carries. */
+  freight: z.string(),
+  status: z.enum(MANIFEST_STATUSES),
+  dispatchedAt: z.string().nullable(),
+  receivedAt: z.string().nullable(),
+  /** Short on receipt, even if found since. */
+  shortShipmentIds: z.array(z.string()),
+  /** Those of them that are neither found nor returned. */
+  missingShipmentIds: z.array(z.string()),
+});
+
+export const manifestSchema = manifestSummarySchema.extend({
+  sheets: z.array(loadingSheetSchema),
+  shipments: z.array(shipmentBriefSchema),
+});
+
+export type ManifestSummary = z.output<typeof manifestSummarySchema>;
+export type Manifest = z.output<typeof manifestSchema>;

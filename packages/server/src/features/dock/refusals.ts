@@ -1,0 +1,30 @@
+import { conflict } from '@haulbook/data';
+
+import type { Store } from '../../db';
+import { requireActiveParty } from '../parties';
+
+/** The 409 for the loser of a race: "MF000004 was already received by BOM dock". */
+export async function alreadyMoved(
+  store: Store,
+  { movedBy }: { movedBy: string | null },
+  code: string,
+  whatHappened: string,
+) {
+  const user = await store.db
+    .selectFrom('users')
+    .select('name')
+    .where('id', '=', movedBy)
+    .executeTakeFirst();
+  return conflict(code, whatHappened + (user ? ` by ${user.name}` : ''));
+}
+
+/** A vendor deactivated since it was chosen doesn't block other edits. */
+export async function requireVendor(
+  store: Store,
+  vendorId: string | null | undefined,
+  currentVendorId?: string | null,
+) {
+  if (vendorId && vendorId !== currentVendorId) {
+    await requireActiveParty(store, vendorId, 'VENDOR', 'vendorId');
+  }
+}

@@ -1,0 +1,112 @@
+import { partition } from 'es-toolkit';
+
+import {
+  type Api,
+  conflict,
+  EMPTY_SHEET_MESSAGE,
+  isLocalSheet,
+  NO_MONEY,
+  type RouteRequest,
+  sheetNumber,
+} from '@haulbook/data';
+
+import type { Store } from '../../db';
+import { alreadyMoved } from '../dock';
+import {
+  createManifest,
+  dispatchManifest,
+  receiveManifest,
+} from '../manifests';
+import { moveShipments, noteShipments } from '../shipments';
+
+import { requireOpenSheet } from './editing';
+import { reopenIfEmpty, unlinkFromSheet } from './members';
+import { getLoadingSheet, getSheetRow, shipmentsOnSheet } from './queries';
+
+export async function finaliseLoadingSheet(
+  store: Store,
+  { id }: { id: string },
+) {
+  const sheet = await requireOpenSheet(store, id);
+  const shipments = await shipmentsOnSheet(store, id);
+  if (shipments.length === 0) {
+    throw conflict('SHEET_EMPTY', EMPTY_SHEET_MESSAGE);
+  }
+  const event = {
+    branchId: sheet.branchId,
+    note: `On sheet ${sheetNumber(sheet.serial)}, vehicle ${sheet.vehicleNo}`,
+  };
+  const [reloaded, fresh] = partition(
+    shipments,
+    ({ status }) => status === 'LOADED',
+  );
+  await moveShipments(store, fresh, { ...event, status: 'LOADED' });
+  await noteShipments(store, reloaded, event);
+  await store.patch('loadingSheets', sheet, {
+    status: 'FINAL',
+    revision: sheet.revision + 1,
+    movedBy: store.user.id,
+  });
+  return getLoadingSheet(store, id);
+}
+
+export async function takeOffLoadingSheet(
+  store: Store,
+  { id, body }: RouteRequest<Api['takeOffLoadingSheet']>,
+) {
+  const sheet = await getSheetRow(store, id);
+  const number = sheetNumber(sheet.serial);
+  if (sheet.status === 'OPEN') {
+    throw conflict('SHEET_OPEN', `${number} is open: remove shipments instead`);
+  }
+  if (sheet.manifestId) {
+    const manifest = await store.get('manifests', sheet.manifestId, 'Manifest');
+    if (manifest.status !== 'DRAFT') {
+      throw await alreadyMoved(
+        store,
+        manifest,
+        'MANIFEST_MOVED',
+        `${number} is on ${manifest.number}, which was already ${manifest.status.toLowerCase()}`,
+      );
+    }
+  }
+  const rows = await store.getAll('shipments', body.shipmentIds, 'Shipment');
+  const stranger = rows.find(row => row.sheetId !== id);
+  if (stranger) {
+    throw conflict('NOT_ON_SHEET', `${stranger.waybill} is not on ${number}`);
+  }
+  await noteShipments(store, rows, {
+    note: `Taken off sheet ${number}`,
+    branchId: sheet.branchId,
+  });
+  await unlinkFromSheet(store, id, body.shipmentIds);
+  await reopenIfEmpty(store, sheet);
+  return getLoadingSheet(store, id);
+}
+
+/** Same-city work passes through every status, with no vehicle to wait for. */
+export async function transferLoadingSheet(
+  store: Store,
+  { id }: { id: string },
+) {
+  const sheet = await getSheetRow(store, id);
+  if (!isLocalSheet(sheet)) {
+    throw conflict(
+      'SHEET_NOT_LOCAL',
+      `${sheetNumber(sheet.serial)} goes to another branch, so it needs a manifest`,
+    );
+  }
+  if (sheet.status === 'OPEN') await finaliseLoadingSheet(store, { id });
+  const manifest = await createManifest(store, {
+    body: {
+      originBranchId: sheet.branchId,
+      destBranchId: sheet.destBranchId,
+      loadingSheetIds: [id],
+      departAt: store.now,
+      vendorCost: NO_MONEY,
+    },
+  });
+  await dispatchManifest(store, manifest);
+  await receiveManifest(store, { id: manifest.id, body: {} });
+  return getLoadingSheet(store, id);
+}

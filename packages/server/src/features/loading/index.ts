@@ -1,0 +1,2 @@
+export { releaseFromSheet } from './members';
+export { describeSheets, sheetLines } from './queries';

@@ -1,0 +1,133 @@
+import { groupBy } from 'es-toolkit';
+import { sql } from 'kysely';
+
+import {
+  type Api,
+  fromGrams,
+  type LoadingSheet,
+  type RouteRequest,
+  sheetNumber,
+} from '@haulbook/data';
+
+import { exactSum, type NewRow, page, type Store } from '../../db';
+import { loadBranches } from '../branches';
+import { cargoOfRows, LINE_COLUMNS, matchesTrip } from '../dock';
+import { loadPartyNames } from '../parties';
+
+/**
+ * The shipments that the sheets hold, or carried. The cross join makes SQLite
+ * start from the sheets' lines, where it might otherwise walk every shipment.
+ */
+export const sheetLines = (store: Store, sheetIds: string[]) =>
+  store
+    .from('sheetShipments')
+    .crossJoin('shipments')
+    .whereRef('shipments.org', '=', 'sheetShipments.org')
+    .whereRef('shipments.id', '=', 'sheetShipments.shipmentId')
+    .where('sheetShipments.sheetId', 'in', sheetIds.length ? sheetIds : ['']);
+
+export const shipmentsOnSheet = (store: Store, id: string) =>
+  sheetLines(store, [id])
+    .selectAll('shipments')
+    .orderBy('shipments.serial')
+    .execute();
+
+export async function describeSheets(
+  store: Store,
+  rows: NewRow<'loadingSheets'>[],
+): Promise<LoadingSheet[]> {
+  const lines = await sheetLines(
+    store,
+    rows.map(({ id }) => id),
+  )
+    .select([...LINE_COLUMNS, 'sheetShipments.sheetId'])
+    .orderBy('shipments.serial')
+    .execute();
+  const linesBySheet = groupBy(lines, line => line.sheetId);
+  const manifests = await store.getAll(
+    'manifests',
+    rows.flatMap(row => row.manifestId ?? []),
+    'Manifest',
+  );
+  const branch = await loadBranches(store);
+  const partyName = await loadPartyNames(
+    store,
+    rows.map(row => row.vendorId),
+  );
+
+  return rows.map(row => {
+    const manifest = manifests.find(({ id }) => id === row.manifestId);
+    return {
+      id: row.id,
+      number: sheetNumber(row.serial),
+      branchId: row.branchId,
+      branchCode: branch(row.branchId).code,
+      destBranchId: row.destBranchId,
+      destCode: branch(row.destBranchId).code,
+      vehicleNo: row.vehicleNo,
+      vendorId: row.vendorId,
+      vendorName: row.vendorId && partyName(row.vendorId),
+      status: row.status,
+      manifestId: row.manifestId,
+      manifestNumber: manifest?.number ?? null,
+      manifestStatus: manifest?.status ?? null,
+      revision: row.revision,
+      createdAt: row.createdAt,
+      ...cargoOfRows(linesBySheet[row.id] ?? []),
+    };
+  });
+}
+
+export const getSheetRow = (store: Store, id: string) =>
+  store.get('loadingSheets', id, 'Loading sheet');
+
+export async function getLoadingSheet(store: Store, id: string) {
+  const [sheet] = await describeSheets(store, [await getSheetRow(store, id)]);
+  return sheet!;
+}
+
+export async function getSheetTally(store: Store, id: string) {
+  const { serial, revision } = await getSheetRow(store, id);
+  const sums = await sheetLines(store, [id])
+    .select([
+      exactSum(sql`1`).as('shipments'),
+      exactSum('pieces').as('pieces'),
+      exactSum('actualGrams').as('grams'),
+    ])
+    .executeTakeFirstOrThrow();
+  return {
+    id,
+    number: sheetNumber(serial),
+    revision,
+    shipmentCount: Number(sums.shipments),
+    totalPackages: Number(sums.pieces),
+    totalWeightKg: fromGrams(sums.grams),
+  };
+}
+
+export async function listLoadingSheets(
+  store: Store,
+  { query }: RouteRequest<Api['listLoadingSheets']>,
+) {
+  let rows = store.from('loadingSheets').selectAll();
+  for (const column of [
+    'status',
+    'branchId',
+    'destBranchId',
+    'vendorId',
+    'manifestId',
+  ] as const) {
+    const wanted = query[column];
+    if (wanted) rows = rows.where(column, '=', wanted);
+  }
+  if (query.awaitingManifest !== undefined) {
+    // Every sheet ever sent is FINAL, so the status must not choose the index.
+    const awaiting = sql<boolean>`("manifestId" is null and status <> 'OPEN')`;
+    rows = rows.where(eb =>
+      query.awaitingManifest ? awaiting : eb.not(awaiting),
+    );
+  }
+  if (query.q) rows = rows.where(matchesTrip(store, 'LS', query.q));
+  const found = await page(rows, { serial: 'number' }, 'desc', query);
+  return { ...found, items: await describeSheets(store, found.items) };
+}

@@ -1,0 +1,174 @@
+import { isEqual } from 'es-toolkit';
+
+import {
+  type Api,
+  conflict,
+  invalid,
+  LIMITS,
+  manifestNumber,
+  type RouteRequest,
+  toHundredths,
+} from '@haulbook/data';
+
+import { type ManifestRow, newId, type Store } from '../../db';
+import { alreadyMoved, requireVendor } from '../dock';
+import { describeSheets } from '../loading';
+
+import { getManifest, sheetsOnManifests } from './queries';
+
+export const manifestMoved = (store: Store, manifest: ManifestRow) =>
+  alreadyMoved(
+    store,
+    manifest,
+    'MANIFEST_MOVED',
+    `${manifest.number} was already ${manifest.status.toLowerCase()}`,
+  );
+
+export async function requireDraft(store: Store, id: string) {
+  const manifest = await store.get('manifests', id, 'Manifest');
+  if (manifest.status !== 'DRAFT') throw await manifestMoved(store, manifest);
+  return manifest;
+}
+
+/** The sheets, once each is known to be final, free and on the manifest's route. */
+async function requireSheets(
+  store: Store,
+  manifest: Pick<ManifestRow, 'id' | 'originBranchId' | 'destBranchId'>,
+  sheetIds: string[],
+) {
+  const { originBranchId, destBranchId } = manifest;
+  const [origin, destination] = await store.getAll(
+    'branches',
+    [originBranchId, destBranchId],
+    'Branch',
+  );
+  const sheets = await describeSheets(
+    store,
+    await store.getAll('loadingSheets', sheetIds, 'Loading sheet'),
+  );
+  for (const sheet of sheets) {
+    if (sheet.status !== 'FINAL') {
+      throw conflict('SHEET_OPEN', `Finalise ${sheet.number} first`);
+    }
+    if (sheet.manifestId && sheet.manifestId !== manifest.id) {
+      throw conflict(
+        'SHEET_TAKEN',
+        `${sheet.number} is already on ${sheet.manifestNumber}`,
+      );
+    }
+    if (
+      sheet.branchId !== originBranchId ||
+      sheet.destBranchId !== destBranchId
+    ) {
+      throw invalid(
+        'loadingSheetIds',
+        `${sheet.number} goes from ${sheet.branchCode} to ${sheet.destCode}, not from ${origin?.code} to ${destination?.code}`,
+      );
+    }
+  }
+  if (sheets.flatMap(one => one.shipmentIds).length > LIMITS.shipmentsAtOnce) {
+    throw invalid(
+      'loadingSheetIds',
+      `A manifest holds at most ${LIMITS.shipmentsAtOnce} shipments`,
+    );
+  }
+  return sheets;
+}
+
+const freeSheets = (store: Store, manifestId: string) =>
+  store
+    .update('loadingSheets')
+    .set({ manifestId: null })
+    .where('manifestId', '=', manifestId)
+    .execute();
+
+const linkSheets = (store: Store, manifestId: string, sheetIds: string[]) =>
+  store
+    .update('loadingSheets')
+    .set({ manifestId })
+    .where('id', 'in', sheetIds)
+    .execute();
+
+export async function createManifest(
+  store: Store,
+  { body }: RouteRequest<Api['createManifest']>,
+) {
+  const { loadingSheetIds, ...fields } = body;
+  const id = newId();
+  await requireVendor(store, body.vendorId);
+  const [first] = await requireSheets(store, { id, ...body }, loadingSheetIds);
+  const serial = await store.takeSerial('nextManifestNo');
+  await store.insert('manifests', {
+    ...fields,
+    id,
+    serial,
+    number: manifestNumber(serial),
+    vehicleNo: body.vehicleNo ?? first!.vehicleNo,
+    vendorId: body.vendorId ?? null,
+    vendorCost: toHundredths(body.vendorCost),
+    status: 'DRAFT',
+    movedBy: store.user.id,
+    dispatchedAt: null,
+    receivedAt: null,
+    createdAt: store.now,
+  });
+  await linkSheets(store, id, loadingSheetIds);
+  return getManifest(store, id);
+}
+
+export async function updateManifest(
+  store: Store,
+  { id, body }: RouteRequest<Api['updateManifest']>,
+) {
+  const { loadingSheetIds, vehicleNo, vendorId, vendorCost, ...plan } = body;
+  const manifest = await store.get('manifests', id, 'Manifest');
+  const current = (await sheetsOnManifests(store, [id])).map(row => row.id);
+  const sheetIds = loadingSheetIds ?? current;
+  const isReplanned =
+    !isEqual({ ...manifest, ...plan }, { ...manifest }) ||
+    !isEqual(new Set(sheetIds), new Set(current));
+  if (
+    manifest.status === 'RECEIVED' ||
+    (manifest.status === 'DISPATCHED' && isReplanned)
+  ) {
+    throw await manifestMoved(store, manifest);
+  }
+
+  await requireVendor(store, vendorId, manifest.vendorId);
+  if (isReplanned)
+    await requireSheets(store, { ...manifest, ...plan }, sheetIds);
+  if (loadingSheetIds) {
+    await freeSheets(store, id);
+    await linkSheets(store, id, loadingSheetIds);
+  }
+  await store.patch('manifests', manifest, {
+    ...plan,
+    vehicleNo: vehicleNo ?? undefined,
+    vendorId,
+    vendorCost: vendorCost === undefined ? undefined : toHundredths(vendorCost),
+  });
+  return getManifest(store, id);
+}
+
+export async function deleteManifest(store: Store, { id }: { id: string }) {
+  const { number } = await requireDraft(store, id);
+  const bill = await store
+    .from('documents')
+    .select('number')
+    .where('manifestId', '=', id)
+    .where('status', '<>', 'VOID')
+    .executeTakeFirst();
+  if (bill) {
+    throw conflict(
+      'MANIFEST_BILLED',
+      `Bill ${bill.number} is for ${number}. Have Accounts void it first`,
+    );
+  }
+  await store
+    .update('documents')
+    .set({ manifestId: null })
+    .where('manifestId', '=', id)
+    .execute();
+  await freeSheets(store, id);
+  await store.deleteFrom('manifests').where('id', '=', id).execute();
+}

@@ -1,0 +1,2 @@
+export { createManifest } from './editing';
+export { dispatchManifest, receiveManifest } from './travel';

@@ -1,0 +1,122 @@
+import { groupBy } from 'es-toolkit';
+
+import {
+  type Api,
+  fromHundredths,
+  type Manifest,
+  type ManifestSummary,
+  type RouteRequest,
+  sumMoney,
+} from '@haulbook/data';
+
+import { type ManifestRow, page, type Store } from '../../db';
+import { loadBranches } from '../branches';
+import { cargoOfRows, LINE_COLUMNS, matchesTrip } from '../dock';
+import { describeSheets, sheetLines } from '../loading';
+import { loadPartyNames } from '../parties';
+import { briefShipments } from '../shipments';
+
+const idsOf = (rows: { id: string }[]) => rows.map(({ id }) => id);
+
+export async function sheetsOnManifests(store: Store, manifestIds: string[]) {
+  if (manifestIds.length === 0) return [];
+  return store
+    .from('loadingSheets')
+    .selectAll()
+    .where('manifestId', 'in', manifestIds)
+    .orderBy('manifestId')
+    .orderBy('serial')
+    .execute();
+}
+
+export const shipmentsOnSheets = (store: Store, sheets: { id: string }[]) =>
+  sheetLines(store, idsOf(sheets))
+    .selectAll('shipments')
+    .orderBy('shipments.serial')
+    .execute();
+
+async function describeManifests(
+  store: Store,
+  rows: ManifestRow[],
+): Promise<ManifestSummary[]> {
+  const sheets = await sheetsOnManifests(store, idsOf(rows));
+  const sheetsByManifest = groupBy(sheets, sheet => sheet.manifestId ?? '');
+  const lines = await sheetLines(store, idsOf(sheets))
+    .select([...LINE_COLUMNS, 'freight', 'short', 'manifestId'])
+    .select(['sheetShipments.sheetId', 'receivedShort'])
+    .orderBy('shipments.serial')
+    .execute();
+  const linesBySheet = groupBy(lines, line => line.sheetId);
+  const branch = await loadBranches(store);
+  const partyName = await loadPartyNames(
+    store,
+    rows.map(row => row.vendorId),
+  );
+
+  return rows.map(row => {
+    const loadingSheetIds = idsOf(sheetsByManifest[row.id] ?? []);
+    const own = loadingSheetIds.flatMap(id => linesBySheet[id] ?? []);
+    const short = own.filter(line => line.receivedShort);
+    return {
+      id: row.id,
+      number: row.number,
+      originBranchId: row.originBranchId,
+      originCode: branch(row.originBranchId).code,
+      destBranchId: row.destBranchId,
+      destCode: branch(row.destBranchId).code,
+      loadingSheetIds,
+      departAt: row.departAt,
+      vehicleNo: row.vehicleNo,
+      vendorId: row.vendorId,
+      vendorName: row.vendorId && partyName(row.vendorId),
+      vendorCost: fromHundredths(row.vendorCost),
+      freight: sumMoney(own.map(line => fromHundredths(line.freight))),
+      status: row.status,
+      dispatchedAt: row.dispatchedAt,
+      receivedAt: row.receivedAt,
+      shortShipmentIds: idsOf(short),
+      // One that was found, sent on and lost again is missing from that manifest.
+      missingShipmentIds: idsOf(
+        short.filter(line => line.short && line.manifestId === row.id),
+      ),
+      ...cargoOfRows(own),
+    };
+  });
+}
+
+export async function getManifest(store: Store, id: string): Promise<Manifest> {
+  const row = await store.get('manifests', id, 'Manifest');
+  const [summary] = await describeManifests(store, [row]);
+  const sheets = await sheetsOnManifests(store, [id]);
+  const shipments = await shipmentsOnSheets(store, sheets);
+  return {
+    ...summary!,
+    sheets: await describeSheets(store, sheets),
+    shipments: await briefShipments(store, shipments),
+  };
+}
+
+export async function listManifests(
+  store: Store,
+  { query }: RouteRequest<Api['listManifests']>,
+) {
+  const { branchId, q } = query;
+  let rows = store.from('manifests').selectAll();
+  for (const column of [
+    'status',
+    'originBranchId',
+    'destBranchId',
+    'vendorId',
+  ] as const) {
+    const wanted = query[column];
+    if (wanted) rows = rows.where(column, '=', wanted);
+  }
+  if (branchId) {
+    rows = rows.where(eb =>
+      eb.or({ originBranchId: branchId, destBranchId: branchId }),
+    );
+  }
+  if (q) rows = rows.where(matchesTrip(store, 'MF', q));
+  const found = await page(rows, { serial: 'number' }, 'desc', query);
+  return { ...found, items: await describeManifests(store, found.items) };
+}

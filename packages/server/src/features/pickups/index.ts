@@ -1,0 +1,2 @@
+export { countPickups } from './list';
+export { releaseFromPickup } from './members';

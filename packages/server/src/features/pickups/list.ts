@@ -1,0 +1,81 @@
+import type { ListQuery, Page, PickupFilters } from '@haulbook/data';
+
+import { hasEveryWord, page, type PickupRow, type Store } from '../../db';
+
+import { describePickups } from './queries';
+
+function filtered(store: Store, filters: PickupFilters & { q?: string }) {
+  const { status, branchId, vendorId, date, due, late, q } = filters;
+  let rows = store.from('pickups');
+  if (status) rows = rows.where('status', '=', status);
+  if (branchId) rows = rows.where('branchId', '=', branchId);
+  if (vendorId) rows = rows.where('vendorId', '=', vendorId);
+  if (date) rows = rows.where('date', '=', date);
+  for (const [wanted, comparison] of [
+    [due, '<='],
+    [late, '<'],
+  ] as const) {
+    if (wanted === undefined) continue;
+    rows = rows.where(eb => {
+      const holds = eb('status', '=', 'SCHEDULED').and(
+        'date',
+        comparison,
+        store.today,
+      );
+      return wanted ? holds : eb.not(holds);
+    });
+  }
+  if (q) rows = rows.where(hasEveryWord('searchText', q));
+  return rows;
+}
+
+export async function countPickups(store: Store, filters: PickupFilters) {
+  const { count } = await filtered(store, filters)
+    .select(eb => eb.fn.countAll().as('count'))
+    .executeTakeFirstOrThrow();
+  return Number(count);
+}
+
+const ORDER = { date: 'text', windowFrom: 'text', id: 'text' } as const;
+/** Starts a cursor that has left the scheduled pickups behind. */
+const PAST = '~';
+
+/** Work to do comes first, the most overdue on top; then the past, newest first. */
+async function pageOfPickups(
+  store: Store,
+  query: PickupFilters & ListQuery,
+): Promise<Page<PickupRow>> {
+  const rows = filtered(store, query).selectAll();
+  const isInPast = query.cursor?.startsWith(PAST);
+  const scheduled = isInPast
+    ? { items: [], nextCursor: null }
+    : await page(rows.where('status', '=', 'SCHEDULED'), ORDER, 'asc', query);
+  const onlyScheduled = query.status === 'SCHEDULED' || query.due || query.late;
+  if (scheduled.nextCursor || onlyScheduled) return scheduled;
+
+  const room = query.limit - scheduled.items.length;
+  const past = await page(
+    rows.where('status', '<>', 'SCHEDULED'),
+    ORDER,
+    'desc',
+    {
+      limit: room || 1,
+      cursor: isInPast ? query.cursor?.slice(PAST.length) : undefined,
+    },
+  );
+  if (room === 0) {
+    return { ...scheduled, nextCursor: past.items.length ? PAST : null };
+  }
+  return {
+    items: [...scheduled.items, ...past.items],
+    nextCursor: past.nextCursor && PAST + past.nextCursor,
+  };
+}
+
+export async function listPickups(
+  store: Store,
+  query: PickupFilters & ListQuery,
+) {
+  const { items, nextCursor } = await pageOfPickups(store, query);
+  return { items: await describePickups(store, items), nextCursor };
+}

@@ -1,0 +1,73 @@
+import { groupBy } from 'es-toolkit';
+
+import type { Pickup, PickupSummary } from '@haulbook/data';
+
+import type { NewRow, Store } from '../../db';
+import { loadBranches } from '../branches';
+import { cargoOfRows, LINE_COLUMNS } from '../dock';
+import { loadPartyNames } from '../parties';
+import { briefShipments } from '../shipments';
+
+const linesOf = (store: Store, pickupIds: string[]) =>
+  store
+    .from('pickupShipments')
+    .crossJoin('shipments')
+    .whereRef('shipments.org', '=', 'pickupShipments.org')
+    .whereRef('shipments.id', '=', 'pickupShipments.shipmentId')
+    .where('pickupShipments.pickupId', 'in', pickupIds)
+    .orderBy('shipments.serial');
+
+export const shipmentsOnPickup = (store: Store, id: string) =>
+  linesOf(store, [id]).selectAll('shipments').execute();
+
+export async function describePickups(
+  store: Store,
+  rows: NewRow<'pickups'>[],
+): Promise<PickupSummary[]> {
+  if (rows.length === 0) return [];
+  const lines = await linesOf(
+    store,
+    rows.map(({ id }) => id),
+  )
+    .select([...LINE_COLUMNS, 'customerId', 'missed'])
+    .select('pickupShipments.pickupId')
+    .execute();
+  const linesByPickup = groupBy(lines, line => line.pickupId);
+  const branch = await loadBranches(store);
+  const partyName = await loadPartyNames(store, [
+    ...rows.map(row => row.vendorId),
+    ...lines.map(line => line.customerId),
+  ]);
+
+  return rows.map(row => {
+    const own = linesByPickup[row.id] ?? [];
+    return {
+      id: row.id,
+      branchId: row.branchId,
+      branchCode: branch(row.branchId).code,
+      customerNames: [...new Set(own.map(line => partyName(line.customerId)))],
+      date: row.date,
+      windowFrom: row.windowFrom,
+      windowTo: row.windowTo,
+      address: row.address,
+      assignee: row.assignee,
+      vendorId: row.vendorId,
+      vendorName: row.vendorId && partyName(row.vendorId),
+      status: row.status,
+      failReason: row.failReason,
+      missedShipmentIds: own.filter(line => line.missed).map(({ id }) => id),
+      ...cargoOfRows(own),
+    };
+  });
+}
+
+export async function getPickup(store: Store, id: string): Promise<Pickup> {
+  const row = await store.get('pickups', id, 'Pickup');
+  const [summary] = await describePickups(store, [row]);
+  const shipments = await shipmentsOnPickup(store, id);
+  return {
+    ...summary!,
+    shipments: await briefShipments(store, shipments),
+    contact: shipments[0] ? JSON.parse(shipments[0].consignor) : null,
+  };
+}

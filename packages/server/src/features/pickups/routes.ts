@@ -1,0 +1,39 @@
+import { formatDate, pickupRoutes } from '@haulbook/data';
+
+import { auditSubject, implement } from '../../http';
+
+import { listPickups } from './list';
+import { getPickup } from './queries';
+import {
+  cancelPickup,
+  completePickup,
+  createPickup,
+  updatePickup,
+} from './service';
+
+export const pickupEndpoints = implement(
+  pickupRoutes,
+  {
+    listPickups: (store, { query }) => listPickups(store, query),
+    getPickup: (store, { id }) => getPickup(store, id),
+    createPickup,
+    updatePickup,
+    completePickup,
+    cancelPickup,
+  },
+  auditSubject({
+    read: getPickup,
+    label: ({ date, assignee }) => `${formatDate(date)}, ${assignee}`,
+    fields: [
+      'date',
+      'windowFrom',
+      'windowTo',
+      'address',
+      'assignee',
+      'vendorName',
+      'totalPackages',
+      'status',
+      'failReason',
+    ],
+  }),
+);
