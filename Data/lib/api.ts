@@ -1,11 +1,15 @@
 import { auditRoutes } from './audit';
 import { authRoutes } from './auth';
+import { billRoutes } from './bills';
 import { branchRoutes } from './branches';
+import { documentRoutes } from './documents';
+import { invoiceRoutes } from './invoices';
 import { loadingRoutes, sheetTickRoutes } from './loading';
 import { manifestRoutes } from './manifests';
 import { foundingRoutes, organisationRoutes } from './organisations';
 import { outstandingRoutes } from './outstanding';
 import { partyRoutes } from './parties';
+import { paymentRoutes } from './payments';
 import { pickupRoutes } from './pickups';
 import { shipmentRoutes } from './shipments';
 import {
@@ -19,14 +23,18 @@ import {
 export const API = {
   ...auditRoutes,
   ...authRoutes,
+  ...billRoutes,
   ...branchRoutes,
+  ...documentRoutes,
   ...foundingRoutes,
   ...inviteRoutes,
+  ...invoiceRoutes,
   ...joiningRoutes,
   ...memberRoutes,
   ...organisationRoutes,
   ...outstandingRoutes,
   ...partyRoutes,
+  ...paymentRoutes,
   ...resetLinkRoutes,
   ...shipmentRoutes,
   ...pickupRoutes,

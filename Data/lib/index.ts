@@ -5,6 +5,7 @@ export * from './bills';
 export * from './branches';
 export * from './core';
 export * from './dock';
+export * from './documents';
 export * from './invoices';
 export * from './loading';
 export * from './manifests';

@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { field, listQuery, pageOf } from '../core';
 import { PARTY_KINDS } from '../parties';
-import { DOC_TYPES } from '../payments';
+import { DOC_TYPES } from '../documents';
 
 import { LEDGER_KINDS } from './terms';
 

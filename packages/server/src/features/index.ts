@@ -1,11 +1,15 @@
 import { auditEndpoints } from './audit/routes';
 import { authEndpoints } from './auth/routes';
+import { billEndpoints } from './bills/routes';
 import { branchEndpoints } from './branches/routes';
+import { documentEndpoints } from './documents/routes';
+import { invoiceEndpoints } from './invoices/routes';
 import { loadingEndpoints } from './loading/routes';
 import { manifestEndpoints } from './manifests/routes';
 import { organisationEndpoints } from './organisations/routes';
 import { outstandingEndpoints } from './outstanding/routes';
 import { partyEndpoints } from './parties/routes';
+import { paymentEndpoints } from './payments/routes';
 import { pickupEndpoints } from './pickups/routes';
 import { shipmentEndpoints } from './shipments/routes';
 import { staffEndpoints } from './staff/routes';
@@ -22,4 +26,8 @@ export const ENDPOINTS = [
   pickupEndpoints,
   loadingEndpoints,
   manifestEndpoints,
+  invoiceEndpoints,
+  billEndpoints,
+  documentEndpoints,
+  paymentEndpoints,
 ].flat();

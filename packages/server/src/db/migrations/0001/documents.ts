@@ -35,14 +35,18 @@ create table documents (
   constraint void_is_unpaid check (status <> 'VOID' or paid = 0),
   constraint due_after_date check ("dueDate" >= date)
 );
-create unique index invoice_numbers on documents (org, "searchNumber") where "docType" = 'INVOICE';
+create unique index invoice_numbers on documents (org, "searchNumber")
+  where "docType" = 'INVOICE' and (opening = 0 or status <> 'VOID');
 create unique index bill_numbers on documents (org, "partyId", "searchNumber")
   where "docType" = 'VENDOR_BILL' and status <> 'VOID';
-create index documents_by_party on documents (org, "partyId", seq);
+create index documents_by_number on documents (org, "docType", "searchNumber", seq);
+create index documents_by_serial on documents (org, "docType", serial, seq) where serial is not null;
+create index documents_by_party on documents (org, "partyId", "docType", seq);
 create index documents_by_status on documents (org, "docType", status, seq);
 create index documents_by_day on documents (org, "docType", date, seq);
 create index documents_open on documents (org, "docType", "partyId", "dueDate", open) where open > 0;
-create index documents_by_manifest on documents (org, "manifestId") where "manifestId" is not null;
+create index documents_by_due_date on documents (org, "docType", "dueDate", date, seq) where open > 0;
+create index documents_by_manifest on documents (org, "manifestId", "docType", seq) where "manifestId" is not null;
 `;
 
 export const invoiceLines = `

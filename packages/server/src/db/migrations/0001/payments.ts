@@ -10,6 +10,7 @@ create table payments (
   method text not null,
   reference text not null,
   "searchReference" text not null,
+  "referenceDigits" text,
   "shipmentId" text,
   waiting integer not null,
   allocated bigint not null check (allocated >= 0),
@@ -30,6 +31,8 @@ create table payments (
 );
 create index payments_by_day on payments (org, date, seq);
 create index payments_by_party on payments (org, "partyId", date, seq);
+create index payments_by_reference on payments (org, "searchReference", seq);
+create index payments_by_digits on payments (org, "referenceDigits", seq) where "referenceDigits" is not null;
 create index payments_by_period on payments (org, "reconciliationId", date, seq);
 create index payments_by_shipment on payments (org, "shipmentId") where "shipmentId" is not null;
 create index payments_unallocated on payments (org, direction, "partyId", unallocated) where unallocated > 0;

@@ -1,0 +1,91 @@
+import { z } from 'zod';
+
+import { field } from '../core';
+import { settlementSchema } from '../payments';
+import { SHIPMENT_STATUSES } from '../shipments';
+
+import { INVOICE_STATUSES } from './terms';
+
+/** Dates left out are settled on the day of issue. */
+export const invoiceInput = z.object({
+  customerId: field.id,
+  shipmentIds: field.ids(),
+  issueDate: field.day.nullish(),
+  dueDate: field.day.nullish(),
+});
+
+export const openingInvoiceInput = z.object({
+  customerId: field.id,
+  number: field.text(40),
+  issueDate: field.day,
+  dueDate: field.day.nullish(),
+  amount: field.positiveMoney,
+});
+
+export const invoiceFilters = z.object({
+  status: field.oneOf(INVOICE_STATUSES).optional(),
+  overdue: field.flag.optional(),
+  customerId: field.id.optional(),
+  /** These two bound the issue date. */
+  from: field.day.optional(),
+  to: field.day.optional(),
+});
+
+export const invoiceSchema = z.object({
+  id: z.string(),
+  number: z.string().nullable(),
+  customerId: z.string(),
+  customerName: z.string(),
+  shipmentIds: z.array(z.string()),
+  status: z.enum(INVOICE_STATUSES),
+  /** Brought in from the firm's old books. */
+  opening: z.boolean(),
+  issueDate: z.string().nullable(),
+  dueDate: z.string().nullable(),
+  /** The day it entered the books. */
+  postedOn: z.string().nullable(),
+  taxRatePct: z.string(),
+  subtotal: z.string(),
+  tax: z.string(),
+  total: z.string(),
+  paidAmount: z.string(),
+  /** What is left to pay: nothing on a draft or a void invoice. */
+  balance: z.string(),
+  voidedAt: z.string().nullable(),
+  voidReason: z.string().nullable(),
+  createdAt: z.string(),
+});
+
+export const invoiceLineSchema = z.object({
+  shipmentId: z.string(),
+  waybill: z.string(),
+  bookedOn: z.string(),
+  route: z.string(),
+  chargeableWeightKg: z.string(),
+  amount: z.string(),
+});
+
+export const invoiceDetailSchema = invoiceSchema.extend({
+  lines: z.array(invoiceLineSchema),
+  ...settlementSchema.shape,
+});
+
+export const billableCustomerSchema = z.object({
+  id: z.string(),
+  name: z.string(),
+  shipmentCount: z.int(),
+  freight: z.string(),
+});
+
+export const billableShipmentSchema = invoiceLineSchema.extend({
+  status: z.enum(SHIPMENT_STATUSES),
+});
+
+export type InvoiceInput = z.output<typeof invoiceInput>;
+export type OpeningInvoiceInput = z.output<typeof openingInvoiceInput>;
+export type InvoiceFilters = z.output<typeof invoiceFilters>;
+export type Invoice = z.output<typeof invoiceSchema>;
+export type InvoiceLine = z.output<typeof invoiceLineSchema>;
+export type InvoiceDetail = z.output<typeof invoiceDetailSchema>;
+export type BillableCustomer = z.output<typeof billableCustomerSchema>;
+export type BillableShipment = z.output<typeof billableShipmentSchema>;

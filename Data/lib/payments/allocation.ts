@@ -1,0 +1,117 @@
+import {
+  compareMoney,
+  type Day,
+  formatMoney,
+  invalid,
+  isPositive,
+  latestDay,
+  minMoney,
+  type Money,
+  type Region,
+  subtractMoney,
+} from '../core';
+import type { OpenDocument } from '../documents';
+
+import type { AllocateInput, Allocation } from './schema';
+
+export type Allocatable = Pick<
+  OpenDocument,
+  'id' | 'docType' | 'number' | 'date' | 'dueDate' | 'seq' | 'balance'
+>;
+
+const compareDays = (a: Day, b: Day) => Number(a > b) - Number(a < b);
+
+/** By due date, then document date, then the order of issue. */
+export const oldestDocumentFirst = (a: Allocatable, b: Allocatable) =>
+  compareDays(a.dueDate, b.dueDate) ||
+  compareDays(a.date, b.date) ||
+  a.seq - b.seq;
+
+/** Fills each document in turn. What is left of the amount is an advance. */
+export function allocateOldestFirst(
+  amount: Money,
+  documents: readonly Allocatable[],
+): Allocation[] {
+  const allocations: Allocation[] = [];
+  let left = amount;
+  for (const document of [...documents].sort(oldestDocumentFirst)) {
+    const share = minMoney(left, document.balance);
+    if (!isPositive(share)) continue;
+    allocations.push({
+      docType: document.docType,
+      docId: document.id,
+      amount: share,
+    });
+    left = subtractMoney(left, share);
+  }
+  return allocations;
+}
+
+/**
+ * What a request allocates out of `available`. It refuses the first allocation
+ * that is more than its document has open, or than the payment has left.
+ */
+export function planAllocations(
+  available: Money,
+  documents: readonly Allocatable[],
+  { allocations, autoAllocate }: AllocateInput,
+  region: Region,
+): Allocation[] {
+  const byId = new Map(documents.map(document => [document.id, document]));
+  const chosen = allocations ?? [];
+  let left = available;
+  chosen.forEach(({ docId, amount }, index) => {
+    const refuse = (message: string) =>
+      invalid(`allocations.${index}.amount`, message, 'OVER_ALLOCATION');
+    const document = byId.get(docId);
+    if (!document) throw refuse('This has nothing left to pay');
+    if (compareMoney(amount, document.balance) > 0) {
+      throw refuse(
+        isPositive(document.balance)
+          ? `${document.number} has only ${formatMoney(document.balance, region)} open`
+          : `${document.number} is already paid`,
+      );
+    }
+    if (compareMoney(amount, left) > 0) {
+      throw refuse(
+        `The payment has only ${formatMoney(left, region)} left to allocate`,
+      );
+    }
+    left = subtractMoney(left, amount);
+    byId.set(docId, {
+      ...document,
+      balance: subtractMoney(document.balance, amount),
+    });
+  });
+  return autoAllocate
+    ? [...chosen, ...allocateOldestFirst(left, [...byId.values()])]
+    : chosen;
+}
+
+/**
+ * The first day on which the allocation could have stood. Dating it before a
+ * take-back would let a past day show the same money in two places.
+ */
+export const allocationDay = (days: {
+  payment: Day;
+  document: Day | null;
+  firstOpen: Day | null;
+  takeBacks: (Day | undefined)[];
+}) => latestDay(days.payment, days.document, days.firstOpen, ...days.takeBacks);
+
+/** Refusals of where the money was to go, not of the money itself. */
+export const canSaveUnallocated = (code: string) =>
+  [
+    'OVER_ALLOCATION',
+    'DOCUMENT_NOT_OPEN',
+    'OVER_COLLECTION',
+    'NOT_COLLECTABLE',
+  ].includes(code);
+
+/** The same payment as a plain advance. It needs the `bill` permission. */
+export const asUnallocatedPayment = <Body extends object>(body: Body) => ({
+  ...body,
+  allocations: [],
+  autoAllocate: false,
+  shipmentId: null,
+});

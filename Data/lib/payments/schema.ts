@@ -1,0 +1,118 @@
+import { z } from 'zod';
+
+import { field, LIMITS } from '../core';
+import { correctionInput, DOC_TYPES } from '../documents';
+
+import { DIRECTIONS, PAYMENT_METHODS } from './terms';
+
+export const allocationInput = z.object({
+  docType: field.oneOf(DOC_TYPES),
+  docId: field.id,
+  amount: field.positiveMoney,
+});
+
+/** With both, what the listed allocations leave goes to the oldest. */
+export const allocateInput = z.object({
+  allocations: z
+    .array(allocationInput)
+    .max(
+      LIMITS.allocationsAtOnce,
+      `Allocate to at most ${LIMITS.allocationsAtOnce} at once`,
+    )
+    .nullish(),
+  autoAllocate: z.boolean('Use true or false').nullish(),
+});
+
+export const paymentInput = allocateInput.extend({
+  id: field.id.nullish(),
+  direction: field.oneOf(DIRECTIONS),
+  partyId: field.id,
+  date: field.day,
+  amount: field.positiveMoney,
+  method: field.oneOf(PAYMENT_METHODS),
+  reference: field.optionalText(LIMITS.nameLength).nullish(),
+  shipmentId: field.id.nullish(),
+});
+
+export const refundInput = correctionInput.extend({
+  amount: field.positiveMoney,
+});
+
+export const paymentFilters = z.object({
+  direction: field.oneOf(DIRECTIONS).optional(),
+  partyId: field.id.optional(),
+  shipmentId: field.id.optional(),
+  method: field.oneOf(PAYMENT_METHODS).optional(),
+  from: field.day.optional(),
+  to: field.day.optional(),
+  /** Has money free to allocate, so not a receipt that waits for its invoice. */
+  unallocated: field.flag.optional(),
+  reconciled: field.flag.optional(),
+});
+
+export const paymentSchema = z.object({
+  id: z.string(),
+  direction: z.enum(DIRECTIONS),
+  partyId: z.string(),
+  partyName: z.string(),
+  date: z.string(),
+  amount: z.string(),
+  method: z.enum(PAYMENT_METHODS),
+  reference: z.string(),
+  /** What it pays now: one for each document, with take-backs deducted. */
+  allocations: z.array(
+    z.object({
+      docType: z.enum(DOC_TYPES),
+      docId: z.string(),
+      number: z.string(),
+      amount: z.string(),
+    }),
+  ),
+  refunded: z.string(),
+  unallocated: z.string(),
+  shipmentId: z.string().nullable(),
+  waybill: z.string().nullable(),
+  /** Held until that shipment's invoice is issued. */
+  waiting: z.boolean(),
+  reversedOn: z.string().nullable(),
+  reverseReason: z.string().nullable(),
+  reconciled: z.boolean(),
+  createdAt: z.string(),
+});
+
+export const paymentDetailSchema = paymentSchema.extend({
+  recordedBy: z.string(),
+  /** Everything done to it since it was recorded, oldest first. */
+  history: z.array(
+    z.object({
+      kind: z.enum(['ALLOCATION', 'TAKE_BACK', 'REFUND', 'REVERSAL']),
+      date: z.string(),
+      amount: z.string(),
+      /** The document's number, or the reason. */
+      note: z.string(),
+    }),
+  ),
+});
+
+/** How an invoice or a bill has been paid, and what else could pay it. */
+export const settlementSchema = z.object({
+  payments: z.array(
+    z.object({
+      paymentId: z.string(),
+      date: z.string(),
+      method: z.enum(PAYMENT_METHODS),
+      reference: z.string(),
+      amount: z.string(),
+    }),
+  ),
+  /** The party's money that is free to allocate. */
+  advance: z.string(),
+});
+
+export type Allocation = z.output<typeof allocationInput>;
+export type AllocateInput = z.output<typeof allocateInput>;
+export type PaymentInput = z.output<typeof paymentInput>;
+export type PaymentFilters = z.output<typeof paymentFilters>;
+export type Payment = z.output<typeof paymentSchema>;
+export type PaymentDetail = z.output<typeof paymentDetailSchema>;
+export type Settlement = z.output<typeof settlementSchema>;

@@ -1,0 +1,79 @@
+import { sql } from 'kysely';
+
+import {
+  type Api,
+  fromHundredths,
+  INVOICEABLE_STATUSES,
+  LIMITS,
+  type RouteRequest,
+} from '@haulbook/data';
+
+import { exactSum, hasEveryWord, mapPage, page, type Store } from '../../db';
+import { requireParty } from '../parties';
+
+import { LINE_COLUMNS, loadLineMaker, toInvoiceLine } from './lines';
+
+/** The literals repeat the condition of the index `shipments_not_invoiced`. */
+const billable = (store: Store) =>
+  store
+    .from('shipments')
+    .where('invoiceId', 'is', null)
+    .where(
+      'status',
+      'in',
+      INVOICEABLE_STATUSES.map(status => sql.lit(status)),
+    );
+
+export async function listBillableCustomers(
+  store: Store,
+  { query }: RouteRequest<Api['listBillableCustomers']>,
+) {
+  const theirs = billable(store).where(
+    'customerId',
+    '=',
+    sql.ref<string>('parties.id'),
+  );
+  const customers = store
+    .from('parties')
+    .select([
+      'id',
+      'name',
+      'searchName',
+      theirs.select(({ fn }) => fn.countAll().as('count')).as('count'),
+      theirs.select(exactSum('freight').as('freight')).as('freight'),
+    ])
+    .where(hasEveryWord('searchName', query.q ?? ''))
+    .where(({ exists }) => exists(theirs.select('serial')));
+  return mapPage(
+    await page(customers, { searchName: 'text', id: 'text' }, 'asc', query),
+    ({ id, name, count, freight }) => ({
+      id,
+      name,
+      shipmentCount: Number(count),
+      freight: fromHundredths(freight ?? 0),
+    }),
+  );
+}
+
+export async function listBillableShipments(
+  store: Store,
+  { query: { customerId } }: RouteRequest<Api['listBillableShipments']>,
+) {
+  await requireParty(store, customerId, 'CUSTOMER', 'customerId');
+  const { items, nextCursor } = await page(
+    billable(store)
+      .select([...LINE_COLUMNS, 'status'])
+      .where('customerId', '=', customerId),
+    { serial: 'number' },
+    'asc',
+    { limit: LIMITS.shipmentsAtOnce },
+  );
+  const toLine = await loadLineMaker(store);
+  return {
+    items: items.map(row => ({
+      ...toInvoiceLine(toLine(row)),
+      status: row.status,
+    })),
+    more: nextCursor !== null,
+  };
+}

@@ -1,0 +1,161 @@
+import {
+  type Api,
+  checkInvoiceTotal,
+  conflict,
+  fromHundredths,
+  invalid,
+  INVOICEABLE_STATUSES,
+  invoiceDates,
+  invoiceTotals,
+  type RouteRequest,
+} from '@haulbook/data';
+
+import type { ShipmentRow, Store } from '../../db';
+import {
+  blankDocument,
+  getDocument,
+  openDays,
+  type StoredDocument,
+} from '../documents';
+import { requireParty } from '../parties';
+
+import { linesOf } from './lines';
+import { getInvoice } from './queries';
+
+export async function getDraft(store: Store, id: string) {
+  const row = await getDocument(store, 'INVOICE', id);
+  if (row.status !== 'DRAFT') {
+    throw conflict(
+      'NOT_A_DRAFT',
+      `${row.number} has been issued, so it can’t change. Void it and reissue`,
+    );
+  }
+  return row;
+}
+
+export async function freeShipments(store: Store, invoiceId: string) {
+  await store
+    .update('shipments')
+    .set({ invoiceId: null })
+    .where('invoiceId', '=', invoiceId)
+    .execute();
+}
+
+async function holdShipments(store: Store, invoiceId: string, ids: string[]) {
+  if (ids.length === 0) return;
+  await store
+    .update('shipments')
+    .set({ invoiceId })
+    .where('id', 'in', ids)
+    .execute();
+}
+
+async function checkEligible(
+  store: Store,
+  draft: StoredDocument,
+  { waybill, customerId, invoiceId, status }: ShipmentRow,
+) {
+  if (customerId !== draft.partyId) {
+    throw invalid('shipmentIds', `${waybill} is another customer’s`);
+  }
+  if (invoiceId === draft.id) return;
+  if (invoiceId) {
+    const { number } = await store.get('documents', invoiceId, 'Invoice');
+    throw conflict(
+      'ALREADY_INVOICED',
+      `${waybill} is already on ${number ?? 'another draft'}`,
+    );
+  }
+  if (!INVOICEABLE_STATUSES.some(eligible => eligible === status)) {
+    throw conflict(
+      'NOT_INVOICEABLE',
+      `${waybill} can be invoiced only while booked or once delivered`,
+    );
+  }
+}
+
+/** Checks a draft as it is about to be saved, with all the shipments it will hold. */
+async function checkDraft(store: Store, draft: StoredDocument, ids: string[]) {
+  const { creditDays } = await requireParty(
+    store,
+    draft.partyId,
+    'CUSTOMER',
+    'customerId',
+  );
+  const dates = { issueDate: draft.date, dueDate: draft.dueDate };
+  invoiceDates(dates, creditDays, openDays(store));
+  const shipments = await store.getAll('shipments', ids, 'Shipment');
+  for (const shipment of shipments) await checkEligible(store, draft, shipment);
+  const freights = shipments.map(row => fromHundredths(row.freight));
+  checkInvoiceTotal(invoiceTotals(freights, store.org.taxRatePct).total);
+}
+
+export async function createInvoice(
+  store: Store,
+  { body }: RouteRequest<Api['createInvoice']>,
+) {
+  const draft = {
+    ...(await blankDocument(store, 'INVOICE', body.customerId)),
+    date: body.issueDate ?? null,
+    dueDate: body.dueDate ?? null,
+  };
+  await checkDraft(store, draft, body.shipmentIds);
+  await store.insert('documents', draft);
+  await holdShipments(store, draft.id, body.shipmentIds);
+  return getInvoice(store, draft.id);
+}
+
+export async function updateInvoice(
+  store: Store,
+  { id, body }: RouteRequest<Api['updateInvoice']>,
+) {
+  const draft = await getDraft(store, id);
+  const {
+    customerId: partyId = draft.partyId,
+    issueDate: date = draft.date,
+    dueDate = draft.dueDate,
+    shipmentIds = (await linesOf(store, draft)).map(line => line.shipmentId),
+  } = body;
+  await checkDraft(store, { ...draft, partyId, date, dueDate }, shipmentIds);
+  await store.patch('documents', draft, { partyId, date, dueDate });
+  await freeShipments(store, id);
+  await holdShipments(store, id, shipmentIds);
+  return getInvoice(store, id);
+}
+
+export async function deleteInvoice(store: Store, { id }: { id: string }) {
+  await getDraft(store, id);
+  await freeShipments(store, id);
+  await store.deleteFrom('documents').where('id', '=', id).execute();
+}
+
+export async function reissueInvoice(store: Store, { id }: { id: string }) {
+  const voided = await getDocument(store, 'INVOICE', id);
+  if (voided.status !== 'VOID') {
+    throw conflict('NOT_VOID', 'Only a void invoice can be reissued');
+  }
+  const lines = await linesOf(store, voided);
+  const shipments = await store.getAll(
+    'shipments',
+    lines.map(line => line.shipmentId),
+    'Shipment',
+  );
+  const free = shipments.filter(
+    ({ invoiceId, customerId, status }) =>
+      !invoiceId && customerId === voided.partyId && status !== 'CANCELLED',
+  );
+  if (free.length === 0) {
+    throw conflict(
+      'NOTHING_TO_REISSUE',
+      `${voided.number} has no shipments left to invoice`,
+    );
+  }
+  const draft = await blankDocument(store, 'INVOICE', voided.partyId);
+  await store.insert('documents', draft);
+  await holdShipments(
+    store,
+    draft.id,
+    free.map(shipment => shipment.id),
+  );
+  return getInvoice(store, draft.id);
+}

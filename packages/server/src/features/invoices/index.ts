@@ -1,0 +1,2 @@
+export { checkInvoiceNumbering } from './numbering';
+export { countInvoices, listInvoices } from './queries';

@@ -1,0 +1,57 @@
+import { sql } from 'kysely';
+
+import { conflict, foldForSearch, seriesWillReach } from '@haulbook/data';
+
+import type { Store } from '../../db';
+import { startsWith } from '../documents';
+
+/** A void opening invoice gives its number up, so that it can be entered again. */
+const numbersInUse = (store: Store) =>
+  store
+    .from('documents')
+    .select('number')
+    .$narrowType<{ number: string }>()
+    .where('docType', '=', 'INVOICE')
+    .where(eb => eb('opening', '=', 0).or('status', '<>', 'VOID'));
+
+export async function checkNumberIsFree(store: Store, number: string) {
+  const taken = await numbersInUse(store)
+    .where('searchNumber', '=', foldForSearch(number))
+    .executeTakeFirst();
+  if (taken) {
+    throw conflict('NUMBER_TAKEN', `Invoice ${taken.number} already exists`);
+  }
+}
+
+/** Refuses a prefix and next number that would ever repeat an invoice's number. */
+export async function checkInvoiceNumbering(
+  store: Store,
+  invoicePrefix: string,
+  nextInvoiceNo: number,
+) {
+  const next = foldForSearch(`${invoicePrefix}${nextInvoiceNo}`);
+  const length = [...next].length;
+  const later = await numbersInUse(store)
+    .where(startsWith('searchNumber', foldForSearch(invoicePrefix)))
+    .where(eb =>
+      eb(sql`length("searchNumber")`, '>', length).or(
+        eb(sql`length("searchNumber")`, '=', length).and(
+          'searchNumber',
+          '>=',
+          next,
+        ),
+      ),
+    )
+    .orderBy(sql`length("searchNumber")`, 'desc')
+    .orderBy('searchNumber', 'desc')
+    .execute();
+  const highest = later.find(({ number }) =>
+    seriesWillReach(number, { invoicePrefix, nextInvoiceNo }),
+  );
+  if (highest) {
+    throw conflict(
+      'NUMBER_WOULD_REPEAT',
+      `Invoice ${highest.number} already exists. Start after it, or use another prefix`,
+    );
+  }
+}

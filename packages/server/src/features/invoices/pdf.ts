@@ -1,0 +1,109 @@
+import {
+  formatDate,
+  formatMoney,
+  formatNumber,
+  formatWeight,
+  type InvoiceDetail,
+} from '@haulbook/data';
+
+import type { Store } from '../../db';
+import type { FileAnswer } from '../../http';
+import { type BusinessDocument, renderDocument } from '../../pdf';
+
+import {
+  frozenLetterheads,
+  type Letterheads,
+  letterheads,
+} from './letterheads';
+import { getInvoice } from './queries';
+
+const taxIdLine = (taxId: string | null) => taxId && `Tax ID: ${taxId}`;
+
+/** It leaves payments out, so that an invoice prints the same for ever. */
+function layOut(
+  invoice: InvoiceDetail,
+  { firm, customer, country }: Letterheads,
+  currency: string,
+): BusinessDocument {
+  const { status, issueDate, dueDate, lines, opening } = invoice;
+  const region = { country, currency };
+  const taxRate = formatNumber(invoice.taxRatePct, country);
+  const beforeTotal = [
+    { label: 'Subtotal', value: formatMoney(invoice.subtotal, region) },
+    { label: `Tax at ${taxRate}%`, value: formatMoney(invoice.tax, region) },
+  ];
+  return {
+    letterhead: {
+      name: firm.name,
+      lines: [firm.address, taxIdLine(firm.taxId)],
+    },
+    title: opening ? 'Opening invoice' : 'Invoice',
+    number: invoice.number,
+    mark: status === 'DRAFT' || status === 'VOID' ? status : null,
+    parties: [
+      {
+        label: 'Bill to',
+        name: customer.name,
+        lines: [customer.address, customer.city, taxIdLine(customer.taxId)],
+      },
+    ],
+    facts: [
+      {
+        label: 'Issue date',
+        value: issueDate ? formatDate(issueDate) : 'Set on issue',
+      },
+      {
+        label: 'Due date',
+        value: dueDate ? formatDate(dueDate) : 'Set on issue',
+      },
+      { label: 'Shipments', value: opening ? null : String(lines.length) },
+      { label: 'Currency', value: currency },
+    ],
+    table: {
+      columns: [
+        { header: 'No.', kind: 'number' },
+        { header: 'Waybill', kind: 'code' },
+        { header: 'Booked', kind: 'short' },
+        { header: 'Route', kind: 'text' },
+        { header: 'Chargeable weight', kind: 'number' },
+        { header: 'Freight', kind: 'number' },
+      ],
+      rows: lines.map((line, index) => [
+        String(index + 1),
+        line.waybill,
+        formatDate(line.bookedOn),
+        line.route,
+        formatWeight(line.chargeableWeightKg, region),
+        formatNumber(line.amount, country),
+      ]),
+      empty: opening ? 'Brought forward from earlier books' : 'No shipments',
+    },
+    totals: [
+      ...(opening ? [] : beforeTotal),
+      {
+        label: 'Total',
+        value: formatMoney(invoice.total, region),
+        strong: true,
+      },
+    ],
+    notes: [{ label: 'Reason for voiding', value: invoice.voidReason }],
+    signatures: ['Authorised signatory'],
+  };
+}
+
+export async function getInvoicePdf(
+  store: Store,
+  { id }: { id: string },
+): Promise<FileAnswer> {
+  const invoice = await getInvoice(store, id);
+  const heads =
+    frozenLetterheads(await store.get('documents', id, 'Invoice')) ??
+    letterheads(
+      store,
+      await store.get('parties', invoice.customerId, 'Customer'),
+    );
+  return {
+    name: invoice.number ?? `Draft invoice ${invoice.customerName}`,
+    content: () => renderDocument(layOut(invoice, heads, store.org.currency)),
+  };
+}

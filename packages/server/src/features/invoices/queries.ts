@@ -1,0 +1,138 @@
+import { groupBy, partition } from 'es-toolkit';
+
+import {
+  fromHundredths,
+  type Invoice,
+  type InvoiceDetail,
+  type InvoiceFilters,
+  type InvoiceStatus,
+  invoiceTotals,
+  type ListQuery,
+} from '@haulbook/data';
+
+import { type Hundredths, mapPage, type Store } from '../../db';
+import {
+  filterDocuments,
+  getDocument,
+  pageDocuments,
+  type StoredDocument,
+} from '../documents';
+import { loadPartyNames } from '../parties';
+import { settlementOf } from '../payments';
+
+import { frozenLetterheads } from './letterheads';
+import { inBookingOrder, linesOf, toInvoiceLine } from './lines';
+
+function toInvoice(
+  { org }: Store,
+  row: StoredDocument,
+  lines: { shipmentId: string; amount: Hundredths }[],
+  customerName: string,
+): Invoice {
+  const figures =
+    row.status === 'DRAFT'
+      ? {
+          taxRatePct: org.taxRatePct,
+          ...invoiceTotals(
+            lines.map(line => fromHundredths(line.amount)),
+            org.taxRatePct,
+          ),
+        }
+      : {
+          taxRatePct: row.taxRatePct,
+          subtotal: fromHundredths(row.subtotal),
+          tax: fromHundredths(row.tax),
+          total: fromHundredths(row.total),
+        };
+  return {
+    id: row.id,
+    number: row.number,
+    customerId: row.partyId,
+    customerName: frozenLetterheads(row)?.customer.name ?? customerName,
+    shipmentIds: lines.map(line => line.shipmentId),
+    status: row.status as InvoiceStatus,
+    opening: row.opening === 1,
+    issueDate: row.date,
+    dueDate: row.dueDate,
+    postedOn: row.postedOn,
+    ...figures,
+    paidAmount: fromHundredths(row.paid),
+    balance: fromHundredths(row.open),
+    voidedAt: row.voidedAt,
+    voidReason: row.voidReason,
+    createdAt: row.createdAt,
+  };
+}
+
+export async function getInvoice(
+  store: Store,
+  id: string,
+): Promise<InvoiceDetail> {
+  const row = await getDocument(store, 'INVOICE', id);
+  const customer = await store.get('parties', row.partyId, 'Customer');
+  const lines = await linesOf(store, row);
+  return {
+    ...toInvoice(store, row, lines, customer.name),
+    lines: lines.map(toInvoiceLine),
+    ...(await settlementOf(store, row)),
+  };
+}
+
+async function loadLineAmounts(store: Store, rows: StoredDocument[]) {
+  const [drafts, issued] = partition(rows, row => row.status === 'DRAFT').map(
+    some => some.map(row => row.id),
+  );
+  const draftLines = drafts?.length
+    ? await store
+        .from('shipments')
+        .select([
+          'invoiceId',
+          'id as shipmentId',
+          'freight as amount',
+          'serial',
+        ])
+        .where('invoiceId', 'in', drafts)
+        .execute()
+    : [];
+  const issuedLines = issued?.length
+    ? await store
+        .from('invoiceLines')
+        .select(['invoiceId', 'shipmentId', 'amount'])
+        .where('invoiceId', 'in', issued)
+        .orderBy('invoiceId')
+        .orderBy('position')
+        .execute()
+    : [];
+  return groupBy(
+    [...inBookingOrder(draftLines), ...issuedLines],
+    line => line.invoiceId ?? '',
+  );
+}
+
+export async function listInvoices(
+  store: Store,
+  query: InvoiceFilters & ListQuery,
+) {
+  const rows = await pageDocuments(store, 'INVOICE', {
+    ...query,
+    partyId: query.customerId,
+  });
+  const lines = await loadLineAmounts(store, rows.items);
+  const nameOf = await loadPartyNames(
+    store,
+    rows.items.map(row => row.partyId),
+  );
+  return mapPage(rows, row =>
+    toInvoice(store, row, lines[row.id] ?? [], nameOf(row.partyId)),
+  );
+}
+
+export async function countInvoices(store: Store, filters: InvoiceFilters) {
+  const { count } = await filterDocuments(store, 'INVOICE', {
+    ...filters,
+    partyId: filters.customerId,
+  })
+    .select(({ fn }) => fn.countAll().as('count'))
+    .executeTakeFirstOrThrow();
+  return Number(count);
+}

@@ -1,0 +1,27 @@
+import { paymentRoutes } from '@haulbook/data';
+
+import { implement } from '../../http';
+
+import { paymentSubject } from './audit';
+import {
+  refundPayment,
+  reversePayment,
+  unallocatePayment,
+} from './corrections';
+import { listPayments } from './list';
+import { getPayment } from './queries';
+import { allocatePayment, createPayment } from './service';
+
+export const paymentEndpoints = implement(
+  paymentRoutes,
+  {
+    listPayments: (store, { query }) => listPayments(store, query),
+    getPayment: (store, { id }) => getPayment(store, id),
+    createPayment,
+    allocatePayment,
+    unallocatePayment,
+    refundPayment,
+    reversePayment,
+  },
+  paymentSubject,
+);
