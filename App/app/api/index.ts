@@ -1,0 +1,18 @@
+export { useAction, write } from './actions';
+export { eraseCache, keepCacheOnDisk, withPriority } from './cache/disk';
+export { cacheSlice } from './cache/slice';
+export {
+  connectionSlice,
+  outdated,
+  selectIsOnline,
+  useIsOnline,
+} from './connection';
+export { type Failure, isRefusal, toFailure, toRefusal } from './failure';
+export { fetchAhead } from './fetch-ahead';
+export { queries } from './queries';
+export { probe, refreshMe } from './request';
+export type { Answer, Input, ItemOf } from './routes';
+export { send } from './transport';
+export { useList, useListed, useWholeList } from './useList';
+export { useRead } from './useRead';
+export { useShareFile } from './useShareFile';
