@@ -4,7 +4,7 @@ import type { RouteName } from '@haulbook/data';
 
 import { type RootState, useAppSelector } from '@app/redux';
 
-interface Connection {
+export interface Connection {
   /** Whether our server answered the last call, whatever the radio says. */
   isOnline: boolean;
   /** How many calls it has answered. */

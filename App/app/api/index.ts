@@ -1,7 +1,8 @@
 export { useAction, write } from './actions';
 export { eraseCache, keepCacheOnDisk, withPriority } from './cache/disk';
-export { cacheSlice } from './cache/slice';
+export { type Cache, cacheSlice } from './cache/slice';
 export {
+  type Connection,
   connectionSlice,
   outdated,
   selectIsOnline,

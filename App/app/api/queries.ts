@@ -50,7 +50,7 @@ const readWhole =
   };
 
 /** RTK Query can't know the store's type, since the store is built from it. */
-const run = <Result>(store: { dispatch: unknown }, thunk: Thunk<Result>) =>
+const run = <Result>(store: { dispatch: unknown }, thunk: Thunk<Result>): Result =>
   (store.dispatch as AppDispatch)(thunk);
 
 const stamped =

@@ -3,10 +3,11 @@ import { persistReducer, persistStore } from 'redux-persist';
 
 import { cacheSlice, connectionSlice, queries } from '@app/api';
 import { preferencesSlice, sessionSlice } from '@app/features/session';
+import { queueSlice } from '@app/features/sync';
 
 import type { AppStore, DeviceStorage } from './types';
 
-export function createReducer(storage: DeviceStorage) {
+function createReducer(storage: DeviceStorage) {
   // With a timeout, a slow disk would be read as empty and then overwritten.
   const stored = { storage, version: 1, timeout: 0 };
   return combineReducers({
@@ -20,6 +21,7 @@ export function createReducer(storage: DeviceStorage) {
     ),
     connection: connectionSlice.reducer,
     cache: cacheSlice.reducer,
+    queue: queueSlice.reducer,
     queries: queries.reducer,
   });
 }

@@ -7,7 +7,7 @@ import { CACHE_SIZE, type Entry, ENTRY_SIZE, keyOf } from './entry';
 
 export type Entries = Record<string, Entry>;
 
-interface Cache {
+export interface Cache {
   owner?: string;
   entries: Entries;
 }

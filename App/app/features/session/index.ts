@@ -1,11 +1,12 @@
 export { useCan, useMe, useOrg, usePermissions, useSession } from './hooks';
-export { preferencesSlice, usePreference } from './preferences';
+export { type Preferences, preferencesSlice, usePreference } from './preferences';
 export { CAN_CHOOSE_SERVER, serverAddress } from './server-address';
 export {
   expired,
   identified,
   selectOwner,
   selectServer,
+  type Session,
   sessionSlice,
   signedOut,
 } from './slice';

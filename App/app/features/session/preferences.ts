@@ -13,9 +13,15 @@ interface Preference {
   value: unknown;
 }
 
+export interface Preferences {
+  newestFirst: Preference[];
+}
+
+const initialState: Preferences = { newestFirst: [] };
+
 export const preferencesSlice = createSlice({
   name: 'preferences',
-  initialState: { newestFirst: [] as Preference[] },
+  initialState,
   reducers: {
     remembered: ({ newestFirst }, { payload }: PayloadAction<Preference>) => ({
       newestFirst: [

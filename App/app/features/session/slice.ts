@@ -1,14 +1,12 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-import type { Api, RouteAnswer } from '@haulbook/data';
+import type { Me } from '@haulbook/data';
 
 import type { RootState } from '@app/redux';
 
 import { defaultServer } from './server-address';
 
-export type Me = RouteAnswer<Api['getMe']>;
-
-interface Session {
+export interface Session {
   /** Null until someone chooses one other than the default. */
   server: string | null;
   token: string | null;

@@ -1,0 +1,7 @@
+import type { QueuedItem } from '../queue/item';
+
+/** The status pill of an unsent item, wherever it is listed. */
+export const queuePill = ({ refusal }: Pick<QueuedItem, 'refusal'>) =>
+  refusal
+    ? ({ label: 'Refused', tone: 'danger' } as const)
+    : ({ label: 'Waiting', tone: 'warning' } as const);

@@ -1,0 +1,110 @@
+import { SHIPMENT_STATUS_LABELS } from '@haulbook/data';
+
+import { type Action, dialogs, type Maybe } from '@app/components';
+import { useCan } from '@app/features/session';
+import { useAppNavigation } from '@app/navigation';
+
+import type { Draft, QueuedItem } from '../queue/item';
+
+import { useSubmitDraft } from './useSubmit';
+import { useQueue } from './useSync';
+
+const withBody = <Item extends Draft>(
+  item: Item,
+  changes: Partial<Item['input']['body']>,
+): Item => ({
+  ...item,
+  input: { ...item.input, body: { ...item.input.body, ...changes } },
+});
+
+/** What a person can do about an unsent item, for a row's `actions` or a menu. */
+export function useMendActions() {
+  const navigation = useAppNavigation();
+  const queue = useQueue();
+  const submit = useSubmitDraft();
+  const canBill = useCan('bill');
+
+  function forPayment(item: QueuedItem<'createPayment'>): Maybe<Action>[] {
+    const { allocations, autoAllocate, shipmentId } = item.input.body;
+    const isAllocated = Boolean(
+      allocations?.length || autoAllocate || shipmentId,
+    );
+    const unallocated = withBody(item, {
+      allocations: [],
+      autoAllocate: false,
+      shipmentId: undefined,
+    });
+    return [
+      Boolean(item.refusal && isAllocated && canBill) && {
+        label: 'Save unallocated',
+        onPress: () => submit(unallocated),
+      },
+      {
+        label: 'Edit',
+        onPress: () => navigation.navigate('PaymentForm', { queuedId: item.id }),
+      },
+    ];
+  }
+
+  function forEvent(item: QueuedItem<'addShipmentEvent'>): Maybe<Action>[] {
+    const { status, note, receiverName } = item.input.body;
+    const field = status === 'DELIVERED' ? 'receiverName' : 'note';
+    const asNote = withBody(item, {
+      status: undefined,
+      receiverName: undefined,
+      note: [
+        status && `Reported as ${SHIPMENT_STATUS_LABELS[status].toLowerCase()}`,
+        receiverName && `Received by ${receiverName}`,
+        note,
+      ]
+        .filter(Boolean)
+        .join('. '),
+    });
+    return [
+      Boolean(item.refusal && status) && {
+        label: 'Save as a note',
+        onPress: () => submit(asNote),
+      },
+      {
+        label: 'Edit',
+        onPress: () =>
+          void dialogs.prompt({
+            title: item.summary,
+            label: field === 'note' ? 'Note' : 'Received by',
+            initialValue: item.input.body[field] ?? '',
+            submit: text => submit(withBody(item, { [field]: text })),
+          }),
+      },
+    ];
+  }
+
+  function toChange(item: QueuedItem): Maybe<Action>[] {
+    if (item.name === 'createPayment') return forPayment(item);
+    if (item.name === 'addShipmentEvent') return forEvent(item);
+    const queuedId = item.id;
+    const onPress = () => navigation.navigate('BookingForm', { queuedId });
+    return [{ label: 'Edit', onPress }];
+  }
+
+  async function discard({ id, summary, refusal }: QueuedItem) {
+    const isSure = await dialogs.confirm({
+      title: 'Discard this for good?',
+      message: refusal
+        ? summary
+        : `${summary}\nIf it has already reached the server, it stays there.`,
+      confirmLabel: 'Discard',
+      destructive: true,
+    });
+    if (isSure) await queue().discard(id);
+  }
+
+  return (item: QueuedItem): Maybe<Action>[] => [
+    ...(item.refusal?.code === 'KEY_REUSED'
+      ? []
+      : [
+          ...toChange(item),
+          item.refusal && { label: 'Retry', onPress: () => submit(item) },
+        ]),
+    { label: 'Discard', destructive: true, onPress: () => discard(item) },
+  ];
+}
