@@ -8,7 +8,7 @@ export {
   selectIsOnline,
   useIsOnline,
 } from './connection';
-export { type Failure, isRefusal, toFailure, toRefusal } from './failure';
+export type { Failure } from './failure';
 export { fetchAhead } from './fetch-ahead';
 export { queries } from './queries';
 export { probe, refreshMe } from './request';

@@ -1,0 +1,3 @@
+export * from './device';
+export * from './phone';
+export * from './stand-in';
