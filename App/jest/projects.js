@@ -31,6 +31,11 @@ const project = (platform, tests) => ({
     ],
   },
   transformIgnorePatterns: [`node_modules/(?!(${UNCOMPILED.join('|')})/)`],
+  moduleNameMapper: {
+    ...preset.moduleNameMapper,
+    // The stand-in server needs this package's build for Node.
+    '^yaml$': require.resolve('yaml'),
+  },
   setupFiles: [...preset.setupFiles, require.resolve('./native-modules')],
 });
 

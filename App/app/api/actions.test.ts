@@ -34,7 +34,9 @@ test.each(['dropped', 'lostAnswer', 'portal', 503, 429])(
     const { create, saved } = await setUp();
     server.failNext('createParty', fault);
     expect(await outcomeOf(() => create(party))).toBeInstanceOf(Error);
-    expect(await outcomeOf(() => create(party))).toMatchObject({ name: 'Orion' });
+    expect(await outcomeOf(() => create(party))).toMatchObject({
+      name: 'Orion',
+    });
     expect(await saved()).toBe(1);
   },
 );
@@ -83,12 +85,17 @@ test('a call gives up after 15 seconds, and its retry has the same key', async (
   jest.useRealTimers();
   await outcomeOf(() => create(party));
   const [first, second] = server.callsOf('createParty');
-  expect(second.headers['Idempotency-Key']).toBe(first.headers['Idempotency-Key']);
+  expect(second.headers['Idempotency-Key']).toBe(
+    first.headers['Idempotency-Key'],
+  );
 });
 
 test('a 403 is explained, and the new role is learnt', async () => {
   const { firm, user, phone, create } = await setUp('ACCOUNTS');
-  await firm.admin.updateMember({ id: user.memberId, body: { role: 'VIEWER' } });
+  await firm.admin.updateMember({
+    id: user.memberId,
+    body: { role: 'VIEWER' },
+  });
   const { detail } = await outcomeOf(() => create(party));
   expect(detail).toBe('Not allowed for your role');
   await eventually(() => expect(phone.state().session.me.role).toBe('VIEWER'));

@@ -85,7 +85,8 @@ const writeOnce =
     unsettled.set(record, attempt);
     const end = (isKnown: boolean) => {
       attempt.isRunning = false;
-      if (isKnown && unsettled.get(record) === attempt) unsettled.delete(record);
+      if (isKnown && unsettled.get(record) === attempt)
+        unsettled.delete(record);
     };
     outcome.then(
       () => end(true),

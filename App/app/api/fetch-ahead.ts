@@ -28,7 +28,11 @@ const LISTS: { question: Question; changedBy: RegExp }[] = [
     changedBy: /^\/(invoices|vendor-bills|payments)/,
   },
   {
-    question: ahead('listShipments', { query: { status: 'OUT_FOR_DELIVERY' } }, 2),
+    question: ahead(
+      'listShipments',
+      { query: { status: 'OUT_FOR_DELIVERY' } },
+      2,
+    ),
     changedBy: /^\/shipments\/:id/,
   },
 ];
@@ -43,7 +47,8 @@ export const fetchAhead =
     const due = LISTS.filter(({ question, changedBy }) => {
       const { permission } = API[question.name as ListRoute];
       const entry = selectEntries(getState())[keyOf(question)];
-      const isOld = Math.abs(Date.now() - (entry?.fetchedAt ?? 0)) > FRESH_FOR_MS;
+      const isOld =
+        Math.abs(Date.now() - (entry?.fetchedAt ?? 0)) > FRESH_FOR_MS;
       const isChanged = writes.some(name => changedBy.test(routeOf(name).path));
       return can(role, permission) && (isOld || isChanged);
     });

@@ -39,7 +39,8 @@ const readPage = ({ name, input }: Question, paging: object) =>
 const readWhole =
   (question: Question): Thunk<Promise<unknown>> =>
   async dispatch => {
-    if (!question.pages) return dispatch(request(question.name, question.input));
+    if (!question.pages)
+      return dispatch(request(question.name, question.input));
     const pages: Page<object>[] = [];
     do {
       const cursor = pages.at(-1)?.nextCursor;
@@ -50,8 +51,10 @@ const readWhole =
   };
 
 /** RTK Query can't know the store's type, since the store is built from it. */
-const run = <Result>(store: { dispatch: unknown }, thunk: Thunk<Result>): Result =>
-  (store.dispatch as AppDispatch)(thunk);
+const run = <Result>(
+  store: { dispatch: unknown },
+  thunk: Thunk<Result>,
+): Result => (store.dispatch as AppDispatch)(thunk);
 
 const stamped =
   <Answer>(

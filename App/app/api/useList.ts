@@ -52,7 +52,9 @@ function useRows<Name extends ListRoute>(
     isUnreachable && matches ? selectEntries(state) : undefined,
   );
   const lists =
-    entries && question ? listsOf(entries, question.name, question.input.id) : [];
+    entries && question
+      ? listsOf(entries, question.name, question.input.id)
+      : [];
 
   if (matches && lists.length > 0) {
     const items = mergeRows<ItemOf<Name>>(lists, rowKey ?? idOf).filter(
@@ -60,7 +62,12 @@ function useRows<Name extends ListRoute>(
     );
     if (compare) items.sort(compare);
     const cachedAt = answer ? undefined : lists[0]?.fetchedAt;
-    return { items, page: answer, hasMore: false, state: stateOf(true, cachedAt) };
+    return {
+      items,
+      page: answer,
+      hasMore: false,
+      state: stateOf(true, cachedAt),
+    };
   }
   const page = answer ?? (failure || isUnreachable ? undefined : earlier);
   const { items, nextCursor } = (page ?? {}) as Partial<Page<ItemOf<Name>>>;
@@ -92,7 +99,10 @@ export function useList<Name extends ListRoute>(
     [currentData],
   );
   const read = useAnswer<Answer<Name>>(question, result, reading);
-  const loadMore = useWhenIdle(isFetching, () => hasNextPage && fetchNextPage());
+  const loadMore = useWhenIdle(
+    isFetching,
+    () => hasNextPage && fetchNextPage(),
+  );
   return { ...useRows<Name>(question, read, options), loadMore };
 }
 
@@ -111,7 +121,10 @@ export function useWholeList<Name extends ListRoute>(
 }
 
 /** A record's row in any cached list, for a detail screen to show until the record comes. */
-export function useListed<Name extends ListRoute>(name: Name, id: string | Skip) {
+export function useListed<Name extends ListRoute>(
+  name: Name,
+  id: string | Skip,
+) {
   return useAppSelector(state => {
     if (!id) return undefined;
     return listsOf(selectEntries(state), name)

@@ -29,7 +29,10 @@ export async function download({
       link.href = URL.createObjectURL(file);
       link.download = fileName;
       link.click();
-      setTimeout(() => URL.revokeObjectURL(link.href), KEPT_FOR_THE_DOWNLOAD_MS);
+      setTimeout(
+        () => URL.revokeObjectURL(link.href),
+        KEPT_FOR_THE_DOWNLOAD_MS,
+      );
     },
   };
 }

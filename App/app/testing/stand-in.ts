@@ -40,7 +40,9 @@ const silence = signal =>
  * - 'portal': a Wi-Fi login page answers
  * - a promise: the server does the work, and its answer waits for the promise
  */
-export function standInForTests(options = { now: () => new Date().toISOString() }) {
+export function standInForTests(
+  options = { now: () => new Date().toISOString() },
+) {
   const standIn = serverForTests(options);
   let planned = [];
 

@@ -1,5 +1,9 @@
 export { useCan, useMe, useOrg, usePermissions, useSession } from './hooks';
-export { type Preferences, preferencesSlice, usePreference } from './preferences';
+export {
+  type Preferences,
+  preferencesSlice,
+  usePreference,
+} from './preferences';
 export { CAN_CHOOSE_SERVER, serverAddress } from './server-address';
 export {
   expired,

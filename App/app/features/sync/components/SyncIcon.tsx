@@ -15,7 +15,11 @@ function useLook(): Look {
     return { icon: 'cloud-alert', tone: 'danger', label: `${refused} refused` };
   }
   if (!isOnline) {
-    return { icon: 'cloud-off-outline', tone: 'warning', label: 'no connection' };
+    return {
+      icon: 'cloud-off-outline',
+      tone: 'warning',
+      label: 'no connection',
+    };
   }
   return waiting
     ? { icon: 'cloud-upload-outline', label: `${waiting} to send` }

@@ -1,3 +1,5 @@
+import { CommonActions } from '@react-navigation/native';
+
 import { SHIPMENT_STATUS_LABELS } from '@haulbook/data';
 
 import { type Action, dialogs, type Maybe } from '@app/components';
@@ -23,6 +25,8 @@ export function useMendActions() {
   const queue = useQueue();
   const submit = useSubmitDraft();
   const canBill = useCan('bill');
+  const openForm = (form: 'BookingForm' | 'PaymentForm', queuedId: string) =>
+    navigation.dispatch(CommonActions.navigate(form, { queuedId }));
 
   function forPayment(item: QueuedItem<'createPayment'>): Maybe<Action>[] {
     const { allocations, autoAllocate, shipmentId } = item.input.body;
@@ -41,7 +45,7 @@ export function useMendActions() {
       },
       {
         label: 'Edit',
-        onPress: () => navigation.navigate('PaymentForm', { queuedId: item.id }),
+        onPress: () => openForm('PaymentForm', item.id),
       },
     ];
   }
@@ -81,9 +85,7 @@ export function useMendActions() {
   function toChange(item: QueuedItem): Maybe<Action>[] {
     if (item.name === 'createPayment') return forPayment(item);
     if (item.name === 'addShipmentEvent') return forEvent(item);
-    const queuedId = item.id;
-    const onPress = () => navigation.navigate('BookingForm', { queuedId });
-    return [{ label: 'Edit', onPress }];
+    return [{ label: 'Edit', onPress: () => openForm('BookingForm', item.id) }];
   }
 
   async function discard({ id, summary, refusal }: QueuedItem) {

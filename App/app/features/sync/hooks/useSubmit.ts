@@ -1,22 +1,29 @@
 import { v4 as uuid } from 'uuid';
 
 import { type Answer, type Input, useIsOnline } from '@app/api';
+import { useAppSelector } from '@app/redux';
 
 import type { Draft, QueuedRoute } from '../queue/item';
 import type { Outcome } from '../queue/queue';
+import { selectQueued } from '../slice';
 
 import { useQueue } from './useSync';
 
 /** Long enough for a fair connection, and short enough for a queue at the counter. */
 const WAIT_MS = 4000;
 
-/** Adds what the server can't know later: a record's id, or when an event happened. */
-function completed(draft: Draft) {
-  const added =
-    draft.name === 'addShipmentEvent'
-      ? { at: draft.input.body.at ?? new Date().toISOString() }
-      : { id: draft.id };
-  const body = { ...draft.input.body, ...added };
+const timeOf = (draft?: Draft) =>
+  draft?.name === 'createPayment' ? undefined : draft?.input.body.at;
+
+/** Adds what the server can't know later: a record's id, and when it really happened. */
+function completed(draft: Draft, earlier?: Draft) {
+  const body = {
+    ...draft.input.body,
+    ...(draft.name !== 'addShipmentEvent' && { id: draft.id }),
+    ...(draft.name !== 'createPayment' && {
+      at: timeOf(earlier) ?? timeOf(draft) ?? new Date().toISOString(),
+    }),
+  };
   return { ...draft, input: { ...draft.input, body } } as Draft;
 }
 
@@ -24,8 +31,11 @@ function completed(draft: Draft) {
 export function useSubmitDraft() {
   const queue = useQueue();
   const isOnline = useIsOnline();
-  return async (draft: Draft) =>
-    queue().submit(completed(draft), isOnline ? WAIT_MS : 0);
+  const items = useAppSelector(selectQueued);
+  return async (draft: Draft) => {
+    const earlier = items.find(({ id }) => id === draft.id);
+    return queue().submit(completed(draft, earlier), isOnline ? WAIT_MS : 0);
+  };
 }
 
 /** Saves a booking, an event or a payment, with or without a connection. */
@@ -35,7 +45,10 @@ export function useSubmit<Name extends QueuedRoute>(name: Name) {
     input: Input<Name>,
     { summary, queuedId }: { summary: string; queuedId?: string },
   ) =>
-    submit({ id: queuedId ?? uuid(), name, input, summary } as Draft) as Promise<
-      Outcome<Answer<Name>>
-    >;
+    submit({
+      id: queuedId ?? uuid(),
+      name,
+      input,
+      summary,
+    } as Draft) as Promise<Outcome<Answer<Name>>>;
 }

@@ -2,7 +2,8 @@ import type { Instant } from '@haulbook/data';
 
 import type { Failure, Input } from '@app/api';
 
-export type QueuedRoute = 'createShipment' | 'addShipmentEvent' | 'createPayment';
+export type QueuedRoute =
+  'createShipment' | 'addShipmentEvent' | 'createPayment';
 
 export type Draft<Name extends QueuedRoute = QueuedRoute> = {
   [Route in Name]: {
@@ -29,17 +30,25 @@ export type QueuedItem<Name extends QueuedRoute = QueuedRoute> = Draft<Name> & {
 /** The shipment that an item is about, if it isn't the item's own booking. */
 function shipmentOf(item: Draft) {
   if (item.name === 'addShipmentEvent') return item.input.id;
-  return item.name === 'createPayment' ? item.input.body.shipmentId : undefined;
+  return item.name === 'createPayment'
+    ? item.input.body.shipmentId
+    : item.input.body.returnOfId;
 }
 
 /** Whether `item` can only succeed once `earlier` has. */
 export function dependsOn(item: Draft, earlier: Draft) {
-  if (earlier.name === 'createShipment') return shipmentOf(item) === earlier.id;
+  const shipmentId = shipmentOf(item);
+  if (earlier.name === 'createShipment') return shipmentId === earlier.id;
+  // Money was taken whatever became of the delivery, so no event holds it back.
+  if (earlier.name === 'createPayment' || item.name === 'createPayment') {
+    return false;
+  }
+  const needed =
+    item.name === 'createShipment'
+      ? 'RETURNED'
+      : item.input.body.expectedStatus;
   return (
-    item.name === 'addShipmentEvent' &&
-    earlier.name === 'addShipmentEvent' &&
-    item.input.id === earlier.input.id &&
-    item.input.body.expectedStatus === earlier.input.body.status
+    shipmentId === earlier.input.id && needed === earlier.input.body.status
   );
 }
 

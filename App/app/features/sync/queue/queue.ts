@@ -1,6 +1,11 @@
 import { Refusal } from '@haulbook/data';
 
-import { type Failure, isRefusal, toFailure, toRefusal } from '@app/api/failure';
+import {
+  type Failure,
+  isRefusal,
+  toFailure,
+  toRefusal,
+} from '@app/api/failure';
 
 import { dependsOn, type Draft, type QueuedItem } from './item';
 import type { Shelf } from './shelf';
