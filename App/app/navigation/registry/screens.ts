@@ -1,2 +1,2 @@
 // One line for each feature: the `Screens` that its entry exports.
-export {};
+export { syncScreens } from '@app/features/sync';
