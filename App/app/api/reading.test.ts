@@ -1,7 +1,7 @@
 import { createElement } from 'react';
 import { NavigationContext } from '@react-navigation/native';
-import { act, renderHook } from '@testing-library/react-native';
 import { Provider } from 'react-redux';
+import { act, renderHook } from '@testing-library/react-native';
 
 import { matchesSearch } from '@haulbook/data';
 
@@ -117,7 +117,9 @@ test('after a write, a hidden screen reads again only when it comes into view', 
   let isFocused = true;
   const navigation = {
     isFocused: () => isFocused,
-    addListener: (event, listener) => void (listeners[event] = listener),
+    addListener: (event, listener) => {
+      listeners[event] = listener;
+    },
   };
   const { result } = renderHook(() => useRead('getParty', firm.customer), {
     wrapper: ({ children }) =>

@@ -25,7 +25,9 @@ export function DataProvider({ children }: { children: ReactNode }) {
   useEffect(() => {
     const starting = startServices(AsyncStorage);
     starting.then(setServices);
-    return () => void starting.then(({ stop }) => stop());
+    return () => {
+      void starting.then(({ stop }) => stop());
+    };
   }, []);
 
   if (!services) return null;

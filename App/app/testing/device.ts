@@ -14,7 +14,7 @@ export function newDevice({ capacity = 6 * MB, valueLimit = 2 * MB } = {}) {
     getItem: async key => values.get(key) ?? null,
     getMany: async keys =>
       Object.fromEntries(keys.map(key => [key, values.get(key) ?? null])),
-    removeItem: async key => void values.delete(key),
+    removeItem: async key => values.delete(key),
     removeMany: async keys => keys.forEach(key => values.delete(key)),
     async setItem(key, text) {
       const after = device.used() - bytesOf(values.get(key)) + bytesOf(text);

@@ -1,5 +1,5 @@
-import { act, renderHook, waitFor } from '@testing-library/react-native';
 import { Provider } from 'react-redux';
+import { act, renderHook, waitFor } from '@testing-library/react-native';
 
 import { sessionSlice } from '@app/features/session';
 import { SyncContext } from '@app/features/sync';

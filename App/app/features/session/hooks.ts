@@ -16,9 +16,9 @@ export function useSession() {
     hasExpired,
     me,
     server: useAppSelector(selectServer),
-    signIn: (newToken: string) => void dispatch(signedIn(newToken)),
+    signIn: (newToken: string) => dispatch(signedIn(newToken)),
     chooseServer: (address: string) =>
-      void dispatch(serverChosen(serverAddress.parse(address))),
+      dispatch(serverChosen(serverAddress.parse(address))),
   };
 }
 

@@ -72,7 +72,7 @@ export function useMendActions() {
       {
         label: 'Edit',
         onPress: () =>
-          void dialogs.prompt({
+          dialogs.prompt({
             title: item.summary,
             label: field === 'note' ? 'Note' : 'Received by',
             initialValue: item.input.body[field] ?? '',
