@@ -52,13 +52,16 @@ describe('actions', () => {
     expect(shipmentActions(shipment(status, more), 'OPS').main).toBe(main);
   });
 
-  test.each(SHIPMENT_STATUSES)('%s gives a viewer none, and Accounts no move', status => {
-    const unpaid = shipment(status, { toCollect: '1.00' });
-    expect(shipmentActions(unpaid, 'VIEWER')).toEqual({ others: [] });
-    expect(shipmentActions(unpaid, 'ACCOUNTS')).toEqual({
-      others: ['collect', 'correctFreight'],
-    });
-  });
+  test.each(SHIPMENT_STATUSES)(
+    '%s gives a viewer none, and Accounts no move',
+    status => {
+      const unpaid = shipment(status, { toCollect: '1.00' });
+      expect(shipmentActions(unpaid, 'VIEWER')).toEqual({ others: [] });
+      expect(shipmentActions(unpaid, 'ACCOUNTS')).toEqual({
+        others: ['collect', 'correctFreight'],
+      });
+    },
+  );
 
   test('an issued invoice rules out cancelling and correcting, and a draft doesn’t', () => {
     const offered = status =>

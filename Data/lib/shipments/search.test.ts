@@ -30,7 +30,11 @@ test('the month comes first in the United States', () => {
 
 const matches = typed =>
   matchesShipmentSearch(
-    { waybill: 'DEL012345', customerName: 'Émile Café', bookedOn: '2027-01-05' },
+    {
+      waybill: 'DEL012345',
+      customerName: 'Émile Café',
+      bookedOn: '2027-01-05',
+    },
     readShipmentSearch(typed, setting),
   );
 

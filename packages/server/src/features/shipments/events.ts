@@ -8,6 +8,8 @@ import {
 } from '@haulbook/data';
 
 import type { ShipmentRow, Store } from '../../db';
+import { releaseFromSheet } from '../loading';
+import { releaseFromPickup } from '../pickups';
 
 import { getShipment, invoiceOf } from './detail';
 import {
@@ -63,6 +65,8 @@ async function move(
   const reason = whyShipmentCantMoveAlone(positionOf(row), status);
   if (reason) throw conflict('ILLEGAL_MOVE', reason);
   if (status === 'CANCELLED') await undoBooking(store, row);
+  await releaseFromPickup(store, row);
+  await releaseFromSheet(store, row);
   await moveShipments(store, [row], {
     status,
     note,

@@ -4,6 +4,7 @@ import {
   isFinalStatus,
   SHIPMENT_STATUSES,
   type ShipmentFilters,
+  type ShipmentStatus,
   stalledBefore,
 } from '@haulbook/data';
 
@@ -17,29 +18,40 @@ export type Condition = Expression<SqlBool>;
 const statusIn = (...statuses: string[]) =>
   sql<SqlBool>`status in (${sql.join(statuses.map(sql.lit))})`;
 
-const touchesBranch = (store: Store, branchId: string) =>
-  eb.or([
+/** Nearly every shipment ends as DELIVERED, so any other index narrows more. */
+const hasStatus = (status: ShipmentStatus) =>
+  status === 'DELIVERED'
+    ? sql<SqlBool>`status || '' = 'DELIVERED'`
+    : statusIn(status);
+
+const manifestTouches = (store: Store, branchId: string) =>
+  store
+    .from('manifests')
+    .select('manifests.id')
+    .where('manifests.id', '=', sql.ref<string>('shipments.manifestId'))
+    .where(manifest =>
+      manifest.or([
+        manifest('manifests.originBranchId', '=', branchId),
+        manifest('manifests.destBranchId', '=', branchId),
+      ]),
+    );
+
+/** Booked there, there now, or in transit from or to there. */
+export const waysToTouchBranch = (store: Store, branchId: string) =>
+  [
     eb('originBranchId', '=', branchId),
-    eb('currentBranchId', '=', branchId),
+    eb.and([
+      eb('currentBranchId', '=', branchId),
+      eb('currentBranchId', '<>', eb.ref('originBranchId')),
+    ]),
     eb.and([
       statusIn('IN_TRANSIT'),
       eb.or([
         eb('destBranchId', '=', branchId),
-        eb.exists(
-          store
-            .from('manifests')
-            .select('manifests.id')
-            .where('manifests.id', '=', sql.ref<string>('shipments.manifestId'))
-            .where(manifest =>
-              manifest.or([
-                manifest('manifests.originBranchId', '=', branchId),
-                manifest('manifests.destBranchId', '=', branchId),
-              ]),
-            ),
-        ),
+        eb.exists(manifestTouches(store, branchId)),
       ]),
     ]),
-  ]);
+  ] as const;
 
 const when = <Value>(
   value: Value | undefined,
@@ -51,10 +63,10 @@ const whether = (wanted: boolean | undefined, ...conditions: Condition[]) =>
 
 const UNFINISHED = SHIPMENT_STATUSES.filter(status => !isFinalStatus(status));
 
-const conditionsOf = (store: Store, filters: ShipmentFilters) => [
-  ...when(filters.status, status => statusIn(status)),
+export const conditionsOf = (store: Store, filters: ShipmentFilters) => [
+  ...when(filters.status, hasStatus),
   ...when(filters.customerId, id => eb('customerId', '=', id)),
-  ...when(filters.branchId, id => touchesBranch(store, id)),
+  ...when(filters.branchId, id => eb.or(waysToTouchBranch(store, id))),
   ...when(filters.originBranchId, id => eb('originBranchId', '=', id)),
   ...when(filters.destBranchId, id => eb('destBranchId', '=', id)),
   ...when(filters.bookedOn, day => eb('bookedOn', '=', day)),

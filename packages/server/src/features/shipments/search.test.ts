@@ -1,7 +1,4 @@
-import {
-  matchesShipmentSearch,
-  readShipmentSearch,
-} from '@haulbook/data';
+import { matchesShipmentSearch, readShipmentSearch } from '@haulbook/data';
 
 import { newFirm, serverForTests } from '../../testing';
 
@@ -60,7 +57,17 @@ describe('search', () => {
     ['del000123', ['DEL000123']],
     ['DEL 123', ['DEL000123']],
     ['123', ['DEL000123', 'DEL1000123', 'BOM005123']],
-    ['23', ['DEL000023', 'DEL1000123', 'BOM005123', 'DEL000123', 'DEL512399', 'BOM001230']],
+    [
+      '23',
+      [
+        'DEL000023',
+        'DEL1000123',
+        'BOM005123',
+        'DEL000123',
+        'DEL512399',
+        'BOM001230',
+      ],
+    ],
     ['5123', ['BOM005123', 'DEL512399']],
     ['bom', ['BOM005123', 'BOM001230']],
     ['del', ['DEL512399', 'BOM001230', 'DEL1000123', 'DEL000123', 'DEL000023']],
@@ -72,17 +79,23 @@ describe('search', () => {
     ["_'", []],
     ['999999999999999', []],
     ['9'.repeat(40), []],
-  ])('“%s” finds %j, on any page size and in the cache', async (q, expected) => {
-    expect(await find(q, 50)).toEqual(expected);
-    expect(await find(q, 1)).toEqual(expected);
-    const search = readShipmentSearch(q, { today: '2027-01-06', country: 'IN' });
-    expect(
-      booked
-        .filter(shipment => matchesShipmentSearch(shipment, search))
-        .map(shipment => shipment.waybill)
-        .sort(),
-    ).toEqual([...expected].sort());
-  });
+  ])(
+    '“%s” finds %j, on any page size and in the cache',
+    async (q, expected) => {
+      expect(await find(q, 50)).toEqual(expected);
+      expect(await find(q, 1)).toEqual(expected);
+      const search = readShipmentSearch(q, {
+        today: '2027-01-06',
+        country: 'IN',
+      });
+      expect(
+        booked
+          .filter(shipment => matchesShipmentSearch(shipment, search))
+          .map(shipment => shipment.waybill)
+          .sort(),
+      ).toEqual([...expected].sort());
+    },
+  );
 
   test('filters narrow a search', async () => {
     expect(await find('123', 50, { branchId: firm.BOM.id })).toEqual([

@@ -17,17 +17,26 @@ import {
 } from '../../db';
 import { partiesNamed } from '../parties';
 
-import { type Condition, eb, filterShipments } from './filters';
+import { type Condition, conditionsOf, eb } from './filters';
+import {
+  isOpenWork,
+  ofCustomersNamed,
+  ofOpenWork,
+  type ShipmentRows,
+} from './paths';
 import { MOST_SERIALS, serialsAround, serialsHolding } from './serials';
 
-export const BY_BOOKING_DATE = { bookedOn: 'text', serial: 'number' } as const;
+const BY_BOOKING_DATE = { bookedOn: 'text', serial: 'number' } as const;
 const BY_SERIAL = { serial: 'number' } as const;
 const BY_WAYBILL = { waybill: 'text' } as const;
+
+type Search = ShipmentListQuery & { q: string };
 
 /** One thing that a search could mean, in the order of the index that finds it. */
 interface Tier {
   condition: Condition;
   keys: typeof BY_BOOKING_DATE | typeof BY_SERIAL | typeof BY_WAYBILL;
+  rows: ShipmentRows;
 }
 
 const serialIn = (serials: number[]) =>
@@ -41,9 +50,9 @@ function endsWith(digits: string, highest: number) {
     : sql<SqlBool>`serial % ${sql.lit(step)} = ${Number(digits)}`;
 }
 
-function tiersOf(store: Store, query: string) {
+function tiersOf(store: Store, query: Search) {
   const { waybills, start, lastDigits, middleDigits, dated, customer } =
-    readShipmentSearch(query, {
+    readShipmentSearch(query.q, {
       today: store.today,
       country: store.org.country,
     });
@@ -51,25 +60,37 @@ function tiersOf(store: Store, query: string) {
   const customerNamed = (name: string) =>
     eb('customerId', 'in', partiesNamed(store, name));
   const tiers: Tier[] = [];
-  const add = (keys: Tier['keys'], ...conditions: Condition[]) =>
-    tiers.push({ keys, condition: eb.and(conditions) });
+  const add = (
+    rows: ShipmentRows,
+    keys: Tier['keys'],
+    ...conditions: Condition[]
+  ) => tiers.push({ rows, keys, condition: eb.and(conditions) });
+  const all = store.from('shipments').selectAll();
+  // A long run of waybills may hold few that are still open.
+  const run = isOpenWork(query) ? ofOpenWork(store, query) : all;
 
-  if (start) add(BY_WAYBILL, eb('waybill', 'in', waybills));
+  if (start) add(all, BY_WAYBILL, eb('waybill', 'in', waybills));
   if (lastDigits) {
     const asTyped = eb('waybill', 'like', `%${lastDigits}`);
-    add(BY_SERIAL, eb('serial', '=', Number(lastDigits)), asTyped);
-    add(BY_SERIAL, endsWith(lastDigits, highest), asTyped);
+    add(all, BY_SERIAL, eb('serial', '=', Number(lastDigits)), asTyped);
+    add(run, BY_SERIAL, endsWith(lastDigits, highest), asTyped);
   }
   if (dated) {
     add(
+      all,
       BY_BOOKING_DATE,
       eb('bookedOn', '=', dated.day),
       ...(dated.customer ? [customerNamed(dated.customer)] : []),
     );
   }
-  add(BY_BOOKING_DATE, customerNamed(customer));
+  add(
+    ofCustomersNamed(store, customer),
+    BY_BOOKING_DATE,
+    customerNamed(customer),
+  );
   if (start) {
     add(
+      run,
       BY_WAYBILL,
       eb('waybill', '>=', start),
       eb('waybill', '<=', start.padEnd(30, 'Z')),
@@ -77,6 +98,7 @@ function tiersOf(store: Store, query: string) {
   }
   if (middleDigits) {
     add(
+      all,
       BY_SERIAL,
       serialIn(serialsAround(middleDigits, highest)),
       contains('waybill', middleDigits),
@@ -90,24 +112,23 @@ const searchCursor = z.tuple([z.int().min(0), z.string().nullable()]);
 /** The tiers follow one another, best first, and each leaves out those before it. */
 export async function searchShipments(
   store: Store,
-  query: ShipmentListQuery & { q: string },
+  query: Search,
 ): Promise<Page<ShipmentRow>> {
-  const tiers = tiersOf(store, query.q);
+  const tiers = tiersOf(store, query);
   const [firstTier, firstCursor] = query.cursor
     ? decodeCursor(query.cursor, searchCursor)
     : [0, null];
+  const filters = conditionsOf(store, query);
   const items: ShipmentRow[] = [];
-  for (const [index, { condition, keys }] of tiers.entries()) {
+  for (const [index, { rows, condition, keys }] of tiers.entries()) {
     if (index < firstTier) continue;
     const better = tiers.slice(0, index).map(tier => eb.not(tier.condition));
-    const rows = filterShipments(store, query)
-      .selectAll()
-      .where(eb.and([condition, ...better]));
+    const matches = rows.where(eb.and([...filters, condition, ...better]));
     if (items.length === query.limit) {
-      if (!(await rows.limit(1).executeTakeFirst())) continue;
+      if (!(await matches.limit(1).executeTakeFirst())) continue;
       return { items, nextCursor: encodeCursor([index, null]) };
     }
-    const found = await page(rows, keys, 'desc', {
+    const found = await page(matches, keys, 'desc', {
       limit: query.limit - items.length,
       cursor: (index === firstTier && firstCursor) || undefined,
     });

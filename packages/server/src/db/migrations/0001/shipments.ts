@@ -50,6 +50,12 @@ create index shipments_by_customer on shipments (org, "customerId", "bookedOn", 
 create index shipments_by_status on shipments (org, status, "bookedOn", serial);
 create index shipments_by_movement on shipments (org, "movedAt", serial) where status <> 'BOOKED';
 create index shipments_by_status_movement on shipments (org, status, "movedAt", serial) where status <> 'BOOKED';
+create index shipments_by_origin on shipments (org, "originBranchId", "bookedOn", serial);
+create index shipments_by_origin_movement on shipments (org, "originBranchId", "movedAt", serial) where status <> 'BOOKED';
+create index shipments_away on shipments (org, "currentBranchId", "bookedOn", serial)
+  where "currentBranchId" <> "originBranchId";
+create index shipments_away_movement on shipments (org, "currentBranchId", "movedAt", serial)
+  where "currentBranchId" <> "originBranchId";
 create index shipments_on_sheet on shipments (org, "sheetId") where "sheetId" is not null;
 create index shipments_on_manifest on shipments (org, "manifestId") where "manifestId" is not null;
 create index shipments_on_invoice on shipments (org, "invoiceId") where "invoiceId" is not null;
