@@ -1,4 +1,5 @@
 export * from './actions';
+export * from './charges';
 export * from './editing';
 export * from './inputs';
 export * from './lifecycle';

@@ -91,7 +91,7 @@ export const shipmentSchema = shipmentSummarySchema.extend({
   /** Oldest first. */
   events: z.array(shipmentEventSchema),
   pickup: linkTo({ date: z.string(), status: z.enum(PICKUP_STATUSES) }),
-  sheet: linkTo({ vehicleNo: z.string() }),
+  sheet: linkTo({ number: z.string() }),
   manifest: linkTo({ number: z.string() }),
   invoice: linkTo({
     number: z.string().nullable(),

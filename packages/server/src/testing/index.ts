@@ -2,4 +2,5 @@ export * from './client';
 export * from './firm';
 export * from './journeys';
 export * from './server';
+export * from './shipment-states';
 export * from './sign-in';

@@ -1,12 +1,11 @@
 import {
-  addMoney,
   believedEventTime,
   type BookingInput,
   conflict,
   type PackageLine,
   type Shipment,
   statusInWords,
-  taxOn,
+  toCollectOnBooking,
   todayIn,
   toGrams,
   toHundredths,
@@ -125,10 +124,7 @@ export async function createShipment(
     branch: (id: string) => (id === origin.id ? origin : destination),
     customerName: () => customer.name,
   };
-  const toCollect =
-    body.paymentMode === 'CREDIT'
-      ? null
-      : addMoney(body.freight, taxOn(body.freight, store.org.taxRatePct));
+  const toCollect = toCollectOnBooking(body, store.org.taxRatePct);
   return {
     ...toSummary(store, row, names, toCollect),
     events: [toEvent({ ...event, userName: store.user.name }, names)],

@@ -10,6 +10,7 @@ import {
 import type { BranchRow, NewRow, ShipmentRow, Store } from '../../db';
 import { loadBranches } from '../branches';
 import { loadPartyNames } from '../parties';
+import { amountsToCollect } from '../payments';
 
 export interface Names {
   branch(id: string): BranchRow;
@@ -81,7 +82,7 @@ export const toSummary = (
 export async function describeShipments(store: Store, rows: ShipmentRow[]) {
   if (rows.length === 0) return [];
   const names = await loadNames(store, rows);
-  const toCollect = new Map<string, Money>();
+  const toCollect = await amountsToCollect(store, rows);
   return rows.map(row =>
     toSummary(store, row, names, toCollect.get(row.id) ?? null),
   );

@@ -1,11 +1,12 @@
-import type {
-  InvoiceStatus,
-  Money,
-  Shipment,
-  ShipmentEvent,
+import {
+  type InvoiceStatus,
+  sheetNumber,
+  type Shipment,
+  type ShipmentEvent,
 } from '@haulbook/data';
 
 import type { NewRow, ShipmentRow, Store } from '../../db';
+import { amountsToCollect } from '../payments';
 
 import { loadNames, type Names, toSummary } from './describe';
 
@@ -52,6 +53,9 @@ export const invoiceOf = (store: Store, { invoiceId }: ShipmentRow) =>
 async function linksOf(store: Store, row: ShipmentRow) {
   const shipment = (id: string) =>
     store.from('shipments').select(['id', 'waybill']).where('id', '=', id);
+  const sheet = await follow(row.sheetId, id =>
+    store.from('loadingSheets').select(['id', 'serial']).where('id', '=', id),
+  );
   return {
     pickup: await follow(row.pickupId, id =>
       store
@@ -59,12 +63,7 @@ async function linksOf(store: Store, row: ShipmentRow) {
         .select(['id', 'date', 'status'])
         .where('id', '=', id),
     ),
-    sheet: await follow(row.sheetId, id =>
-      store
-        .from('loadingSheets')
-        .select(['id', 'vehicleNo'])
-        .where('id', '=', id),
-    ),
+    sheet: sheet && { id: sheet.id, number: sheetNumber(sheet.serial) },
     manifest: await follow(row.manifestId, id =>
       store.from('manifests').select(['id', 'number']).where('id', '=', id),
     ),
@@ -77,7 +76,7 @@ async function linksOf(store: Store, row: ShipmentRow) {
 export async function getShipment(store: Store, id: string): Promise<Shipment> {
   const row = await store.get('shipments', id, 'Shipment');
   const names = await loadNames(store, [row]);
-  const toCollect = new Map<string, Money>();
+  const toCollect = await amountsToCollect(store, [row]);
   const events = await eventsOf(store, id)
     .orderBy('at')
     .orderBy('number')

@@ -10,6 +10,7 @@ import {
 
 import type { Store } from '../../db';
 import { requireActiveParty } from '../parties';
+import { releaseHeldReceipts } from '../payments';
 
 import { packageColumns } from './booking';
 import { getShipment } from './detail';
@@ -66,5 +67,6 @@ export async function updateShipment(
     })
     .where('id', '=', id)
     .execute();
+  if (customerId) await releaseHeldReceipts(store, id);
   return getShipment(store, id);
 }

@@ -9,6 +9,7 @@ import {
 
 import type { ShipmentRow, Store } from '../../db';
 import { releaseFromSheet } from '../loading';
+import { releaseHeldReceipts } from '../payments';
 import { releaseFromPickup } from '../pickups';
 
 import { getShipment, invoiceOf } from './detail';
@@ -67,6 +68,9 @@ async function move(
   if (status === 'CANCELLED') await undoBooking(store, row);
   await releaseFromPickup(store, row);
   await releaseFromSheet(store, row);
+  if (status === 'CANCELLED' || status === 'RETURNED') {
+    await releaseHeldReceipts(store, row.id);
+  }
   await moveShipments(store, [row], {
     status,
     note,

@@ -14,13 +14,19 @@ export const eb = expressionBuilder<Tables, 'shipments'>();
 
 export type Condition = Expression<SqlBool>;
 
+type Filters = ShipmentFilters & { q?: string };
+
 // Statuses are literals, since a partial index isn't used for a parameter.
 const statusIn = (...statuses: string[]) =>
   sql<SqlBool>`status in (${sql.join(statuses.map(sql.lit))})`;
 
 /** Nearly every shipment ends as DELIVERED, so any other index narrows more. */
-const hasStatus = (status: ShipmentStatus) =>
-  status === 'DELIVERED'
+const hasStatus = (status: ShipmentStatus, filters: Filters) =>
+  status === 'DELIVERED' &&
+  (filters.q ||
+    filters.customerId ||
+    filters.branchId ||
+    filters.originBranchId)
     ? sql<SqlBool>`status || '' = 'DELIVERED'`
     : statusIn(status);
 
@@ -63,8 +69,8 @@ const whether = (wanted: boolean | undefined, ...conditions: Condition[]) =>
 
 const UNFINISHED = SHIPMENT_STATUSES.filter(status => !isFinalStatus(status));
 
-export const conditionsOf = (store: Store, filters: ShipmentFilters) => [
-  ...when(filters.status, hasStatus),
+export const conditionsOf = (store: Store, filters: Filters) => [
+  ...when(filters.status, status => hasStatus(status, filters)),
   ...when(filters.customerId, id => eb('customerId', '=', id)),
   ...when(filters.branchId, id => eb.or(waysToTouchBranch(store, id))),
   ...when(filters.originBranchId, id => eb('originBranchId', '=', id)),

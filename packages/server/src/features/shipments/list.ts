@@ -11,13 +11,13 @@ import { searchShipments } from './search';
 
 /** Each part runs along one index. Together they hold every row of the list. */
 function partsOf(store: Store, query: ShipmentListQuery) {
-  const { branchId, ...others } = query;
+  const { branchId } = query;
   if (query.stalled) return [ofOpenWork(store, query)];
   if (!branchId || isOpenWork(query) || query.bookedOn || query.customerId) {
     return [filterShipments(store, query).selectAll()];
   }
   const [bookedThere, thereNow, inTransit] = waysToTouchBranch(store, branchId);
-  const rows = filterShipments(store, others).selectAll();
+  const rows = filterShipments(store, query).selectAll();
   return [
     rows.where(bookedThere),
     rows.where(thereNow),

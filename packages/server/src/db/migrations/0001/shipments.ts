@@ -61,7 +61,7 @@ create index shipments_on_manifest on shipments (org, "manifestId") where "manif
 create index shipments_on_invoice on shipments (org, "invoiceId") where "invoiceId" is not null;
 create index shipments_unbilled on shipments (org, "bookedOn", serial)
   where "invoiceId" is null and "returnId" is null and status in ('DELIVERED', 'RETURNED');
-create index shipments_not_invoiced on shipments (org, "customerId", serial)
+create index shipments_not_invoiced on shipments (org, "customerId", serial, freight)
   where "invoiceId" is null and status in ('BOOKED', 'DELIVERED');
 
 create table "shipmentEvents" (

@@ -1,0 +1,135 @@
+import {
+  newFirm,
+  openSheet,
+  serverForTests,
+  shipmentStates,
+} from '../../testing';
+
+const server = serverForTests();
+let firm, admin, read, shipmentThatIs;
+beforeEach(async () => {
+  firm = await newFirm(server);
+  ({ admin } = firm);
+  ({ read, shipmentThatIs } = shipmentStates(firm));
+});
+
+const edits = () => ({
+  consignee: { ...firm.booking().consignee, name: 'Harbour Stores' },
+  destBranchId: firm.DEL.id,
+  serviceType: 'EXPRESS',
+  freight: '5',
+});
+
+test.each([
+  ['booked', ['consignee', 'destBranchId', 'serviceType', 'freight']],
+  ['pickedUp', ['consignee', 'destBranchId', 'serviceType', 'freight']],
+  ['loaded', ['consignee']],
+  ['takenOff', ['consignee', 'destBranchId']],
+  ['inTransit', ['consignee']],
+  ['atHub', ['consignee', 'destBranchId']],
+  ['outForDelivery', ['consignee']],
+  ['delivered', []],
+  ['cancelled', []],
+])(
+  'when %s, Operations may change %j, and Accounts the freight',
+  async (state, allowed) => {
+    const { id } = await shipmentThatIs(state);
+    const ops = await firm.addMember('OPS');
+    const accounts = await firm.addMember('ACCOUNTS');
+    for (const [name, value] of Object.entries(edits())) {
+      const correction = {
+        id,
+        body: { [name]: name === 'freight' ? '7' : value },
+      };
+      expect((await accounts.raw.updateShipment(correction)).status).toBe(
+        name === 'freight' ? 200 : 403,
+      );
+      const edit = { id, body: { [name]: value } };
+      expect((await ops.raw.updateShipment(edit)).status).toBe(
+        allowed.includes(name) ? 200 : 409,
+      );
+    }
+  },
+);
+
+const tryEdit = ({ id }, body) => admin.raw.updateShipment({ id, body });
+
+const draftFor = ({ id, customerId }) =>
+  admin.createInvoice({ body: { customerId, shipmentIds: [id] } });
+
+test('fields sent back unchanged are no edit', async () => {
+  const shipment = await shipmentThatIs('inTransit');
+  const { consignee } = edits();
+  const { body } = await tryEdit(shipment, firm.booking({ consignee }));
+  expect(body.consignee.name).toBe('Harbour Stores');
+});
+
+test('new packages are weighed again, and a new origin keeps the waybill', async () => {
+  const shipment = await firm.book({ declaredValue: '900' });
+  const { body } = await tryEdit(shipment, {
+    originBranchId: firm.MAA.id,
+    packages: [{ ...shipment.packages[0], count: 3 }],
+  });
+  expect(body).toMatchObject({
+    waybill: 'DEL000001',
+    currentBranchId: firm.MAA.id,
+    pieces: 3,
+    chargeableWeightKg: '36',
+    declaredValue: '900.00',
+  });
+});
+
+test('the route is fixed while it is on a sheet', async () => {
+  const shipment = await shipmentThatIs('pickedUp');
+  await openSheet(admin, [shipment]);
+  for (const name of ['originBranchId', 'destBranchId']) {
+    const { body } = await tryEdit(shipment, { [name]: firm.MAA.id });
+    expect(body.code).toBe('SHIPMENT_ON_SHEET');
+  }
+});
+
+test('an issued invoice fixes the freight and the customer, until it is void', async () => {
+  const shipment = await firm.book();
+  const other = await firm.addParty('CUSTOMER', 'Kaveri Foods');
+  const { id } = await admin.issueInvoice(await draftFor(shipment));
+  for (const change of [{ freight: '1' }, { customerId: other.id }]) {
+    expect((await tryEdit(shipment, change)).body.detail).toContain('INV-1');
+  }
+  await admin.voidInvoice({ id, body: { reason: 'Wrong rate' } });
+  expect((await tryEdit(shipment, { freight: '1' })).body.freight).toBe('1.00');
+});
+
+test('a new customer takes it off the draft, and doesn’t inherit the receipt', async () => {
+  const shipment = await firm.book({ paymentMode: 'PREPAID' });
+  const other = await firm.addParty('CUSTOMER', 'Kaveri Foods');
+  await draftFor(shipment);
+  await admin.createPayment({
+    body: {
+      direction: 'IN',
+      partyId: firm.customer.id,
+      shipmentId: shipment.id,
+      date: '2027-01-06',
+      amount: '1000',
+      method: 'CASH',
+      reference: '',
+    },
+  });
+  expect((await read(shipment)).toCollect).toBe('180.00');
+  expect(
+    (await tryEdit(shipment, { customerId: other.id })).body,
+  ).toMatchObject({
+    invoice: null,
+    toCollect: '1180.00',
+  });
+});
+
+test('an edit is audited with its old and new values', async () => {
+  const shipment = await firm.book();
+  await tryEdit(shipment, { freight: '1200' });
+  const { items } = await admin.listAuditEntries();
+  expect(items[0]).toMatchObject({
+    action: 'updateShipment',
+    label: 'DEL000001',
+  });
+  expect(JSON.stringify(items[0].changes)).toMatch(/freight.*1000.00.*1200.00/);
+});

@@ -1,0 +1,82 @@
+import {
+  newFirm,
+  schedulePickup,
+  serverForTests,
+  shipmentStates,
+} from '../../testing';
+
+const server = serverForTests();
+let firm;
+const stateOf = new Map();
+
+beforeAll(async () => {
+  firm = await newFirm(server);
+  const { shipmentThatIs, tryMove } = shipmentStates(firm);
+  const add = async (state, day, changes) => {
+    server.setNow(`2027-01-0${day}T06:00:00Z`);
+    const shipment = await shipmentThatIs(state, changes);
+    stateOf.set(shipment.id, state);
+    return shipment;
+  };
+  const old = await add('atDestination', 1);
+  await add('delivered', 1);
+  await add('short', 2);
+  await add('atHub', 3);
+  await add('returned', 4);
+  await add('inTransit', 5, { originBranchId: firm.MAA.id });
+  await add('booked', 5);
+  await add('cancelled', 6);
+  await tryMove(old, 'OUT_FOR_DELIVERY');
+  stateOf.set(old.id, 'out');
+  const scheduled = await add('booked', 6);
+  await schedulePickup(firm.admin, [scheduled]);
+  stateOf.set(scheduled.id, 'scheduled');
+});
+
+async function list(query) {
+  const states = [];
+  let cursor;
+  do {
+    const found = await firm.admin.listShipments({
+      query: { ...query, cursor },
+    });
+    states.push(...found.items.map(({ id }) => stateOf.get(id)));
+    cursor = found.nextCursor;
+  } while (cursor);
+  return states.join(' ');
+}
+
+test.each([
+  [
+    {},
+    'scheduled cancelled booked inTransit returned atHub short delivered out',
+  ],
+  [
+    { view: 'movement' },
+    'cancelled out inTransit returned atHub short delivered',
+  ],
+  [{ status: 'IN_TRANSIT' }, 'inTransit short'],
+  [{ bookedOn: '2027-01-05' }, 'booked inTransit'],
+  [{ from: '2027-01-02', to: '2027-01-03' }, 'atHub short'],
+  [{ short: true }, 'short'],
+  [{ short: false, status: 'IN_TRANSIT' }, 'inTransit'],
+  [{ stalled: true }, 'atHub short'],
+  [{ uninvoiced: true }, 'returned delivered'],
+  [{ awaitingPickup: true }, 'booked'],
+  [{ branch: 'MAA' }, 'inTransit atHub'],
+  [{ branch: 'BOM' }, 'inTransit returned short delivered out'],
+  [
+    { branch: 'BOM', view: 'movement' },
+    'out inTransit returned short delivered',
+  ],
+  [{ branch: 'BOM', status: 'DELIVERED' }, 'delivered'],
+  [{ branch: 'DEL', status: 'IN_TRANSIT' }, 'short'],
+])(
+  '%j lists %s, on any page size',
+  async ({ branch, ...filters }, expected) => {
+    for (const limit of [1, 2, 50]) {
+      const branchId = firm[branch]?.id;
+      expect(await list({ ...filters, branchId, limit })).toBe(expected);
+    }
+  },
+);
