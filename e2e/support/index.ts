@@ -8,11 +8,11 @@ export { expect } from '@playwright/test';
 
 export const TABLET = { width: 1280, height: 800 };
 
-const TOKEN_KEY = 'haulbook.token';
+const SESSION_KEY = 'persist:session';
 
 export const test = base.extend({
   /** The real server, on a database of this test's own, with a running clock. */
-   
+
   server: async ({}, provide) => {
     let offset = 0;
     const server = await startTestServer({
@@ -42,11 +42,11 @@ export const test = base.extend({
     provide(async (client, address = '', onPage = page) => {
       await onPage.goto(`${server.url}/health`);
       await onPage.evaluate(
-        ([key, token]) => {
+        ([key, session]) => {
           localStorage.clear();
-          localStorage.setItem(key, token);
+          localStorage.setItem(key, session);
         },
-        [TOKEN_KEY, client.token],
+        [SESSION_KEY, JSON.stringify({ token: JSON.stringify(client.token) })],
       );
       await onPage.goto(`${server.url}/app/${address}`);
     }),
