@@ -3,6 +3,7 @@ import { authRoutes } from './auth';
 import { billRoutes } from './bills';
 import { branchRoutes } from './branches';
 import { documentRoutes } from './documents';
+import { exportRoutes } from './exports';
 import { invoiceRoutes } from './invoices';
 import { loadingRoutes, sheetTickRoutes } from './loading';
 import { manifestRoutes } from './manifests';
@@ -11,6 +12,7 @@ import { outstandingRoutes } from './outstanding';
 import { partyRoutes } from './parties';
 import { paymentRoutes } from './payments';
 import { pickupRoutes } from './pickups';
+import { matchingRoutes, reconciliationRoutes } from './reconciliation';
 import { shipmentRoutes } from './shipments';
 import {
   inviteRoutes,
@@ -26,21 +28,24 @@ export const API = {
   ...billRoutes,
   ...branchRoutes,
   ...documentRoutes,
+  ...exportRoutes,
   ...foundingRoutes,
   ...inviteRoutes,
   ...invoiceRoutes,
   ...joiningRoutes,
+  ...loadingRoutes,
+  ...manifestRoutes,
+  ...matchingRoutes,
   ...memberRoutes,
   ...organisationRoutes,
   ...outstandingRoutes,
   ...partyRoutes,
   ...paymentRoutes,
-  ...resetLinkRoutes,
-  ...shipmentRoutes,
   ...pickupRoutes,
-  ...loadingRoutes,
+  ...reconciliationRoutes,
+  ...resetLinkRoutes,
   ...sheetTickRoutes,
-  ...manifestRoutes,
+  ...shipmentRoutes,
 };
 
 export type Api = typeof API;

@@ -6,6 +6,7 @@ export * from './branches';
 export * from './core';
 export * from './dock';
 export * from './documents';
+export * from './exports';
 export * from './invoices';
 export * from './loading';
 export * from './manifests';

@@ -1,4 +1,5 @@
 export * from './ageing';
+export * from './ledger';
 export * from './routes';
 export * from './schema';
 export * from './terms';

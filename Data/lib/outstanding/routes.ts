@@ -1,6 +1,11 @@
-import { defineRoutes, listQuery } from '../core';
+import { defineRoutes, field, listQuery } from '../core';
 
-import { outstandingFilters, outstandingPageSchema } from './schema';
+import {
+  ledgerPageSchema,
+  ledgerRange,
+  outstandingFilters,
+  outstandingPageSchema,
+} from './schema';
 
 export const outstandingRoutes = defineRoutes({
   listOutstanding: {
@@ -10,5 +15,24 @@ export const outstandingRoutes = defineRoutes({
     permission: 'readBilling',
     query: listQuery.extend(outstandingFilters.shape),
     response: outstandingPageSchema,
+  },
+  getLedger: {
+    method: 'GET',
+    path: '/parties/:id/ledger',
+    summary: 'List a party’s entries by date, with a running balance',
+    permission: 'readBilling',
+    query: ledgerRange.safeExtend({
+      ...listQuery.omit({ q: true }).shape,
+      latestFirst: field.flag.optional(),
+    }),
+    response: ledgerPageSchema,
+  },
+  getStatementPdf: {
+    method: 'GET',
+    path: '/parties/:id/ledger/pdf',
+    summary: 'Print a party’s ledger as a statement of account',
+    permission: 'readBilling',
+    query: ledgerRange,
+    response: 'pdf',
   },
 });

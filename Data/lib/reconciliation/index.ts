@@ -1,1 +1,7 @@
+export * from './facts';
+export * from './flags';
 export * from './period';
+export * from './routes';
+export * from './schema';
+export * from './suggestions';
+export * from './terms';

@@ -1,18 +1,31 @@
-import type { Day, Instant } from '@haulbook/data';
+import type { Day, FlagKind, Instant } from '@haulbook/data';
 
 import type { InOrganisation, Json } from './columns';
 
 export interface ReconciliationRow extends InOrganisation {
   id: string;
   seq: number;
+  /** The organisation's `closedThrough` before this, which reopening puts back. */
+  previousEnd: Day | null;
   periodEnd: Day;
   userId: string;
   createdAt: Instant;
+  reopenedBy: string | null;
   reopenedAt: Instant | null;
   totals: Json;
-  acceptedFlags: Json;
+}
+
+/** A flag as it read when its period was closed, with the note that explains it. */
+export interface AcceptedFlagRow extends InOrganisation {
+  reconciliationId: string;
+  flagId: string;
+  kind: FlagKind;
+  title: string;
+  detail: string;
+  note: string;
 }
 
 export interface ReconciliationTables {
   reconciliations: ReconciliationRow;
+  acceptedFlags: AcceptedFlagRow;
 }

@@ -7,17 +7,13 @@ import {
   dueDatesByBucket,
   type OutstandingFilters,
   type PartyKind,
+  PAYMENT_SIDES,
 } from '@haulbook/data';
 
 import { exactSum, hasEveryWord, type Store } from '../../db';
 
 export const FIGURES = [...AGEING_BUCKETS, 'unallocated', 'balance'] as const;
 export type Figure = (typeof FIGURES)[number];
-
-const SIDES = {
-  CUSTOMER: { docType: 'INVOICE', direction: 'IN' },
-  VENDOR: { docType: 'VENDOR_BILL', direction: 'OUT' },
-} as const;
 
 const noDueDate = sql<Day | null>`cast(null as text)`.as('dueDate');
 const negated = (column: string) =>
@@ -29,15 +25,16 @@ const negated = (column: string) =>
  * unallocated money. For today nothing is later, so only open work is read.
  */
 function amountsAsOf(store: Store, kind: PartyKind, asOf: Day) {
+  const direction = kind === 'CUSTOMER' ? 'IN' : 'OUT';
   const openNow = store
     .from('documents')
     .select(['partyId', 'dueDate', 'open as amount'])
-    .where('docType', '=', SIDES[kind].docType)
+    .where('docType', '=', PAYMENT_SIDES[direction].docType)
     .where('open', '>', sql.lit(0));
   const unallocatedNow = store
     .from('payments')
     .select(['partyId', noDueDate, negated('unallocated')])
-    .where('direction', '=', SIDES[kind].direction)
+    .where('direction', '=', direction)
     .where('unallocated', '>', sql.lit(0));
   const laterEntries = store
     .from('ledgerEntries')

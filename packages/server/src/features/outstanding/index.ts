@@ -1,1 +1,2 @@
+export { ledgerTotals, loadEntries, runningFrom } from './ledger';
 export { listOutstanding, outstandingTotals } from './queries';

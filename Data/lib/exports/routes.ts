@@ -1,0 +1,42 @@
+import { defineRoutes, listQuery } from '../core';
+import { invoiceFilters } from '../invoices';
+import { ledgerRange, outstandingFilters } from '../outstanding';
+import { paymentFilters } from '../payments';
+
+const search = { q: listQuery.shape.q };
+
+/** Each takes its list's filters, and answers every page as one file. */
+export const exportRoutes = defineRoutes({
+  exportInvoices: {
+    method: 'GET',
+    path: '/invoices/csv',
+    summary: 'Export invoices for a spreadsheet',
+    permission: 'readBilling',
+    query: invoiceFilters.extend(search),
+    response: 'csv',
+  },
+  exportPayments: {
+    method: 'GET',
+    path: '/payments/csv',
+    summary: 'Export payments for a spreadsheet',
+    permission: 'readBilling',
+    query: paymentFilters.extend(search),
+    response: 'csv',
+  },
+  exportOutstanding: {
+    method: 'GET',
+    path: '/outstanding/csv',
+    summary: 'Export balances and their ageing for a spreadsheet',
+    permission: 'readBilling',
+    query: outstandingFilters,
+    response: 'csv',
+  },
+  exportLedger: {
+    method: 'GET',
+    path: '/parties/:id/ledger/csv',
+    summary: 'Export a party’s ledger for a spreadsheet',
+    permission: 'readBilling',
+    query: ledgerRange,
+    response: 'csv',
+  },
+});

@@ -1,0 +1,90 @@
+import {
+  flagBillsOf,
+  flagDuplicates,
+  flagLeftOver,
+  flagShortPaid,
+  flagWrongReference,
+} from './flags';
+import { invoice, receipt, REGION } from './testing';
+
+const detailsOf = flags => flags.map(({ detail }) => detail);
+
+test.each([
+  [{}, {}, 1],
+  [{ reference: 'A1' }, { reference: 'B2' }, 1],
+  [{ reference: 'utr 1' }, { reference: 'UTR  1', date: '2026-12-31' }, 1],
+  [{ shipmentId: 'a' }, { shipmentId: 'a' }, 1],
+  [{ shipmentId: 'a' }, {}, 1],
+  [{}, { shipmentId: 'a' }, 1],
+  [{ reconciled: true }, {}, 1],
+  [{}, { date: '2026-12-31' }, 0],
+  [{}, { partyId: 'orion' }, 0],
+  [{}, { amount: '100.01' }, 0],
+  [{ shipmentId: 'a' }, { shipmentId: 'b' }, 0],
+  [{ reconciled: true }, { reconciled: true }, 0],
+])('%j and then %j make %d duplicate', (first, second, count) => {
+  const [original, repeat] = [receipt(100, first), receipt(100, second)];
+  const flags = flagDuplicates([repeat, original], REGION);
+  expect(flags.map(flag => flag.paymentId)).toEqual(
+    Array(count).fill(repeat.id),
+  );
+});
+
+describe('a reference that names another document', () => {
+  const [one, two] = [invoice('INV-1', 100), invoice('INV-2', 100)];
+  const numbered = new Map([
+    ['inv-1', [one]],
+    ['inv-2', [two]],
+    ['inv-9', [invoice('INV-9', 100, { partyId: 'orion' })]],
+    ['417', [invoice('417', 100, { partyId: 'orion' })]],
+  ]);
+
+  test.each([
+    ['INV-1', [two], 'names INV-1, but pays INV-2'],
+    ['INV-9', [two], 'names INV-9 (another customer’s), but pays INV-2'],
+    ['INV-1', [one], undefined],
+    ['INV-1', [one, two], undefined],
+    ['INV-1 INV-2', [one], undefined],
+    ['INV-1', [], undefined],
+    ['Cheque 417', [one], undefined],
+  ])('case %#: %s', (reference, paid, detail) => {
+    const payment = receipt(100, { reference, paid });
+    expect(detailsOf(flagWrongReference(payment, numbered, REGION))).toEqual(
+      detail ? [`Lotus Textiles · ₹100.00 on 30 Dec 2026 ${detail}`] : [],
+    );
+  });
+});
+
+test.each([
+  [{}, true, 'Money not allocated'],
+  [{}, false, 'Advance'],
+  [{ unallocated: '5.00' }, false, 'Overpayment'],
+  [{ reconciled: true }, true, 'Money not allocated'],
+  [{ reconciled: true }, false, undefined],
+])('money left on %j, with open documents %s: %s', (changes, open, title) => {
+  const [flag] = flagLeftOver(receipt(100, changes), open, REGION);
+  expect(flag?.title).toBe(title);
+});
+
+test.each([
+  ['0.00', 0],
+  ['0.01', 1],
+  ['20.00', 1],
+  ['20.01', 0],
+])('%s left of 1000.00 makes %d flag', (balance, count) => {
+  const document = invoice('INV-1', 1000, { balance });
+  expect(flagShortPaid(document, 'Lotus', REGION)).toHaveLength(count);
+});
+
+test('bills are compared with their manifest together', () => {
+  const flagsFor = (...amounts) => {
+    const bills = amounts.map((amount, n) => invoice(`NC-${n}`, amount));
+    const manifest = { id: 'm', number: 'MF000027', vendorCost: '170.00' };
+    return detailsOf(flagBillsOf({ ...manifest, bills }, REGION));
+  };
+  expect(flagsFor(100, 70)).toEqual([]);
+  expect(flagsFor(185)).toEqual(['NC-0 is ₹185.00; MF000027 cost ₹170.00']);
+  expect(flagsFor(100, 60)).toEqual([
+    'NC-0, NC-1 come to ₹160.00; MF000027 cost ₹170.00',
+  ]);
+});

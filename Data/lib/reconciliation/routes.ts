@@ -1,0 +1,64 @@
+import { z } from 'zod';
+
+import { defineRoutes, field, listQuery, pageOf } from '../core';
+
+import {
+  closingInput,
+  matchesInput,
+  previewSchema,
+  reconciliationItemSchema,
+  reconciliationSchema,
+} from './schema';
+
+export const reconciliationRoutes = defineRoutes({
+  previewReconciliation: {
+    method: 'GET',
+    path: '/reconciliations/preview',
+    summary: 'See what is left to match and mend before a period closes',
+    permission: 'readBilling',
+    query: z.object({ periodEnd: field.day.optional() }),
+    response: previewSchema,
+  },
+  listReconciliations: {
+    method: 'GET',
+    path: '/reconciliations',
+    summary: 'List closed periods, the latest first',
+    permission: 'readBilling',
+    query: listQuery.omit({ q: true }),
+    response: pageOf(reconciliationItemSchema),
+  },
+  getReconciliation: {
+    method: 'GET',
+    path: '/reconciliations/:id',
+    summary: 'Read a closed period, with the flags that were accepted',
+    permission: 'readBilling',
+    response: reconciliationSchema,
+  },
+  createReconciliation: {
+    method: 'POST',
+    path: '/reconciliations',
+    summary: 'Close a period, once each flag is fixed or accepted',
+    permission: 'bill',
+    body: closingInput,
+    response: reconciliationSchema,
+    creates: true,
+  },
+  reopenReconciliation: {
+    method: 'POST',
+    path: '/reconciliations/:id/reopen',
+    summary: 'Reopen the last closed period',
+    permission: 'administer',
+    response: reconciliationSchema,
+  },
+});
+
+export const matchingRoutes = defineRoutes({
+  matchPayments: {
+    method: 'POST',
+    path: '/reconciliations/matches',
+    summary: 'Allocate several payments, all or none, as suggestions propose',
+    permission: 'bill',
+    body: matchesInput,
+    response: z.object({ id: z.string(), paymentIds: z.array(z.string()) }),
+  },
+});

@@ -1,0 +1,102 @@
+import { z } from 'zod';
+
+import { field, LIMITS } from '../core';
+import { DOC_TYPES, openDocumentSchema } from '../documents';
+import { allocateInput, paymentSchema } from '../payments';
+
+import { FLAG_KINDS, MATCH_RULES, PREVIEW_LIMITS } from './terms';
+
+const suggestionSchema = z.object({
+  paymentId: z.string(),
+  partyName: z.string(),
+  rule: z.enum(MATCH_RULES),
+  reason: z.string(),
+  /** The sum of its allocations. */
+  amount: z.string(),
+  allocations: paymentSchema.shape.allocations,
+});
+
+const flagText = z.object({
+  id: z.string(),
+  kind: z.enum(FLAG_KINDS),
+  title: z.string(),
+  detail: z.string(),
+});
+
+/** The rest names the records and the amount with which to mend it. */
+const flagSchema = flagText.extend({
+  partyId: z.string().nullable(),
+  paymentId: z.string().nullable(),
+  docId: z.string().nullable(),
+  docType: z.enum(DOC_TYPES).nullable(),
+  amount: z.string().nullable(),
+});
+
+/** Amounts are after refunds and reversals. */
+const periodTotals = z.object({
+  paymentCount: z.int(),
+  received: z.string(),
+  paidOut: z.string(),
+  unallocated: z.string(),
+});
+
+export const previewSchema = z.object({
+  periodEnd: z.string(),
+  closedThrough: z.string().nullable(),
+  totals: periodTotals,
+  /** Those with money to match, oldest first. */
+  payments: z.array(paymentSchema),
+  documents: z.array(openDocumentSchema),
+  suggestions: z.array(suggestionSchema),
+  flags: z.array(flagSchema),
+  /** How many there are in all, since a very long list is cut short. */
+  counts: z.object({ payments: z.int(), documents: z.int(), flags: z.int() }),
+});
+
+export const matchesInput = z.object({
+  matches: z
+    .array(allocateInput.extend({ paymentId: field.id }))
+    .min(1, 'Choose at least one')
+    .max(
+      PREVIEW_LIMITS.payments,
+      `Match at most ${PREVIEW_LIMITS.payments} at once`,
+    ),
+});
+
+export const closingInput = z.object({
+  periodEnd: field.day,
+  acceptedFlags: z
+    .array(
+      z.object({ id: field.text(200), note: field.text(LIMITS.noteLength) }),
+    )
+    .max(
+      PREVIEW_LIMITS.flags,
+      `Accept at most ${PREVIEW_LIMITS.flags} at once, or close a shorter period`,
+    )
+    .default([]),
+});
+
+export const reconciliationItemSchema = z.object({
+  id: z.string(),
+  /** Null for the first period. */
+  periodStart: z.string().nullable(),
+  periodEnd: z.string(),
+  closedAt: z.string(),
+  closedBy: z.string(),
+  reopenedAt: z.string().nullable(),
+  reopenedBy: z.string().nullable(),
+  /** The last one that is still closed, which an admin may reopen. */
+  latest: z.boolean(),
+  /** With the balances at the end of its last day. */
+  totals: periodTotals.extend({ receivable: z.string(), payable: z.string() }),
+});
+
+export const reconciliationSchema = reconciliationItemSchema.extend({
+  acceptedFlags: z.array(flagText.extend({ note: z.string() })),
+});
+
+export type Suggestion = z.output<typeof suggestionSchema>;
+export type Flag = z.output<typeof flagSchema>;
+export type ReconciliationPreview = z.output<typeof previewSchema>;
+export type ReconciliationItem = z.output<typeof reconciliationItemSchema>;
+export type Reconciliation = z.output<typeof reconciliationSchema>;

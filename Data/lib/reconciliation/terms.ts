@@ -1,0 +1,21 @@
+export const MATCH_RULES = ['REFERENCE', 'AMOUNT', 'SUM', 'OLDEST'] as const;
+export type MatchRule = (typeof MATCH_RULES)[number];
+
+/** In the order in which they are best mended: a reversal may undo the later ones. */
+export const FLAG_KINDS = [
+  'DUPLICATE',
+  'WRONG_REFERENCE',
+  'UNALLOCATED',
+  'SHORT_PAID',
+  'ADVANCE',
+  'BILL_DIFFERS',
+] as const;
+export type FlagKind = (typeof FLAG_KINDS)[number];
+
+/** How much one preview holds. More follow as these are dealt with. */
+export const PREVIEW_LIMITS = {
+  payments: 200,
+  documents: 500,
+  allocations: 5000,
+  flags: 2000,
+} as const;

@@ -1,0 +1,62 @@
+import { Readable } from 'node:stream';
+import { setImmediate as letOthersRun } from 'node:timers/promises';
+
+import { stringify } from 'csv-stringify/sync';
+
+import { LIMITS, type ListQuery, type Page } from '@haulbook/data';
+
+import type { Store } from '../../db';
+import type { FileAnswer, ReadAgain } from '../../http';
+
+type Cell = string | null | undefined;
+type Paging = Pick<ListQuery, 'limit' | 'cursor'>;
+
+/** Each column's heading, and its cell for an item. */
+export type Columns<Item> = Record<string, (item: Item) => Cell>;
+
+const STARTS_A_FORMULA = /^\s*[=+\-@＝＋－＠]/;
+// A spreadsheet drops the zeros of 004417, rounds a long number, and reads 3/4
+// as a date. Only these few characters ever go inside the formula that stops it.
+const READ_AS_A_NUMBER = /^\d[\d .,:/%Ee-]*$/;
+const SURVIVES_AS_A_NUMBER = /^[1-9]\d{0,10}$/;
+
+/** For all that a user typed, so that a spreadsheet shows it and runs nothing. */
+export function asText(text: Cell) {
+  if (!text) return '';
+  if (STARTS_A_FORMULA.test(text)) return `'${text}`;
+  return READ_AS_A_NUMBER.test(text) && !SURVIVES_AS_A_NUMBER.test(text)
+    ? `="${text}"`
+    : text;
+}
+
+const lines = (records: Cell[][], bom = false) =>
+  stringify(records, {
+    bom,
+    record_delimiter: 'windows',
+    // Some spreadsheets would start a new cell or row at one of these.
+    quoted_match: /[;\t\n]/,
+  });
+
+/** Holds one page at a time, and no transaction while the reader is slow. */
+export function csvFile<Item>(
+  name: string,
+  columns: Columns<Item>,
+  loadPage: (store: Store, paging: Paging) => Promise<Page<Item>>,
+): FileAnswer {
+  const cells = Object.values(columns);
+  async function* chunks(read: ReadAgain) {
+    // Excel needs the byte order mark to read the file as UTF-8.
+    yield lines([Object.keys(columns)], true);
+    const paging: Paging = { limit: LIMITS.pageSize };
+    do {
+      const page = await read(store => loadPage(store, paging));
+      yield lines(page.items.map(item => cells.map(cell => cell(item))));
+      paging.cursor = page.nextCursor ?? undefined;
+      await letOthersRun();
+    } while (paging.cursor);
+  }
+  return {
+    name,
+    content: read => Readable.from(chunks(read), { objectMode: false }),
+  };
+}

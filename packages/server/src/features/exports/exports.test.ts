@@ -1,0 +1,78 @@
+import { serverForTests } from '../../testing';
+import { newBooks } from '../../testing/books';
+
+import { asText } from './csv';
+
+const server = serverForTests();
+
+const linesOf = file => file.toString().split('\r\n').slice(0, -1);
+
+test.each([
+  ['Lotus Textiles', 'Lotus Textiles'],
+  ['=1+1', "'=1+1"],
+  ['+91 freight', "'+91 freight"],
+  ['-2', "'-2"],
+  ['@SUM(A1)', "'@SUM(A1)"],
+  ['88412', '88412'],
+  ['004417', '="004417"'],
+  ['123456789012345678', '="123456789012345678"'],
+  ['3/4', '="3/4"'],
+  ['1E5', '="1E5"'],
+  ['0"&A1&"', '0"&A1&"'],
+])('the text %s is written as %s', (text, cell) => {
+  expect(asText(text)).toBe(cell);
+});
+
+test('names stay text, and amounts stay numbers', async () => {
+  const { admin, addParty, owe, receive } = await newBooks(server);
+  const cafe = await addParty('CUSTOMER', 'Café, "A"');
+  const formula = await addParty('CUSTOMER', '=A1;=B1');
+  await owe('1500.5', { customerId: cafe.id });
+  await receive('20', { partyId: formula.id });
+
+  const { body, headers } = await admin.raw.exportOutstanding();
+  expect(headers['content-disposition']).toContain('Receivable-2027-01-06.csv');
+  expect(linesOf(body)).toEqual([
+    '\ufeffParty,Not due,0–30 days,31–60 days,61–90 days,90+ days,Unallocated,Balance',
+    '"Café, ""A""",0.00,0.00,1500.50,0.00,0.00,0.00,1500.50',
+    `"'=A1;=B1",0.00,0.00,0.00,0.00,0.00,20.00,-20.00`,
+  ]);
+});
+
+test('invoices and payments take their lists’ filters', async () => {
+  const { admin, owe, receive, payVendor } = await newBooks(server);
+  await owe('100');
+  await owe('200');
+  await receive('100', { reference: '004417', autoAllocate: true });
+  await payVendor('5');
+
+  const invoices = await admin.exportInvoices({ query: { status: 'PAID' } });
+  expect(linesOf(invoices).slice(1)).toEqual([
+    'OLD-1,Lotus Textiles,Paid,2026-12-01,2026-12-01,0,100.00,0,0.00,100.00,100.00,0.00,',
+  ]);
+  const payments = await admin.exportPayments({ query: { direction: 'IN' } });
+  expect(linesOf(payments).slice(1)).toEqual([
+    '2026-12-30,Received,Lotus Textiles,Bank transfer,"=""004417""",100.00,0.00,0.00,OLD-1 (100.00),,No,,',
+  ]);
+  const none = await admin.exportInvoices({ query: { q: 'orion' } });
+  expect(linesOf(none)).toHaveLength(1);
+});
+
+test('a long export holds every row once, with a running balance', async () => {
+  const { admin, customer, owe } = await newBooks(server);
+  await owe('5', { date: '2026-11-01' });
+  for (let row = 0; row < 410; row++) await owe('1');
+
+  expect(new Set(linesOf(await admin.exportInvoices())).size).toBe(412);
+  const ledger = linesOf(
+    await admin.exportLedger({
+      id: customer.id,
+      query: { from: '2026-12-01' },
+    }),
+  );
+  expect(ledger).toHaveLength(412);
+  expect(ledger[1]).toBe('2026-12-01,Opening balance,,,,5.00');
+  expect(ledger.at(-1)).toBe(
+    '2026-12-01,Invoice,OLD-411,Due 1 Dec 2026,1.00,415.00',
+  );
+});

@@ -1,0 +1,108 @@
+import {
+  type Api,
+  checkPeriodEnd,
+  conflict,
+  countOf,
+  formatDate,
+  isClosable,
+  type RouteRequest,
+} from '@haulbook/data';
+
+import { newId, type Store } from '../../db';
+import { outstandingTotals } from '../outstanding';
+
+import { reviewPeriod } from './flags';
+import { getReconciliation, latestClosedId } from './history';
+import { paymentsOfPeriod, totalPeriod } from './payment-facts';
+
+export async function createReconciliation(
+  store: Store,
+  { body }: RouteRequest<Api['createReconciliation']>,
+) {
+  const { periodEnd } = body;
+  const { closedThrough } = store.org;
+  checkPeriodEnd(periodEnd, store.today);
+  const totals = await totalPeriod(store, periodEnd);
+  if (
+    closedThrough &&
+    !isClosable(periodEnd, closedThrough, totals.paymentCount)
+  ) {
+    throw conflict(
+      'PERIOD_CLOSED',
+      `The books are already reconciled up to ${formatDate(closedThrough)}`,
+    );
+  }
+
+  // A note for a flag that has since been fixed is simply not needed.
+  const notes = new Map(body.acceptedFlags.map(({ id, note }) => [id, note]));
+  const { flags } = await reviewPeriod(store, periodEnd);
+  const open = flags.filter(flag => !notes.has(flag.id));
+  if (open[0]) {
+    throw conflict(
+      'FLAGS_OPEN',
+      `Fix or accept ${countOf(open.length, 'mismatch', 'mismatches')} first. ${open[0].title}: ${open[0].detail}`,
+    );
+  }
+
+  const id = newId();
+  const receivable = await outstandingTotals(store, 'CUSTOMER', periodEnd);
+  const payable = await outstandingTotals(store, 'VENDOR', periodEnd);
+  await store.insert('reconciliations', {
+    id,
+    seq: await store.takeSerial('nextBookEntryNo'),
+    previousEnd: closedThrough,
+    periodEnd,
+    userId: store.user.id,
+    createdAt: store.now,
+    reopenedBy: null,
+    reopenedAt: null,
+    totals: JSON.stringify({
+      ...totals,
+      receivable: receivable.balance,
+      payable: payable.balance,
+    }),
+  });
+  await store.insert(
+    'acceptedFlags',
+    flags.map(({ id: flagId, kind, title, detail }) => ({
+      reconciliationId: id,
+      flagId,
+      kind,
+      title,
+      detail,
+      note: notes.get(flagId) ?? '',
+    })),
+  );
+  await store
+    .update('payments')
+    .set({ reconciliationId: id })
+    .where('id', 'in', paymentsOfPeriod(store, periodEnd).select('id'))
+    .execute();
+  await store.patchOrg({ closedThrough: periodEnd });
+  return getReconciliation(store, id);
+}
+
+/** The record stays in the history, marked as reopened. */
+export async function reopenReconciliation(
+  store: Store,
+  { id }: { id: string },
+) {
+  const row = await store.get('reconciliations', id, 'Period');
+  if (row.reopenedAt) {
+    throw conflict('PERIOD_REOPENED', 'This period is already reopened');
+  }
+  if (id !== (await latestClosedId(store))) {
+    throw conflict('NOT_LAST_PERIOD', 'Reopen the later periods first');
+  }
+  await store.patch('reconciliations', row, {
+    reopenedBy: store.user.id,
+    reopenedAt: store.now,
+  });
+  await store
+    .update('payments')
+    .set({ reconciliationId: null })
+    .where('reconciliationId', '=', id)
+    .execute();
+  await store.patchOrg({ closedThrough: row.previousEnd });
+  return getReconciliation(store, id);
+}

@@ -1,0 +1,97 @@
+import {
+  type Day,
+  type Flag,
+  FLAG_KINDS,
+  flagBillsOf,
+  flagDuplicates,
+  flagLeftOver,
+  flagShortPaid,
+  flagWrongReference,
+  oldestPaymentFirst,
+  strayNumbers,
+} from '@haulbook/data';
+
+import type { Store } from '../../db';
+
+import { inBatches } from './batches';
+import {
+  loadMisbilled,
+  loadNumbered,
+  loadOpenDocuments,
+  loadPaidDocuments,
+} from './document-facts';
+import {
+  loadLookalikes,
+  loadPeriodPayments,
+  loadUnallocated,
+} from './payment-facts';
+
+async function flagPayments(store: Store, periodEnd: Day) {
+  const { org } = store;
+  const paidBy = await loadPaidDocuments(store, periodEnd);
+  const payments = (await loadPeriodPayments(store, periodEnd))
+    .sort(oldestPaymentFirst)
+    .map(payment => ({ ...payment, paid: paidBy[payment.id] ?? [] }));
+  const [oldest] = payments;
+  if (!oldest) return [];
+  const lookalikes = await loadLookalikes(store, oldest.date, periodEnd);
+  const numbered = await loadNumbered(store, [
+    ...new Set(payments.flatMap(strayNumbers)),
+  ]);
+  return [
+    ...flagDuplicates([...lookalikes, ...payments], org),
+    ...payments.flatMap(payment => [
+      ...flagWrongReference(payment, numbered, org),
+      ...payment.paid.flatMap(paid =>
+        flagShortPaid(paid, payment.partyName, org),
+      ),
+    ]),
+  ];
+}
+
+/** One that a closed period accepted is settled, unless that period was reopened. */
+async function withoutAccepted(store: Store, flags: Flag[]) {
+  const open = new Map(flags.map(flag => [flag.id, flag]));
+  const accepted = await inBatches([...open.keys()], ids =>
+    store
+      .from('acceptedFlags')
+      .leftJoin('reconciliations', join =>
+        join
+          .onRef('reconciliations.org', '=', 'acceptedFlags.org')
+          .onRef('reconciliations.id', '=', 'acceptedFlags.reconciliationId'),
+      )
+      .select('flagId')
+      .where('flagId', 'in', ids)
+      .where('reopenedAt', 'is', null)
+      .execute(),
+  );
+  for (const { flagId } of accepted) open.delete(flagId);
+  return [...open.values()];
+}
+
+/** What is open on both sides, and the flags that keep the period from closing. */
+export async function reviewPeriod(store: Store, periodEnd: Day) {
+  const unallocated = await loadUnallocated(store, periodEnd);
+  const documents = await loadOpenDocuments(store);
+  const owing = new Set(documents.map(({ partyId }) => partyId));
+  const flags = await withoutAccepted(store, [
+    ...(await flagPayments(store, periodEnd)),
+    ...unallocated
+      .sort(oldestPaymentFirst)
+      .flatMap(payment =>
+        flagLeftOver(payment, owing.has(payment.partyId), store.org),
+      ),
+    ...(await loadMisbilled(store, periodEnd)).flatMap(manifest =>
+      flagBillsOf(manifest, store.org),
+    ),
+  ]);
+  const rank = ({ kind }: Flag) => FLAG_KINDS.indexOf(kind);
+  return {
+    matchable: unallocated.filter(({ partyId }) => owing.has(partyId)),
+    advances: unallocated.filter(
+      ({ partyId, reconciled }) => !owing.has(partyId) && !reconciled,
+    ),
+    documents,
+    flags: flags.sort((a, b) => rank(a) - rank(b)),
+  };
+}

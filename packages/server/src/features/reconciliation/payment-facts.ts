@@ -1,0 +1,95 @@
+import { sql } from 'kysely';
+
+import {
+  addDays,
+  type Day,
+  fromHundredths,
+  type PaymentFacts,
+} from '@haulbook/data';
+
+import { exactSum, type Store } from '../../db';
+
+/** How far before a period to look for a payment that one of its own repeats. */
+const DUPLICATE_DAYS = 180;
+
+export const paymentsOfPeriod = (store: Store, periodEnd: Day) =>
+  store
+    .from('payments')
+    .where('payments.reconciliationId', 'is', null)
+    .where('payments.date', '<=', periodEnd);
+
+/** Leaves out those whose money has all gone back, as there is nothing to check. */
+async function loadPayments(payments: ReturnType<typeof paymentsOfPeriod>) {
+  const rows = await payments
+    .leftJoin('parties', join =>
+      join
+        .onRef('parties.org', '=', 'payments.org')
+        .onRef('parties.id', '=', 'payments.partyId'),
+    )
+    .select(['payments.id', 'seq', 'direction', 'partyId', 'name as partyName'])
+    .select(['date', 'amount', 'unallocated', 'reference', 'shipmentId'])
+    .select(['waiting', 'reconciliationId'])
+    .$narrowType<{ partyName: string }>()
+    .where('reversedOn', 'is', null)
+    .whereRef('refunded', '<', 'amount')
+    .execute();
+  return rows.map((row): PaymentFacts => ({
+    ...row,
+    amount: fromHundredths(row.amount),
+    unallocated: fromHundredths(row.unallocated),
+    waiting: row.waiting === 1,
+    reconciled: row.reconciliationId !== null,
+  }));
+}
+
+export const loadPeriodPayments = (store: Store, periodEnd: Day) =>
+  loadPayments(paymentsOfPeriod(store, periodEnd));
+
+/** Reconciled payments of the same party and amount as one of the period's. */
+export const loadLookalikes = (store: Store, start: Day, periodEnd: Day) =>
+  loadPayments(
+    store
+      .from('payments')
+      .where('date', '>=', addDays(start, -DUPLICATE_DAYS))
+      .where('reconciliationId', 'is not', null)
+      .where(
+        // Joined as text, so that it is a filter and the date chooses the index.
+        sql`"partyId" || ' ' || amount`,
+        'in',
+        paymentsOfPeriod(store, periodEnd).select(
+          sql`"partyId" || ' ' || amount`.as('likeness'),
+        ),
+      ),
+  );
+
+/** Money that is free to match, from this period or an earlier one. */
+export async function loadUnallocated(store: Store, periodEnd: Day) {
+  const payments = await loadPayments(
+    store
+      .from('payments')
+      .where('direction', 'in', ['IN', 'OUT'])
+      .where('unallocated', '>', sql.lit(0)),
+  );
+  return payments.filter(({ date, waiting }) => date <= periodEnd && !waiting);
+}
+
+export async function totalPeriod(store: Store, periodEnd: Day) {
+  const kept = (direction: string) =>
+    exactSum(
+      sql`case when direction = ${direction} then allocated + unallocated end`,
+    );
+  const sums = await paymentsOfPeriod(store, periodEnd)
+    .select(({ fn }) => [
+      fn.countAll().as('count'),
+      kept('IN').as('received'),
+      kept('OUT').as('paidOut'),
+      exactSum('unallocated').as('unallocated'),
+    ])
+    .executeTakeFirstOrThrow();
+  return {
+    paymentCount: Number(sums.count),
+    received: fromHundredths(sums.received),
+    paidOut: fromHundredths(sums.paidOut),
+    unallocated: fromHundredths(sums.unallocated),
+  };
+}

@@ -1,0 +1,59 @@
+import {
+  checkPeriodEnd,
+  type Day,
+  oldestDocumentFirst,
+  PREVIEW_LIMITS,
+  type ReconciliationPreview,
+  suggestMatches,
+} from '@haulbook/data';
+
+import type { Store } from '../../db';
+import { describeOpenDocuments } from '../documents';
+import { describePayments } from '../payments';
+
+import { reviewPeriod } from './flags';
+import { totalPeriod } from './payment-facts';
+
+const idsOf = (records: { id: string }[]) => records.map(({ id }) => id);
+
+/** What can be matched comes first, so a list that is cut short is still useful. */
+export async function previewReconciliation(
+  store: Store,
+  periodEnd: Day,
+): Promise<ReconciliationPreview> {
+  checkPeriodEnd(periodEnd, store.today);
+  const { matchable, advances, documents, flags } = await reviewPeriod(
+    store,
+    periodEnd,
+  );
+  const payments = [...matchable, ...advances];
+  const shownPayments = payments.slice(0, PREVIEW_LIMITS.payments);
+  const paying = new Set(shownPayments.map(({ partyId }) => partyId));
+  const shownDocuments = [
+    ...documents
+      .sort(oldestDocumentFirst)
+      .filter(({ partyId }) => paying.has(partyId)),
+    ...documents.filter(({ partyId }) => !paying.has(partyId)),
+  ].slice(0, PREVIEW_LIMITS.documents);
+
+  return {
+    periodEnd,
+    closedThrough: store.org.closedThrough,
+    totals: await totalPeriod(store, periodEnd),
+    payments: await describePayments(
+      store,
+      await store.getAll('payments', idsOf(shownPayments), 'Payment'),
+    ),
+    documents: await describeOpenDocuments(
+      store,
+      await store.getAll('documents', idsOf(shownDocuments), 'Document'),
+    ),
+    suggestions: suggestMatches(shownPayments, documents),
+    flags: flags.slice(0, PREVIEW_LIMITS.flags),
+    counts: {
+      payments: payments.length,
+      documents: documents.length,
+      flags: flags.length,
+    },
+  };
+}
