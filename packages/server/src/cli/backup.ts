@@ -25,7 +25,7 @@ export async function backup(
   if (config.databaseUrl) {
     await using(openExisting(config), postgres =>
       writeDatabaseFile(file, partial =>
-        using(openSqlite(partial), sqlite =>
+        using(openSqlite(partial, { checkForeignKeys: false }), sqlite =>
           postgres.read(from =>
             sqlite.write(null, to => copyToSqlite(from, to, onProgress)),
           ),

@@ -5,6 +5,7 @@ import { description, version } from '../../../../package.json';
 import { readConfig } from '../config';
 
 import { backup } from './backup';
+import { resetPassword } from './reset-password';
 import { restore } from './restore';
 import { serve } from './serve';
 import { migrateToPostgres } from './to-postgres';
@@ -60,6 +61,12 @@ program
   )
   .option('--replace', REPLACE_HELP)
   .action(options => migrateToPostgres(settings(), options));
+
+program
+  .command('reset-password')
+  .description('print a link with which a user sets a new password')
+  .argument('<email>', "the user's email address")
+  .action(email => resetPassword(settings(), email));
 
 program.parseAsync().catch((error: Error) => {
   console.error(error.message);

@@ -10,6 +10,14 @@ export async function* batchesOf<Row extends object>(
   table: string,
   key: (keyof Row & string)[],
 ) {
+  if (key.length === 0) {
+    // Only small tables have no key.
+    const { rows } = await sql<Row>`select * from ${sql.table(table)}`.execute(
+      db,
+    );
+    while (rows.length > 0) yield rows.splice(0, ROWS_AT_ONCE);
+    return;
+  }
   const columns = sql.join(key.map(column => sql.ref(column)));
   let rest = sql``;
   for (;;) {

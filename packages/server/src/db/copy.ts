@@ -86,12 +86,11 @@ export async function copyToPostgres(
   await sql`analyze ${everyTable}`.execute(postgres);
 }
 
-/** Fills an empty SQLite database, inside the caller's transaction. */
+/** Fills an empty SQLite database, which must be open without foreign key checks. */
 export async function copyToSqlite(
   postgres: Db,
   sqlite: Db,
   onProgress: OnProgress,
 ) {
-  await sql`pragma defer_foreign_keys = on`.execute(sqlite);
   await copyTables(postgres, sqlite, await tablesOf(sqlite), onProgress);
 }

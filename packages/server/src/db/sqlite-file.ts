@@ -5,6 +5,9 @@ import Sqlite from 'better-sqlite3';
 
 export type OnProgress = (done: number, total: number) => void;
 
+export const hasSqliteCode = (error: unknown, codes: RegExp) =>
+  codes.test((error as { code?: string } | null)?.code ?? '');
+
 export const sqliteFileIn = (folder: string) =>
   path.resolve(folder, 'haulbook.sqlite');
 
@@ -77,6 +80,10 @@ export async function snapshot(
         },
       }),
     );
+    onProgress?.(1, 1);
+  } catch (error) {
+    const isDamage = hasSqliteCode(error, /^SQLITE_(CORRUPT|NOTADB)/);
+    throw isDamage ? new Error(`${from} is damaged: ${error}`) : error;
   } finally {
     source.close();
   }
@@ -90,7 +97,7 @@ export function refuseIfInUse(file: string) {
     probe.exec('pragma locking_mode = EXCLUSIVE; begin exclusive; commit');
   } catch (error) {
     // Other errors mean a damaged file, which is the usual reason to restore.
-    if (error instanceof Sqlite.SqliteError && error.code === 'SQLITE_BUSY') {
+    if (hasSqliteCode(error, /^SQLITE_BUSY/)) {
       throw new Error(`A server is using ${file}. Stop it first.`);
     }
   } finally {

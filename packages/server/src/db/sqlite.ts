@@ -7,7 +7,12 @@ import { LRUCache } from 'lru-cache';
 import type { Database, Db, OpenOptions } from './database';
 import { groupCommits } from './group-commit';
 import { migrate, requireCurrentSchema, schemaState } from './migrate';
-import { backupFileBeside, createPrivateFile, snapshot } from './sqlite-file';
+import {
+  backupFileBeside,
+  createPrivateFile,
+  hasSqliteCode,
+  snapshot,
+} from './sqlite-file';
 
 export const IN_MEMORY = ':memory:';
 
@@ -39,15 +44,21 @@ function queryThrough(connection: Sqlite.Database): Db {
   });
 }
 
+interface SqliteOptions extends OpenOptions {
+  /** False lets a copy of a sound database arrive in any order. */
+  checkForeignKeys?: boolean;
+}
+
 export async function openSqlite(
   file: string,
-  { upgrade = true }: OpenOptions = {},
+  { upgrade = true, checkForeignKeys = true }: SqliteOptions = {},
 ): Promise<Database> {
   if (file !== IN_MEMORY && !existsSync(file)) {
     if (!upgrade) throw new Error(`There is no database at ${file}`);
     createPrivateFile(file);
   }
   const connection = connect(file);
+  connection.pragma(`foreign_keys = ${checkForeignKeys}`);
   const writer = queryThrough(connection);
   const inTurn = groupCommits(connection);
   try {
@@ -71,8 +82,7 @@ export async function openSqlite(
     read: work => (reader ? work(reader) : inTurn(() => work(writer))),
     write: (_org, work) => inTurn(() => work(writer)),
     isUnavailable: error =>
-      error instanceof Sqlite.SqliteError &&
-      /^SQLITE_(FULL|IOERR|BUSY|CANTOPEN|READONLY|NOMEM)/.test(error.code),
+      hasSqliteCode(error, /^SQLITE_(FULL|IOERR|BUSY|CANTOPEN|READONLY|NOMEM)/),
     async close() {
       await inTurn(async () => {});
       reading?.close();
@@ -89,8 +99,8 @@ export async function checkBackup(file: string) {
     const state = await schemaState(queryThrough(connection));
     if (state === 'empty') throw new Error(`${file} is not a Haulbook backup.`);
   } catch (error) {
-    if (!(error instanceof Sqlite.SqliteError)) throw error;
-    throw new Error(`${file} can't be read as a backup: ${error.message}`);
+    if (!hasSqliteCode(error, /^SQLITE_/)) throw error;
+    throw new Error(`${file} can't be read as a backup: ${error}`);
   } finally {
     connection.close();
   }

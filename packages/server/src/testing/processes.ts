@@ -43,6 +43,7 @@ export async function startServerProcess(command, settings) {
   const server = {
     output: '',
     async stop(signal = 'SIGTERM') {
+      server.isStopped = true;
       child.kill(signal);
       return (await exited)[0];
     },

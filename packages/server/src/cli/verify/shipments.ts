@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 
-import { toGrams } from '@haulbook/data';
+import { toGrams, weighPackages } from '@haulbook/data';
 
 import type { ShipmentRow } from '../../db';
 import { batchesOf } from '../../db/batches';
@@ -20,15 +20,13 @@ function recomputeLoad({
   actualGrams,
   packages,
 }: ShipmentRow) {
-  const lines: { count: number; weightKg: string }[] = JSON.parse(packages);
+  // The divisor in force at booking isn't kept, so chargeable weight can't be checked.
+  const load = weighPackages(JSON.parse(packages), 1);
   return {
     org,
     label: waybill,
     stored: describeLoad(pieces, actualGrams),
-    computed: describeLoad(
-      lines.reduce((sum, { count }) => sum + count, 0),
-      lines.reduce((sum, line) => sum + line.count * toGrams(line.weightKg), 0),
-    ),
+    computed: describeLoad(load.pieces, toGrams(load.actualWeightKg)),
   };
 }
 

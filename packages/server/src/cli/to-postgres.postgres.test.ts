@@ -1,0 +1,44 @@
+import { createPostgresDatabase } from '../testing/database';
+import { commandForTests, seedFirm } from '../testing/processes';
+import { overview, trade } from '../testing/trade';
+
+const haulbook = commandForTests();
+
+test('migrate-to-postgres moves everything once, and numbering carries on', async () => {
+  const onSqlite = haulbook.sqliteSettings();
+  const onPostgres = {
+    ...onSqlite,
+    DATABASE_URL: await createPostgresDatabase(),
+  };
+  const firm = await seedFirm(onSqlite, async seeded => {
+    // More than one batch of the copy.
+    await Promise.all(Array.from({ length: 600 }, () => seeded.book()));
+    return trade(seeded);
+  });
+  const move = () => haulbook.run(onPostgres, 'migrate-to-postgres');
+
+  const old = await haulbook.serve(onSqlite);
+  const before = await overview(old.as(firm.admin));
+  expect((await move()).stderr).toContain('Stop it first');
+  await old.stop();
+
+  expect(await move()).toMatchObject({
+    code: 0,
+    stdout: expect.stringContaining('totals agree'),
+  });
+  expect(await haulbook.run(onPostgres, 'verify')).toMatchObject({ code: 0 });
+  const server = await haulbook.serve(onPostgres);
+  expect(server.output).not.toContain(
+    new URL(onPostgres.DATABASE_URL).password,
+  );
+  const admin = server.as(firm.admin);
+  expect(await overview(admin)).toEqual(before);
+  expect(await admin.createShipment({ body: firm.booking() })).toMatchObject({
+    waybill: 'DEL000605',
+  });
+
+  expect(await move()).toMatchObject({
+    code: 1,
+    stderr: expect.stringContaining('holds data already'),
+  });
+});
