@@ -1,4 +1,5 @@
 import { KitProvider } from '@app/components';
+import { SessionGate } from '@app/features/auth';
 import { usePermissions } from '@app/features/session';
 import { AppNavigator } from '@app/navigation/AppNavigator';
 import { DataProvider } from '@app/redux/DataProvider';
@@ -11,7 +12,9 @@ export function App() {
   return (
     <DataProvider>
       <KitProvider>
-        <Screens />
+        <SessionGate>
+          <Screens />
+        </SessionGate>
       </KitProvider>
     </DataProvider>
   );

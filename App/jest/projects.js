@@ -11,6 +11,8 @@ const UNCOMPILED = [
   '@reduxjs',
   '@noble',
   'cookie',
+  'countries-and-timezones',
+  'country-to-currency',
   'immer',
   'react-redux',
   'standard-navigation',

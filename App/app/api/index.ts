@@ -13,7 +13,7 @@ export { fetchAhead } from './fetch-ahead';
 export { queries } from './queries';
 export { probe, refreshMe } from './request';
 export type { Answer, Input, ItemOf } from './routes';
-export { send } from './transport';
+export { fetchJson, send } from './transport';
 export { useList, useListed, useWholeList } from './useList';
 export { useRead } from './useRead';
 export { useShareFile } from './useShareFile';

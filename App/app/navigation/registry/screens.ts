@@ -1,2 +1,8 @@
 // One line for each feature: the `Screens` that its entry exports.
+export { auditScreens } from '@app/features/audit';
+export { authScreens } from '@app/features/auth';
+export { branchScreens } from '@app/features/branches';
+export { organisationScreens } from '@app/features/organisations';
+export { partyScreens } from '@app/features/parties';
+export { staffScreens } from '@app/features/staff';
 export { syncScreens } from '@app/features/sync';

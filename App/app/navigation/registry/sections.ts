@@ -1,2 +1,6 @@
 // One line for each section, under the name that `tabs.ts` gives it.
-export {};
+export {
+  CustomersSection as Customers,
+  VendorsSection as Vendors,
+} from '@app/features/parties';
+export { SettingsSection as Settings } from '@app/features/settings';

@@ -1,6 +1,7 @@
 import { type Api, conflict, type RouteRequest } from '@haulbook/data';
 
 import type { Store } from '../../db';
+import { checkInvoiceNumbering } from '../invoices';
 
 import { toOrganisation } from './queries';
 
@@ -23,6 +24,16 @@ export async function updateOrganisation(
   const { org } = store;
   if (body.currency && body.currency !== org.currency) {
     await checkCurrencyIsFree(store);
+  }
+  const {
+    invoicePrefix = org.invoicePrefix,
+    nextInvoiceNo = org.nextInvoiceNo,
+  } = body;
+  if (
+    invoicePrefix !== org.invoicePrefix ||
+    nextInvoiceNo !== org.nextInvoiceNo
+  ) {
+    await checkInvoiceNumbering(store, invoicePrefix, nextInvoiceNo);
   }
   await store.patchOrg(body);
   return toOrganisation(org);

@@ -2,11 +2,11 @@ import { sql } from 'kysely';
 
 import {
   type Api,
+  asPhoneFragment,
   invalid,
   type Party,
   type PartyKind,
   type RouteRequest,
-  toLatinDigits,
 } from '@haulbook/data';
 
 import {
@@ -44,10 +44,7 @@ export async function listParties(
   if (kind) rows = rows.where('kind', '=', kind);
   if (active !== undefined) rows = rows.where('active', '=', toBit(active));
   if (q) {
-    // A national number's leading zero isn't part of the stored one.
-    const phoneDigits = toLatinDigits(q)
-      .replace(/[\s()+-]/g, '')
-      .replace(/^0+(?=.)/, '');
+    const phoneDigits = asPhoneFragment(q);
     rows = rows.where(({ or }) =>
       or([
         hasEveryWord('searchName', q),

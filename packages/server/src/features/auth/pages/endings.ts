@@ -48,17 +48,13 @@ export function returnWithCode(
   return reply.redirect(`${redirect_uri}?${answer}`, 303);
 }
 
-export function appLinks({ publicUrl }: ServerContext) {
-  const start = new URLSearchParams({
-    [START_SIGN_IN_PARAM]: publicUrl(),
-  }).toString();
-  return html`<a class="button" href="${BROWSER_APP_PATH}?${start}"
+export const appLinks = (query = '') =>
+  html`<a class="button" href="${BROWSER_APP_PATH}${query}"
       >Continue in this browser</a
     >
-    <a class="button second" href="${PHONE_REDIRECT_URI}?${start}"
+    <a class="button second" href="${PHONE_REDIRECT_URI}${query}"
       >Open the phone app</a
     >`;
-}
 
 /**
  * No app is waiting after an invite or a reset link. Whichever one the person
@@ -70,13 +66,16 @@ export function offerApps(
   ticket: string,
   title: string,
 ) {
+  const start = new URLSearchParams({
+    [START_SIGN_IN_PARAM]: server.publicUrl(),
+  });
   reply.setCookie(RESUME_COOKIE, ticket, {
     maxAge: TICKET_MINUTES.RESUME * 60,
   });
   return sendPage(reply, {
     title,
     lead: 'Choose where to use Haulbook.',
-    body: appLinks(server),
+    body: appLinks(`?${start}`),
   });
 }
 

@@ -52,7 +52,7 @@ export const signInPages =
       return sendPage(reply.code(refusal.status), {
         title: 'That didn’t work',
         lead: `${refusal.detail}.`,
-        body: appLinks(server),
+        body: appLinks(),
       });
     });
 

@@ -13,16 +13,17 @@ export interface HostedPage {
 const MARK = html`<svg
   width="36"
   height="36"
-  viewBox="0 0 36 36"
+  viewBox="0 0 108 108"
   aria-hidden="true"
 >
-  <rect width="36" height="36" rx="8" fill="#0066d9" />
+  <rect width="108" height="108" rx="24" fill="#0062d1" />
   <path
-    d="M18 8l9 5v10l-9 5-9-5V13zM9 13l9 5 9-5M18 18v10"
-    fill="none"
-    stroke="#fff"
-    stroke-width="2"
-    stroke-linejoin="round"
+    fill="#fff"
+    d="M54 20 82 35 54 50 26 35Z M24 39.5 51.5 54.3V88L24 73Z"
+  />
+  <path
+    fill="#b9d8ff"
+    d="M84 39.5V46L56.5 60.8V54.3Z M84 53V59.5L56.5 74.3V67.8Z M84 66.5V73L56.5 88V81.3Z"
   />
 </svg>`;
 

@@ -1,0 +1,35 @@
+import { createFormat } from '@app/components/Region/format';
+
+import { describeAction, describeChanges } from './words';
+
+const format = createFormat(
+  { country: 'IN', currency: 'INR', timeZone: 'Asia/Kolkata' },
+  '2027-01-06',
+);
+
+test.each([
+  ['voidInvoice', 'Voided invoice X'],
+  ['finaliseLoadingSheet', 'Finalised loading sheet X'],
+  ['createShipment', 'Booked X'],
+])('%s reads as words', (action, words) => {
+  expect(describeAction({ action, label: 'X' })).toBe(words);
+});
+
+test.each([
+  ['status', 'BOOKED', 'PICKED_UP', 'Status: Booked → Picked up'],
+  ['role', 'OPS', 'ADMIN', 'Role: Operations → Admin'],
+  ['freight', null, '150000.00', 'Freight: ₹1,50,000.00'],
+  ['dueDate', '2027-01-06', null, 'Due date: 6 Jan 2027 → none'],
+  ['customerName', 'ACME', 'A_B', 'Customer: ACME → A_B'],
+  [
+    'consignee',
+    null,
+    { name: 'Dock', phone: '+919876543210', city: '' },
+    'Consignee: Dock, +91 98765 43210',
+  ],
+  ['address', null, '', undefined],
+])('a change of %s reads as words', (field, from, to, line) => {
+  expect(describeChanges({ changes: [{ field, from, to }] }, format)[0]).toBe(
+    line,
+  );
+});

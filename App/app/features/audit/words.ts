@@ -1,0 +1,113 @@
+import {
+  type AuditEntry,
+  formatPhone,
+  ROLE_LABELS,
+  type RouteName,
+} from '@haulbook/data';
+
+import type { Format } from '@app/components';
+
+type Words = Partial<Record<string, string>>;
+
+/** Those that don't read well as the past tense of their name. */
+const ACTIONS: Words = {
+  acceptInvite: 'Joined the staff:',
+  addShipmentEvent: 'Updated shipment',
+  addToLoadingSheet: 'Added shipments to sheet',
+  applyAdvanceToInvoice: 'Applied an advance to invoice',
+  applyAdvanceToVendorBill: 'Applied an advance to bill',
+  cancelPickup: 'Cancelled pickup',
+  completePickup: 'Recorded the outcome of pickup',
+  createInvite: 'Invited',
+  createPayment: 'Recorded payment',
+  createPickup: 'Scheduled pickup',
+  createReconciliation: 'Reconciled the period',
+  createResetLink: 'Made a password reset link for',
+  createShipment: 'Booked',
+  removeFromLoadingSheet: 'Took shipments off sheet',
+  takeOffLoadingSheet: 'Unloaded shipments from sheet',
+  transferLoadingSheet: 'Made a local transfer of sheet',
+  unallocatePayment: 'Took back an allocation of payment',
+} satisfies Partial<Record<RouteName, string>>;
+
+const FIELDS: Words = {
+  departAt: 'Departure',
+  destCode: 'Destination',
+  nextInvoiceNo: 'Next invoice number',
+  originCode: 'Origin',
+  taxId: 'Tax ID',
+  taxRatePct: 'Tax rate %',
+};
+
+const CHOICES = [
+  'status',
+  'kind',
+  'method',
+  'direction',
+  'paymentMode',
+  'serviceType',
+  'role',
+];
+const CHOICE_LABELS: Words = ROLE_LABELS;
+const MONEY = [
+  'amount',
+  'declaredValue',
+  'freight',
+  'paidAmount',
+  'refunded',
+  'total',
+  'unallocated',
+  'vendorCost',
+];
+
+const wordsOf = (name: string) =>
+  name
+    .replace(/([a-z])([A-Z])/g, '$1 $2')
+    .toLowerCase()
+    .split(/[ _]/);
+
+const sentence = (words: string[]) =>
+  words.join(' ').replace(/^./, first => first.toUpperCase());
+
+/** "Voided invoice INV-7" */
+export function describeAction({
+  action,
+  label,
+}: Pick<AuditEntry, 'action' | 'label'>) {
+  const [verb = '', ...rest] = wordsOf(action);
+  return `${ACTIONS[action] ?? sentence([verb.replace(/e?$/, 'ed'), ...rest])} ${label}`;
+}
+
+function describeValue(field: string, value: unknown, format: Format): string {
+  if (value === null || value === '') return 'none';
+  if (typeof value === 'boolean') return value ? 'Yes' : 'No';
+  if (typeof value === 'object') {
+    return Object.entries(value)
+      .filter(([, part]) => part !== '')
+      .map(([name, part]) => describeValue(name, part, format))
+      .join(Array.isArray(value) ? '; ' : ', ');
+  }
+  const text = String(value);
+  if (MONEY.includes(field)) return format.money(text);
+  if (CHOICES.includes(field))
+    return CHOICE_LABELS[text] ?? sentence(wordsOf(text));
+  if (field === 'phone') return formatPhone(text);
+  if (field.endsWith('At')) return format.dateTime(text);
+  if (/^date$|(Date|On|End)$/.test(field)) return format.date(text);
+  return text;
+}
+
+/** One line for each change, such as "Tax rate %: 18 → 12". */
+export const describeChanges = (
+  { changes }: Pick<AuditEntry, 'changes'>,
+  format: Format,
+) =>
+  changes
+    .filter(({ from, to }) => (from ?? '') !== (to ?? ''))
+    .map(({ field, from, to }) => {
+      const values = from === null ? [to] : [from, to];
+      const name =
+        FIELDS[field] ??
+        sentence(wordsOf(field.replace(/(.)(Name|Code)$/, '$1')));
+      return `${name}: ${values.map(value => describeValue(field, value, format)).join(' → ')}`;
+    });

@@ -1,0 +1,19 @@
+import type { Screens } from '@app/navigation';
+
+import { PasswordFormScreen } from './screens/PasswordFormScreen';
+
+export { SessionGate } from './SessionGate';
+
+declare global {
+  interface ScreenParams {
+    PasswordForm: undefined;
+  }
+}
+
+export const authScreens: Screens = {
+  PasswordForm: {
+    component: PasswordFormScreen,
+    path: 'password',
+    modal: true,
+  },
+};

@@ -1,0 +1,27 @@
+import { dialogs, Row } from '@app/components';
+
+import { branchLabel, useBranches, useHomeBranch } from '../hooks/useBranches';
+
+export function HomeBranchRow() {
+  const { branches, branchOf } = useBranches();
+  const [homeId, setHomeId] = useHomeBranch();
+  const home = branchOf(homeId);
+  const choose = () =>
+    dialogs.menu({
+      title: 'My branch',
+      items: branches.map(branch => ({
+        label: branchLabel(branch),
+        selected: branch.id === homeId,
+        onPress: () => setHomeId(branch.id),
+      })),
+    });
+  return (
+    <Row
+      icon="map-marker-outline"
+      title="My branch"
+      value={home ? branchLabel(home) : 'Choose'}
+      valueTone="muted"
+      onPress={choose}
+    />
+  );
+}

@@ -1,0 +1,33 @@
+import type { Branch } from '@haulbook/data';
+
+import { useWholeList } from '@app/api';
+import { usePreference } from '@app/features/session';
+
+const NONE: Branch[] = [];
+
+export const branchLabel = ({ code, name }: Branch) => `${code} · ${name}`;
+
+/** Every branch, by code. It works offline. */
+export function useBranches() {
+  const { items: branches = NONE, state } = useWholeList(
+    'listBranches',
+    {},
+    {
+      matches: () => true,
+      compare: (a, b) => a.code.localeCompare(b.code),
+    },
+  );
+  const branchOf = (id: string | null | undefined) =>
+    branches.find(branch => branch.id === id);
+  return { branches, branchOf, state };
+}
+
+/** The id of the branch where this user works, which forms start from. */
+export function useHomeBranch() {
+  const { branches } = useBranches();
+  const [remembered, remember] = usePreference<string>('homeBranch');
+  return [
+    branches.length === 1 ? branches[0]?.id : remembered,
+    remember,
+  ] as const;
+}

@@ -1,0 +1,25 @@
+import type { Screens } from '@app/navigation';
+
+import { BranchFormScreen } from './screens/BranchFormScreen';
+import { BranchListScreen } from './screens/BranchListScreen';
+
+export { BranchField } from './components/BranchField';
+export { HomeBranchRow } from './components/HomeBranchRow';
+export { branchLabel, useBranches, useHomeBranch } from './hooks/useBranches';
+
+declare global {
+  interface ScreenParams {
+    BranchList: undefined;
+    BranchForm: { id?: string };
+  }
+}
+
+export const branchScreens: Screens = {
+  BranchList: { component: BranchListScreen, path: 'branches' },
+  BranchForm: {
+    component: BranchFormScreen,
+    path: 'branches/form',
+    permission: 'administer',
+    modal: true,
+  },
+};

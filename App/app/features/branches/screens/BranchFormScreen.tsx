@@ -1,0 +1,60 @@
+import { type Branch, branchInput } from '@haulbook/data';
+
+import { useAction, useListed, useRead } from '@app/api';
+import {
+  FormScreen,
+  Group,
+  Screen,
+  TextField,
+  useSchemaForm,
+} from '@app/components';
+import { type ScreenProps, useAppNavigation } from '@app/navigation';
+
+export function BranchFormScreen({ route }: ScreenProps<'BranchForm'>) {
+  const { id } = route.params;
+  const { data, state } = useRead('getBranch', id && { id });
+  const listed = useListed('listBranches', id);
+  const branch = data ?? listed;
+  return id && !branch ? (
+    <Screen title="Edit Branch" state={state} />
+  ) : (
+    <BranchForm branch={branch} />
+  );
+}
+
+function BranchForm({ branch }: { branch?: Branch }) {
+  const navigation = useAppNavigation();
+  const createBranch = useAction('createBranch');
+  const updateBranch = useAction('updateBranch');
+  const form = useSchemaForm(branchInput, {
+    defaultValues: branch ?? { code: '', name: '', city: '' },
+    async onSubmit(body) {
+      await (branch
+        ? updateBranch({ id: branch.id, body })
+        : createBranch({ body }));
+      navigation.goBack();
+    },
+  });
+  const { control } = form;
+  return (
+    <FormScreen title={branch ? 'Edit Branch' : 'New Branch'} form={form}>
+      <Group footer="The code starts the number of each new waybill, as in DEL000123.">
+        <TextField
+          control={control}
+          name="name"
+          label="Name"
+          kind="name"
+          autoFocus={!branch}
+        />
+        <TextField control={control} name="city" label="City" kind="name" />
+        <TextField
+          control={control}
+          name="code"
+          label="Code"
+          kind="code"
+          placeholder="3 to 6 letters"
+        />
+      </Group>
+    </FormScreen>
+  );
+}

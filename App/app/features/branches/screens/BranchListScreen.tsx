@@ -1,0 +1,37 @@
+import { ListScreen, Row } from '@app/components';
+import { useCan } from '@app/features/session';
+import type { ScreenProps } from '@app/navigation';
+
+import { useBranches } from '../hooks/useBranches';
+
+export function BranchListScreen({ navigation }: ScreenProps<'BranchList'>) {
+  const { branches, state } = useBranches();
+  const canEdit = useCan('administer');
+  const add = canEdit && {
+    label: 'New Branch',
+    onPress: () => navigation.navigate('BranchForm', {}),
+  };
+  return (
+    <ListScreen
+      title="Branches"
+      actions={[add && { ...add, icon: 'plus' }]}
+      state={state}
+      items={branches}
+      keyOf={branch => branch.id}
+      renderItem={({ id, code, name, city }) => (
+        <Row
+          title={name}
+          subtitle={city}
+          value={code}
+          monoValue
+          onPress={canEdit && (() => navigation.navigate('BranchForm', { id }))}
+        />
+      )}
+      empty={{
+        icon: 'office-building-outline',
+        title: 'No branches yet',
+        action: add,
+      }}
+    />
+  );
+}

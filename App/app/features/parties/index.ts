@@ -1,0 +1,27 @@
+import type { PartyKind } from '@haulbook/data';
+
+import type { Screens } from '@app/navigation';
+
+import { PartyDetailScreen } from './screens/PartyDetailScreen';
+import { PartyFormScreen } from './screens/PartyFormScreen';
+
+export { PartyField } from './components/PartyField';
+export { useParty } from './hooks/useParties';
+export { CustomersSection, VendorsSection } from './screens/PartySections';
+
+declare global {
+  interface ScreenParams {
+    PartyDetail: { id: string };
+    PartyForm: { id?: string; kind?: PartyKind };
+  }
+}
+
+export const partyScreens: Screens = {
+  PartyDetail: { component: PartyDetailScreen, path: 'party/:id' },
+  PartyForm: {
+    component: PartyFormScreen,
+    path: 'party/form',
+    permission: 'addCustomer',
+    modal: true,
+  },
+};

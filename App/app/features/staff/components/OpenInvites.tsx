@@ -1,0 +1,44 @@
+import { type Invite, ROLE_LABELS } from '@haulbook/data';
+
+import { useAction, useWholeList } from '@app/api';
+import { dialogs, Group, Row, useFormat } from '@app/components';
+
+export function OpenInvites() {
+  const format = useFormat();
+  const { items } = useWholeList('listInvites', {});
+  const revokeInvite = useAction('revokeInvite');
+
+  async function revoke({ id, email }: Invite) {
+    const isAgreed = await dialogs.confirm({
+      title: 'Revoke this invite?',
+      message: `The link for ${email} will stop working.`,
+      confirmLabel: 'Revoke',
+      destructive: true,
+    });
+    if (isAgreed) await revokeInvite({ id });
+  }
+
+  if (!items?.length) return null;
+  return (
+    <Group
+      title="Invited"
+      footer="If a link is lost, invite the same address again."
+    >
+      {items.map(invite => (
+        <Row
+          key={invite.id}
+          title={invite.email}
+          subtitle={`${ROLE_LABELS[invite.role]} · Expires ${format.dayOf(invite.expiresAt)}`}
+          actions={[
+            {
+              label: 'Revoke',
+              accessibilityLabel: `Revoke ${invite.email}`,
+              destructive: true,
+              onPress: () => revoke(invite),
+            },
+          ]}
+        />
+      ))}
+    </Group>
+  );
+}

@@ -1,0 +1,163 @@
+import {
+  newAccount,
+  newVisitor,
+  PASSWORD,
+} from '../packages/server/src/testing';
+
+import { expect, test } from './support';
+
+test.use({ timezoneId: 'Asia/Kolkata' });
+
+const button = (page, name) => page.getByRole('button', { name, exact: true });
+const tab = (page, name) => page.getByRole('tab', { name, exact: true });
+const input = (page, name) => page.getByLabel(name, { exact: true });
+
+async function register(page, { name, email, password }) {
+  await input(page, 'Name').fill(name);
+  await input(page, 'Email').fill(email);
+  await input(page, 'Password').fill(password);
+  await button(page, 'Create account').click();
+}
+
+async function signInWith(page, { email, password }) {
+  await input(page, 'Email').fill(email);
+  await input(page, 'Password').fill(password);
+  await button(page, 'Sign in').click();
+}
+
+async function joined(server, { admin }, account = newAccount()) {
+  const invite = await admin.createInvite({
+    body: { email: account.email, role: 'OPS' },
+  });
+  const client = await newVisitor(server).enter(invite.url, account);
+  await client.acceptInvite({ body: { inviteId: invite.id } });
+  return { account, client };
+}
+
+test('check 1: new organisation', async ({ page }) => {
+  await page.goto('');
+  await button(page, 'Create an account').click();
+  await register(page, newAccount({ name: 'Head office' }));
+
+  await expect(page.getByRole('button', { name: /^Currency/ })).toContainText(
+    'INR',
+  );
+  await input(page, 'Name').fill('Meridian Couriers');
+  await input(page, 'Tax rate').fill('18');
+  await input(page, 'Branch name').fill('Delhi');
+  await input(page, 'City').fill('Delhi');
+  await input(page, 'Code').fill('d');
+  await button(page, 'Create').click();
+  await expect(page.getByText('Use 3 to 6 letters or digits')).toBeVisible();
+  await input(page, 'Code').fill('del');
+  await button(page, 'Create').click();
+  await tab(page, 'Parties').click();
+  await expect(page.getByText('No customers yet')).toBeVisible();
+});
+
+test('signing in works under localhost too, and lasts until signing out', async ({
+  page,
+  server,
+  firm,
+}) => {
+  const { account } = await joined(server, firm);
+  await page.goto(`${server.url.replace('127.0.0.1', 'localhost')}/app/`);
+  await button(page, 'Sign in').click();
+  await signInWith(page, { ...account, password: 'not this one' });
+  await expect(page.getByRole('alert')).toContainText('password is wrong');
+  await signInWith(page, account);
+  await tab(page, 'Settings').click();
+  await page.reload();
+  await page.getByRole('button', { name: /Sign out/ }).click();
+  await expect(button(page, 'Create an account')).toBeVisible();
+  await page.reload();
+  await expect(button(page, 'Create an account')).toBeVisible();
+});
+
+test('a server that hangs times out after 15 seconds, with Retry', async ({
+  page,
+}) => {
+  await page.clock.install();
+  await page.goto('');
+  await page.route('**/health', () => {});
+  const asked = page.waitForRequest('**/health');
+  await button(page, 'Sign in').click();
+  await asked;
+  await page.clock.fastForward(15_000);
+  await expect(page.getByRole('alert')).toContainText('didn’t answer');
+  await page.unroute('**/health');
+  await button(page, 'Retry').click();
+  await expect(input(page, 'Password')).toBeVisible();
+});
+
+test('an invite leads from its link to a first booking', async ({
+  page,
+  browser,
+  firm,
+  signIn,
+}) => {
+  await signIn(firm.admin, 'staff');
+  await page.getByRole('button', { name: /Invite staff/ }).click();
+  await input(page, 'Email').fill('del.desk@example.com');
+  await button(page, 'Invite').click();
+  const url = await page.getByText('/auth/register?invite=').innerText();
+  await button(page, 'Done').click();
+  await expect(button(page, 'Revoke del.desk@example.com')).toBeVisible();
+
+  const clerk = await browser.newPage();
+  await clerk.goto(url);
+  await expect(
+    clerk.getByText('Meridian Couriers has invited you'),
+  ).toBeVisible();
+  await expect(input(clerk, 'Email')).toHaveValue('del.desk@example.com');
+  await register(clerk, newAccount({ name: 'DEL desk' }));
+  await clerk.getByRole('link', { name: 'Continue in this browser' }).click();
+  await tab(clerk, 'Operations').click();
+  await expect(tab(clerk, 'Billing')).toBeHidden();
+  await clerk.close();
+});
+
+test('a changed password signs the other devices out', async ({
+  page,
+  server,
+  firm,
+  signIn,
+}) => {
+  const { account, client } = await joined(server, firm);
+  const other = await newVisitor(server).enter('/auth/login', account);
+  await signIn(client, 'settings');
+  await page.getByRole('button', { name: /Change password/ }).click();
+  await input(page, 'Current password').fill('not this one');
+  await input(page, 'New password').fill('battery staple');
+  await input(page, 'Repeat it').fill('battery staple');
+  await button(page, 'Save').click();
+  await expect(page.getByText('isn’t your current password')).toBeVisible();
+  await input(page, 'Current password').fill(PASSWORD);
+  await button(page, 'Save').click();
+  await expect(page.getByText('Password changed')).toBeVisible();
+  expect((await other.raw.getMe()).status).toBe(401);
+});
+
+test('an admin’s reset link sets a password and signs in, over an ended session', async ({
+  page,
+  server,
+  firm,
+  signIn,
+}) => {
+  const { account, client } = await joined(server, firm);
+  await signIn(firm.admin, 'staff');
+  await page.getByRole('button', { name: account.name }).click();
+  await button(page, 'Make a password reset link').click();
+  const url = await page.getByText('/auth/reset?token=').innerText();
+
+  await signIn(client);
+  await expect(tab(page, 'Settings')).toBeVisible();
+  await page.goto(url);
+  await input(page, 'New password').fill('battery staple');
+  await button(page, 'Save password').click();
+  await page.getByRole('link', { name: 'Continue in this browser' }).click();
+  await page.waitForURL('**/app/dashboard');
+  await tab(page, 'Settings').click();
+  await expect(page.getByText(account.email)).toBeVisible();
+  expect((await client.raw.getMe()).status).toBe(401);
+});
