@@ -1,0 +1,99 @@
+import { billingFor, newFirm, serverForTests } from '../../testing';
+
+const server = serverForTests();
+let firm, admin;
+beforeEach(async () => {
+  firm = billingFor(await newFirm(server));
+  ({ admin } = firm);
+});
+
+/** Reads every page, at a size that puts page ends all over the list. */
+async function readAll(list, query, limit) {
+  const items = [];
+  let cursor;
+  do {
+    const page = await list({ query: { ...query, limit, cursor } });
+    expect(page.items.length).toBeLessThanOrEqual(limit);
+    items.push(...page.items);
+    cursor = page.nextCursor;
+  } while (cursor);
+  return items;
+}
+
+async function expectListed(list, field, query, expected) {
+  for (const limit of [1, 2, 50]) {
+    const items = await readAll(list, query, limit);
+    expect([query, items.map(item => item[field])]).toEqual([query, expected]);
+  }
+}
+
+it('filters and searches invoices', async () => {
+  const cafe = await firm.addParty('CUSTOMER', 'Émile Café 1');
+  await firm.invoice(['1'], { issueDate: '2027-01-02', dueDate: '2027-01-05' });
+  await firm.invoice(['1'], { issueDate: '2027-01-01' });
+  await admin.updateOrganisation({
+    id: firm.org.id,
+    body: { nextInvoiceNo: 10 },
+  });
+  await firm.invoiceOf([await firm.book({ customerId: cafe.id })]);
+  await admin.createOpeningInvoice({
+    body: {
+      customerId: cafe.id,
+      number: '1_%',
+      issueDate: '2027-01-06',
+      amount: '1',
+    },
+  });
+  await firm.draft(['1']);
+
+  for (const [query, numbers] of [
+    [{}, [null, '1_%', 'INV-10', 'INV-2', 'INV-1']],
+    [{ status: 'DRAFT' }, [null]],
+    [{ overdue: true }, ['INV-2', 'INV-1']],
+    [{ overdue: false }, [null, '1_%', 'INV-10']],
+    [{ customerId: cafe.id }, ['1_%', 'INV-10']],
+    [{ to: '2027-01-02' }, ['INV-1', 'INV-2']],
+    [{ q: 'inv-1' }, ['INV-1', 'INV-10']],
+    [{ q: '1' }, ['INV-1', '1_%', 'INV-10']],
+    [{ q: 'CAFE emile' }, ['1_%', 'INV-10']],
+    [{ q: 'inv', overdue: true }, ['INV-1', 'INV-2']],
+    [{ q: '1_' }, ['1_%']],
+    [{ q: '%' }, []],
+  ]) {
+    await expectListed(admin.listInvoices, 'number', query, numbers);
+  }
+});
+
+it('filters and searches payments', async () => {
+  const { id: shipmentId, waybill } = await firm.book({
+    paymentMode: 'PREPAID',
+  });
+  await firm.receive('1', { reference: 'UTR 88412', date: '2027-01-02' });
+  await firm.receive('2', { reference: 'Cheque 4417', method: 'CHEQUE' });
+  await firm.receive('3', {
+    direction: 'OUT',
+    partyId: firm.vendor.id,
+    reference: '88',
+  });
+  await firm.receive('4', { shipmentId });
+  await firm.close('2027-01-02');
+
+  for (const [query, amounts] of [
+    [{}, [4, 3, 2, 1]],
+    [{ direction: 'OUT' }, [3]],
+    [{ unallocated: true }, [3, 2, 1]],
+    [{ reconciled: true }, [1]],
+    [{ reconciled: false, method: 'CASH' }, [4, 3]],
+    [{ q: 'utr' }, [1]],
+    [{ q: '88' }, [3, 1]],
+    [{ q: 'north' }, [3]],
+    [{ q: waybill.toLowerCase() }, [4]],
+  ]) {
+    await expectListed(
+      admin.listPayments,
+      'amount',
+      query,
+      amounts.map(amount => `${amount}.00`),
+    );
+  }
+});

@@ -1,0 +1,92 @@
+import { pdfPages } from '../../pdf/testing';
+import { billingFor, newFirm, serverForTests } from '../../testing';
+
+const server = serverForTests();
+let firm, admin;
+beforeEach(async () => {
+  firm = billingFor(await newFirm(server));
+  ({ admin } = firm);
+});
+
+const print = async ({ id }) => pdfPages(await admin.getInvoicePdf({ id }));
+const setOrg = body => admin.updateOrganisation({ id: firm.org.id, body });
+const setCustomer = body => admin.updateParty({ id: firm.customer.id, body });
+
+it('prints both parties, the dates, each waybill and the totals', async () => {
+  await setOrg({ taxId: '07AAACM1234A1Z5', invoicePrefix: 'INV/26-27/' });
+  await setCustomer({ taxId: '27AAACL9876B1Z2', creditDays: 14 });
+  const invoice = await firm.invoice(['111.25']);
+  const [page, ...others] = await print(invoice);
+  expect(others).toEqual([]);
+  for (const text of [
+    'Meridian Couriers',
+    '07AAACM1234A1Z5',
+    'Lotus Textiles',
+    '27AAACL9876B1Z2',
+    'INV/26-27/1',
+    '20 Jan 2027',
+    'DEL000001 6 Jan 2027 Delhi to Mumbai 12 kg 111.25',
+    'Tax at 18% ₹20.03',
+    'Total ₹131.28',
+  ]) {
+    expect(page).toContain(text);
+  }
+  const { headers } = await admin.raw.getInvoicePdf(invoice);
+  expect(headers['content-disposition']).toContain('INV-26-27-1.pdf');
+});
+
+it('marks a draft and a void invoice', async () => {
+  const { id } = await firm.draft(['1']);
+  expect((await print({ id }))[0]).toContain('DRAFT');
+  await admin.issueInvoice({ id });
+  expect((await print({ id }))[0]).not.toMatch(/DRAFT|VOID/);
+  await admin.voidInvoice({ id, body: { reason: 'Wrong rate' } });
+  expect((await print({ id }))[0]).toMatch(/VOID.*Wrong rate/);
+});
+
+it('carries 300 lines over several pages, with the total on the last', async () => {
+  const invoice = await firm.invoice(Array(300).fill('1234.50'));
+  const pages = await print(invoice);
+  expect(pages.join(' ').match(/DEL\d{6}/g)).toEqual(
+    invoice.lines.map(line => line.waybill),
+  );
+  expect(pages.at(-1)).toContain('Total ₹4,37,013.00');
+});
+
+it('prints other scripts, and markup as plain text', async () => {
+  await setCustomer({
+    name: '顺风 #box[*A*]',
+    address: 'शर्मा\nசென்னை\nขนส่ง\nشارع النور 125',
+  });
+  const [page] = await print(await firm.invoice(['1']));
+  for (const text of ['顺风', '#box[*A*]', '125']) expect(page).toContain(text);
+  expect(page).toMatch(/\p{sc=Deva}.*\p{sc=Taml}.*\p{sc=Thai}.*\p{sc=Arab}/u);
+});
+
+it('changes neither the invoice nor its PDF after later edits', async () => {
+  const invoice = await firm.invoice(['123456.50']);
+  const printed = await print(invoice);
+  await setOrg({
+    name: 'Renamed',
+    address: 'Elsewhere',
+    taxId: 'NEW',
+    taxRatePct: '5',
+    invoicePrefix: 'X-',
+    country: 'DE',
+  });
+  await setCustomer({
+    name: 'Renamed',
+    address: 'Elsewhere',
+    taxId: 'NEW',
+    creditDays: 90,
+  });
+  await admin.updateBranch({ id: firm.DEL.id, body: { city: 'New Delhi' } });
+  await admin.updateShipment({
+    id: invoice.shipmentIds[0],
+    body: { destBranchId: firm.MAA.id },
+  });
+  server.setNow('2027-06-01T06:00:00Z');
+
+  expect(await admin.getInvoice(invoice)).toEqual(invoice);
+  expect(await print(invoice)).toEqual(printed);
+});
