@@ -1,4 +1,4 @@
-import { keepCacheOnDisk, withPriority } from '@app/api';
+import { keepCacheOnDisk, queries, withPriority } from '@app/api';
 import { startSync } from '@app/features/sync';
 
 import { openStore } from './store';
@@ -16,6 +16,7 @@ export async function startServices(device: DeviceStorage) {
     stop() {
       sync.stop();
       stopCache();
+      store.dispatch(queries.util.resetApiState());
     },
   };
 }

@@ -35,6 +35,8 @@ export function openStore(storage: DeviceStorage) {
       defaults({ immutableCheck: false, serializableCheck: false }).concat(
         queries.middleware,
       ),
+    // By default it waits for a frame, and none is drawn in the background.
+    enhancers: defaults => defaults({ autoBatch: { type: 'tick' } }),
   });
   return new Promise<AppStore>(resolve =>
     persistStore(store, null, () => resolve(store)),

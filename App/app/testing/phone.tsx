@@ -1,5 +1,10 @@
 import { Provider } from 'react-redux';
-import { act, renderHook, waitFor } from '@testing-library/react-native';
+import {
+  act,
+  cleanup,
+  renderHook,
+  waitFor,
+} from '@testing-library/react-native';
 
 import { sessionSlice } from '@app/features/session';
 import { SyncContext } from '@app/features/sync';
@@ -12,6 +17,7 @@ const { serverChosen, signedIn } = sessionSlice.actions;
 const running = new Set();
 
 afterEach(() => {
+  cleanup();
   running.forEach(phone => phone.stop());
   running.clear();
 });
@@ -46,7 +52,7 @@ export async function startPhone(user, device = newDevice()) {
           me: JSON.stringify(phone.state().session.me),
         }),
       );
-      services.stop();
+      act(() => services.stop());
       return startPhone(undefined, device);
     },
   };
