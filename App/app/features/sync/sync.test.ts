@@ -184,6 +184,20 @@ test('an event follows its queued booking, and keeps the time it happened', asyn
   expect(events.map(event => event.at)).toEqual(times);
 });
 
+test('the order holds when the clock is set back, and across a restart', async () => {
+  const { firm, phone, book, shipments } = await setUp();
+  await setDown(phone, true);
+  const first = await book();
+  const restarted = await phone.restart();
+  const now = jest.spyOn(Date, 'now').mockReturnValue(Date.now() - 3_600_000);
+  await submit(restarted, 'createShipment', { body: firm.booking() });
+  now.mockRestore();
+  await setDown(restarted, false);
+  await isEmptied(restarted);
+  expect(await shipments()).toHaveLength(2);
+  expect((await firm.admin.getShipment(first)).waybill).toBe('DEL000001');
+});
+
 test('a refused booking holds back only its own event, until it is mended', async () => {
   const { firm, phone, book, move, shipments } = await setUp();
   await setDown(phone, true);

@@ -147,10 +147,11 @@ export class Queue {
   /** Resolves with whether it replaced an item. */
   private store({ id, name, input, summary }: Draft) {
     return this.inTurn(async () => {
-      const earlier = await this.around.shelf.get(id);
+      const stored = await this.around.shelf.all();
+      const earlier = stored.find(item => item.id === id);
       const { queuedAt, order } = earlier ?? {
         queuedAt: new Date().toISOString(),
-        order: Math.max(Date.now(), (this.items.at(-1)?.order ?? 0) + 1),
+        order: Math.max(Date.now(), (stored.at(-1)?.order ?? 0) + 1),
       };
       const draft = { id, name, input, summary } as Draft;
       await this.put({ ...draft, queuedAt, order });
