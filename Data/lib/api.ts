@@ -2,6 +2,7 @@ import { auditRoutes } from './audit';
 import { authRoutes } from './auth';
 import { billRoutes } from './bills';
 import { branchRoutes } from './branches';
+import { dashboardRoutes } from './dashboard';
 import { documentRoutes } from './documents';
 import { exportRoutes } from './exports';
 import { invoiceRoutes } from './invoices';
@@ -27,6 +28,7 @@ export const API = {
   ...authRoutes,
   ...billRoutes,
   ...branchRoutes,
+  ...dashboardRoutes,
   ...documentRoutes,
   ...exportRoutes,
   ...foundingRoutes,

@@ -4,6 +4,7 @@ export * from './auth';
 export * from './bills';
 export * from './branches';
 export * from './core';
+export * from './dashboard';
 export * from './dock';
 export * from './documents';
 export * from './exports';

@@ -2,6 +2,7 @@ import { auditEndpoints } from './audit/routes';
 import { authEndpoints } from './auth/routes';
 import { billEndpoints } from './bills/routes';
 import { branchEndpoints } from './branches/routes';
+import { dashboardEndpoints } from './dashboard/routes';
 import { documentEndpoints } from './documents/routes';
 import { exportEndpoints } from './exports/routes';
 import { invoiceEndpoints } from './invoices/routes';
@@ -21,6 +22,7 @@ export const ENDPOINTS = [
   authEndpoints,
   billEndpoints,
   branchEndpoints,
+  dashboardEndpoints,
   documentEndpoints,
   exportEndpoints,
   invoiceEndpoints,

@@ -19,10 +19,15 @@ export type Outcome =
   | { json: string }
   | { fileName: string; content: Awaited<ReturnType<FileAnswer['content']>> };
 
+type AdmittedRequest = Pick<
+  FastifyRequest,
+  'caller' | 'params' | 'query' | 'body' | 'headers'
+>;
+
 export const belongsToOrganisation = ({ permission }: Route) =>
   permission !== 'public' && permission !== 'signedIn';
 
-function validate(route: Route, request: FastifyRequest) {
+function validate(route: Route, request: AdmittedRequest) {
   const { id } = request.params as { id?: string };
   const pathId = id === undefined ? undefined : field.id.safeParse(id);
   if (pathId?.success === false) throw notFound('Record');
@@ -43,7 +48,7 @@ const toJson = (answer: unknown) => JSON.stringify(answer) ?? '';
 export async function run(
   server: ServerContext,
   { name, route, handle, subject }: Endpoint,
-  request: FastifyRequest,
+  request: AdmittedRequest,
 ): Promise<Outcome> {
   const input = validate(route, request);
   const { caller } = request;

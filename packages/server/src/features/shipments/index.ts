@@ -1,3 +1,4 @@
 export { briefShipments, describeShipments } from './describe';
-export { countShipments } from './filters';
+export { countShipments, filterShipments } from './filters';
+export { listShipments } from './list';
 export { movedByConflict, moveShipments, noteShipments } from './timeline';

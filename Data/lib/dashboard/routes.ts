@@ -1,0 +1,40 @@
+import { z } from 'zod';
+
+import { defineRoutes, field } from '../core';
+import { shipmentSummarySchema } from '../shipments';
+
+const countAndSum = z.object({ count: z.int(), amount: z.string() });
+
+/** The optional figures are for roles that read billing. */
+const dashboardSchema = z.object({
+  bookingsToday: z.int(),
+  pickupsDue: z.int(),
+  inTransit: z.int(),
+  invoicesOverdue: z.int().optional(),
+  receivable: z.string().optional(),
+  payable: z.string().optional(),
+  /** The day that the figures are for, in the organisation's zone. */
+  today: z.string(),
+  attention: z.object({
+    short: z.int(),
+    latePickups: z.int(),
+    stalled: z.int(),
+    uninvoiced: countAndSum.optional(),
+    unallocated: countAndSum.optional(),
+  }),
+  recent: z.array(shipmentSummarySchema),
+});
+
+export type Dashboard = z.output<typeof dashboardSchema>;
+
+export const dashboardRoutes = defineRoutes({
+  getDashboard: {
+    method: 'GET',
+    path: '/dashboard',
+    summary:
+      'Read the day’s figures, what needs attention, and recent movement',
+    permission: 'readOperations',
+    query: z.object({ branchId: field.id.optional() }),
+    response: dashboardSchema,
+  },
+});

@@ -1,0 +1,73 @@
+import { sql } from 'kysely';
+
+import { type Dashboard, dashboardLists, fromHundredths } from '@haulbook/data';
+
+import { exactSum, type Store } from '../../db';
+import { countInvoices } from '../invoices';
+import { outstandingTotals } from '../outstanding';
+import { filterPayments } from '../payments';
+import { countPickups } from '../pickups';
+import { countShipments, filterShipments, listShipments } from '../shipments';
+
+type Lists = ReturnType<typeof dashboardLists>;
+
+const RECENT_MOVES = 5;
+
+const countAndSum = (column: string) => [
+  sql<number>`count(*)`.as('count'),
+  exactSum(column).as('sum'),
+];
+
+const toFigure = ({ count, sum }: { count: number; sum: string }) => ({
+  count,
+  amount: fromHundredths(sum),
+});
+
+async function moneyFigures(store: Store, lists: Lists) {
+  const uninvoiced = await filterShipments(store, lists.uninvoiced)
+    .select(countAndSum('freight'))
+    .executeTakeFirstOrThrow();
+  const unallocated = await filterPayments(store, lists.unallocated)
+    .select(countAndSum('unallocated'))
+    .executeTakeFirstOrThrow();
+  return {
+    tiles: {
+      invoicesOverdue: await countInvoices(store, lists.invoicesOverdue),
+      receivable: (await outstandingTotals(store, 'CUSTOMER')).balance,
+      payable: (await outstandingTotals(store, 'VENDOR')).balance,
+    },
+    attention: {
+      uninvoiced: toFigure(uninvoiced),
+      unallocated: toFigure(unallocated),
+    },
+  };
+}
+
+export async function getDashboard(
+  store: Store,
+  branchId?: string,
+): Promise<Dashboard> {
+  if (branchId) await store.get('branches', branchId, 'Branch');
+  const lists = dashboardLists(store.today, branchId);
+  const money = store.can('readBilling')
+    ? await moneyFigures(store, lists)
+    : undefined;
+  const recent = await listShipments(store, {
+    ...lists.recent,
+    limit: RECENT_MOVES,
+  });
+  return {
+    bookingsToday: await countShipments(store, lists.bookingsToday),
+    pickupsDue: await countPickups(store, lists.pickupsDue),
+    inTransit: await countShipments(store, lists.inTransit),
+    ...money?.tiles,
+    today: store.today,
+    attention: {
+      short: await countShipments(store, lists.short),
+      latePickups: await countPickups(store, lists.latePickups),
+      stalled: await countShipments(store, lists.stalled),
+      ...money?.attention,
+    },
+    recent: recent.items,
+  };
+}

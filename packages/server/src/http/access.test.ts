@@ -1,0 +1,179 @@
+import Fastify from 'fastify';
+
+import { API, ROLES } from '@haulbook/data';
+
+import { clientFor, newFirm, serverForTests } from '../testing';
+import { SAMPLES } from '../testing/samples';
+
+import { addRoutes } from './routes';
+
+// Written out from the business rules, and never derived from the permission table.
+const ROUTES_BY_ROLES = {
+  'ADMIN OPS ACCOUNTS VIEWER': `
+    getDashboard getOrganisation listBranches getBranch listParties getParty
+    listShipments getShipment getShipmentLabel listPickups getPickup
+    listLoadingSheets getLoadingSheet getSheetChecklist getSheetTally
+    lookUpForSheet getLoadingSheetPdf listManifests getManifest getManifestPdf`,
+  'ADMIN OPS': `
+    createShipment updateShipment addShipmentEvent
+    createPickup updatePickup completePickup cancelPickup
+    createLoadingSheet updateLoadingSheet deleteLoadingSheet addToLoadingSheet
+    removeFromLoadingSheet finaliseLoadingSheet takeOffLoadingSheet transferLoadingSheet
+    createManifest updateManifest deleteManifest dispatchManifest receiveManifest`,
+  'ADMIN ACCOUNTS VIEWER': `
+    listInvoices getInvoice getInvoicePdf listBillableCustomers listBillableShipments
+    listVendorBills getVendorBill listOpenDocuments listPayments getPayment
+    listOutstanding getLedger getStatementPdf
+    previewReconciliation listReconciliations getReconciliation
+    exportInvoices exportPayments exportOutstanding exportLedger`,
+  'ADMIN ACCOUNTS': `
+    createInvoice createOpeningInvoice updateInvoice deleteInvoice issueInvoice
+    voidInvoice reissueInvoice applyAdvanceToInvoice
+    createVendorBill updateVendorBill voidVendorBill applyAdvanceToVendorBill
+    createPayment allocatePayment unallocatePayment refundPayment reversePayment
+    matchPayments createReconciliation updateParty deleteParty`,
+  'ADMIN OPS ACCOUNTS': 'createParty',
+  ADMIN: `
+    updateOrganisation createBranch updateBranch listAuditEntries reopenReconciliation
+    listMembers getMember updateMember createResetLink
+    listInvites getInvite createInvite revokeInvite`,
+};
+const NEED_ONLY_A_SESSION = [
+  'getMe',
+  'signOut',
+  'changePassword',
+  'createOrganisation',
+  'acceptInvite',
+];
+const PUBLIC = ['createSession'];
+
+const CASES = Object.entries(ROUTES_BY_ROLES).flatMap(([roles, names]) =>
+  names.match(/\w+/g).map(name => [name, roles.split(' ')]),
+);
+
+const server = serverForTests();
+const desks = {};
+let firm, rival;
+
+beforeAll(async () => {
+  [firm, rival] = [await newFirm(server), await newFirm(server)];
+  firm.today = rival.today = '2027-01-06';
+  for (const role of ROLES) desks[role] = await firm.addMember(role);
+});
+
+const statusOf = async (client, name, request) =>
+  (await client.raw[name](request)).status;
+
+test('every route has an expectation here', () => {
+  const listed = [
+    ...CASES.map(([name]) => name),
+    ...NEED_ONLY_A_SESSION,
+    ...PUBLIC,
+  ];
+  expect(listed.sort()).toEqual(Object.keys(API).sort());
+});
+
+test('a route that declares no permission stops the server from starting', () => {
+  const endpoint = { name: 'leak', route: { method: 'GET', path: '/leak' } };
+  expect(() => addRoutes(Fastify(), {}, [endpoint])).toThrow(
+    'The route leak declares no permission',
+  );
+});
+
+test.each(NEED_ONLY_A_SESSION)('%s needs a session', async name => {
+  expect(await statusOf(clientFor(server.app), name)).toBe(401);
+});
+
+test.each(CASES)('%s is for %s', async (name, allowed) => {
+  const request = await SAMPLES[name](firm);
+  expect(await statusOf(clientFor(server.app), name, request)).toBe(401);
+  expect(await statusOf(await server.newUser(), name, request)).toBe(403);
+  for (const role of ROLES.filter(each => !allowed.includes(each))) {
+    expect([role, await statusOf(desks[role], name, request)]).toEqual([
+      role,
+      403,
+    ]);
+  }
+  for (const role of allowed) {
+    await desks[role][name](await SAMPLES[name](firm));
+  }
+});
+
+const UUID = /[\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12}/g;
+
+/** The rival's own request, once for each id in it, with that id swapped for ours. */
+function withOurIds(theirs, ours) {
+  const ourIds = JSON.stringify(ours).match(UUID) ?? [];
+  return ourIds.map((ourId, position) => {
+    let seen = 0;
+    return JSON.parse(
+      JSON.stringify(theirs).replace(UUID, id =>
+        seen++ === position ? ourId : id,
+      ),
+    );
+  });
+}
+
+test.each(CASES)(
+  '%s gives another organisation nothing of ours',
+  async name => {
+    const ours = await SAMPLES[name](firm);
+    const theirs = await SAMPLES[name](rival);
+    // A flag's id is text that the preview gave, and not a record's.
+    const attempts =
+      name === 'createReconciliation' ? [] : withOurIds(theirs, ours);
+    const leaks = [];
+    for (const request of attempts) {
+      const { status, body } = await rival.admin.raw[name](request);
+      const isFilter = request.query && !request.id && status === 200;
+      const isEmpty = () =>
+        (body.items ?? String(body).trim().split('\n').slice(1)).length === 0;
+      if (isFilter ? !isEmpty() : status !== 404)
+        leaks.push({ request, status, body });
+    }
+    expect(leaks).toEqual([]);
+
+    const answer = await rival.admin[name](theirs);
+    const ourIds = [
+      firm.org.id,
+      firm.customer.id,
+      firm.vendor.id,
+      firm.DEL.id,
+      firm.admin.user.id,
+    ];
+    expect(JSON.stringify(answer)).not.toMatch(new RegExp(ourIds.join('|')));
+    await firm.admin[name](ours);
+  },
+);
+
+describe('where a route is shared, the request decides', () => {
+  test('ACCOUNTS may correct a freight, and nothing else of a booking', async () => {
+    const { id } = await firm.book();
+    const edit = body =>
+      statusOf(desks.ACCOUNTS, 'updateShipment', { id, body });
+    expect(await edit({ freight: '750' })).toBe(200);
+    expect(await edit({ serviceType: 'EXPRESS' })).toBe(403);
+  });
+
+  test('OPS may record a receipt that names a shipment', async () => {
+    const { id: shipmentId } = await firm.book({ paymentMode: 'PREPAID' });
+    const body = {
+      direction: 'IN',
+      partyId: firm.customer.id,
+      date: firm.today,
+      amount: '1180',
+      method: 'CASH',
+      shipmentId,
+    };
+    expect(await statusOf(desks.VIEWER, 'createPayment', { body })).toBe(403);
+    expect(await statusOf(desks.OPS, 'createPayment', { body })).toBe(201);
+  });
+
+  test.each([{ kind: 'VENDOR' }, { creditDays: 30 }])(
+    'OPS may not add a party with %p',
+    async changes => {
+      const body = { ...SAMPLES.createParty().body, ...changes };
+      expect(await statusOf(desks.OPS, 'createParty', { body })).toBe(403);
+    },
+  );
+});
