@@ -8,7 +8,7 @@ import { selectEntries } from './cache/slice';
 import { queries } from './queries';
 import { type Input, type ListRoute, routeOf } from './routes';
 
-const FRESH_FOR_MS = 5 * 60_000;
+const FRESH_FOR_MS = 3 * 60_000;
 
 const ahead = <Name extends ListRoute>(
   name: Name,

@@ -76,6 +76,19 @@ test('the app starts offline, and searches lists that it never opened', async ()
   await eventually(() => expect(branches.result.current.items).toHaveLength(3));
 });
 
+test('a picker doesn’t wait for a server that is slow', async () => {
+  const firm = await newFirm(server);
+  const phone = await startPhone(firm.admin);
+  await hasFetchedAhead(phone);
+  let release;
+  server.failNext('listParties', new Promise(resolve => (release = resolve)));
+  const { result } = phone.mount(useCustomers);
+  await eventually(() => expect(namesIn(result)).toEqual(['Lotus Textiles']));
+  expect(result.current.page).toBeUndefined();
+  release();
+  await eventually(() => expect(result.current.page).toBeDefined());
+});
+
 test('what was never cached says so offline, and loads on reconnecting', async () => {
   const firm = await newFirm(server);
   const phone = await startPhone(firm.admin);

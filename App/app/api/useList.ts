@@ -15,6 +15,7 @@ import {
   useAnswer,
   useQueryArguments,
 } from './useQuery';
+import { useIsSlow } from './useIsSlow';
 import { useWhenIdle } from './useWhenIdle';
 
 interface ListOptions<Item> extends ReadOptions {
@@ -48,19 +49,21 @@ function useRows<Name extends ListRoute>(
 ) {
   const { answer, failure, isUnreachable, stateOf } = read;
   const earlier = useLastSearch(question, answer);
+  const isSlow = useIsSlow(Boolean(question) && !answer && !failure);
   const entries = useAppSelector(state =>
-    isUnreachable && matches ? selectEntries(state) : undefined,
+    (isUnreachable || isSlow) && matches ? selectEntries(state) : undefined,
   );
   const lists =
     entries && question
       ? listsOf(entries, question.name, question.input.id)
       : [];
 
-  if (matches && lists.length > 0) {
-    const items = mergeRows<ItemOf<Name>>(lists, rowKey ?? idOf).filter(
-      matches,
-    );
-    if (compare) items.sort(compare);
+  const cached = mergeRows<ItemOf<Name>>(lists, rowKey ?? idOf).filter(row =>
+    matches?.(row),
+  );
+  // While the server may still answer, no cached match doesn't mean no match.
+  if (cached.length > 0 || (isUnreachable && lists.length > 0)) {
+    const items = compare ? cached.sort(compare) : cached;
     const cachedAt = answer ? undefined : lists[0]?.fetchedAt;
     return {
       items,

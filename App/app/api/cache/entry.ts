@@ -33,12 +33,10 @@ export const entryOf = (
   question: Question,
   answer: unknown,
   fetchedAt: number,
-): Entry => ({
-  ...question,
-  answer,
-  fetchedAt,
-  size: JSON.stringify([keyOf(question), question, answer]).length,
-});
+): Entry => {
+  const entry = { ...question, answer, fetchedAt };
+  return { ...entry, size: JSON.stringify([keyOf(question), entry]).length };
+};
 
 export const isPage = (answer: unknown): answer is Page<{ id?: string }> =>
   typeof answer === 'object' && answer !== null && 'nextCursor' in answer;

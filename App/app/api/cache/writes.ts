@@ -3,7 +3,13 @@ import type { RouteName } from '@haulbook/data';
 import type { Thunk } from '@app/redux';
 
 import { wrote } from '../connection';
-import { type AnyInput, collectionOf, readerOf, routeOf } from '../routes';
+import {
+  type AnyInput,
+  collectionOf,
+  parametersOf,
+  readerOf,
+  routeOf,
+} from '../routes';
 
 import { type Entry, entryOf, isPage, keyOf } from './entry';
 import { remembered, selectEntries } from './slice';
@@ -28,6 +34,30 @@ function withRow(
       row.id === id ? replace(row) : row,
     );
     return { ...entry, answer: { ...answer, items } };
+  });
+}
+
+/** The lists that show new records first, so that one never vanishes between the queue and its list. */
+const LEADS: Partial<Record<RouteName, RouteName>> = {
+  createShipment: 'listShipments',
+  createPayment: 'listPayments',
+};
+
+function withNewRow(entries: Entry[], list: RouteName | undefined, row: Row) {
+  const fits = ([name, value]: [string, unknown]) =>
+    name === 'limit' ||
+    value === 'bookings' ||
+    value === Reflect.get(row, name);
+  return entries.flatMap(entry => {
+    const { name, input, answer } = entry;
+    const belongs =
+      name === list &&
+      isPage(answer) &&
+      parametersOf(input).every(fits) &&
+      !answer.items.some(({ id }) => id === row.id);
+    if (!belongs) return [];
+    const items = [row, ...answer.items];
+    return entryOf(entry, { ...answer, items }, entry.fetchedAt);
   });
 }
 
@@ -56,6 +86,7 @@ export const absorbWrite =
         ...withRow(all, collectionOf(reader), record.id, row => [
           updated(row, record),
         ]),
+        ...withNewRow(all, LEADS[name], record),
       );
     } else if (input.id && routeOf(name).method === 'DELETE') {
       entries.push(...withRow(all, collectionOf(name), input.id, () => []));

@@ -276,6 +276,18 @@ test('a synced booking appears in the open list', async () => {
   await eventually(() => expect(result.current.items).toHaveLength(1));
 });
 
+test('a saved booking stays in its list when the signal goes at once', async () => {
+  const { phone, book } = await setUp();
+  const { result } = phone.mount(() => useList('listShipments', {}));
+  await eventually(() => expect(result.current.items).toEqual([]));
+  server.faultFor = ({ name }) =>
+    name === 'createShipment' ? undefined : 'dropped';
+  await book();
+  await eventually(() =>
+    expect(result.current.items).toMatchObject([{ waybill: 'DEL000001' }]),
+  );
+});
+
 test('signing out warns of unsent items, keeps them, and clears the cache', async () => {
   const { firm, phone, book } = await setUp();
   await eventually(() => expect(phone.device.keysOf('cache:')).toHaveLength(4));

@@ -1,20 +1,26 @@
 import { CommonActions } from '@react-navigation/native';
 
-import { SHIPMENT_STATUS_LABELS } from '@haulbook/data';
+import {
+  asUnallocatedPayment,
+  canSaveUnallocated,
+  SHIPMENT_STATUS_LABELS,
+} from '@haulbook/data';
 
 import { type Action, dialogs, type Maybe } from '@app/components';
 import { useCan } from '@app/features/session';
 import { useAppNavigation } from '@app/navigation';
 
-import type { Draft, QueuedItem } from '../queue/item';
+import type { QueuedItem } from '../queue/item';
 
 import { useSubmitDraft } from './useSubmit';
 import { useQueue } from './useSync';
 
-const withBody = <Item extends Draft>(
-  item: Item,
-  changes: Partial<Item['input']['body']>,
-): Item => ({
+type QueuedEvent = QueuedItem<'addShipmentEvent'>;
+
+const withBody = (
+  item: QueuedEvent,
+  changes: Partial<QueuedEvent['input']['body']>,
+) => ({
   ...item,
   input: { ...item.input, body: { ...item.input.body, ...changes } },
 });
@@ -29,20 +35,16 @@ export function useMendActions() {
     navigation.dispatch(CommonActions.navigate(form, { queuedId }));
 
   function forPayment(item: QueuedItem<'createPayment'>): Maybe<Action>[] {
-    const { allocations, autoAllocate, shipmentId } = item.input.body;
-    const isAllocated = Boolean(
-      allocations?.length || autoAllocate || shipmentId,
-    );
-    const unallocated = withBody(item, {
-      allocations: [],
-      autoAllocate: false,
-      shipmentId: undefined,
-    });
+    const unallocated = {
+      ...item,
+      input: { body: asUnallocatedPayment(item.input.body) },
+    };
     return [
-      Boolean(item.refusal && isAllocated && canBill) && {
-        label: 'Save unallocated',
-        onPress: () => submit(unallocated),
-      },
+      canBill &&
+        canSaveUnallocated(item.refusal?.code ?? '') && {
+          label: 'Save unallocated',
+          onPress: () => submit(unallocated),
+        },
       {
         label: 'Edit',
         onPress: () => openForm('PaymentForm', item.id),
@@ -50,7 +52,7 @@ export function useMendActions() {
     ];
   }
 
-  function forEvent(item: QueuedItem<'addShipmentEvent'>): Maybe<Action>[] {
+  function forEvent(item: QueuedEvent): Maybe<Action>[] {
     const { status, note, receiverName } = item.input.body;
     const field = status === 'DELIVERED' ? 'receiverName' : 'note';
     const asNote = withBody(item, {

@@ -58,14 +58,16 @@ export class Queue {
       void this.flush();
       return { status: 'queued', id };
     }
-    let timer: ReturnType<typeof setTimeout> | undefined;
-    const verdict = await new Promise<Verdict | void>(tell => {
+    const verdict = await new Promise<Verdict | void>(resolve => {
+      const tell = (heard: Verdict | void) => {
+        clearTimeout(timer);
+        if (this.forms.get(id)?.tell === tell) this.forms.delete(id);
+        resolve(heard);
+      };
+      const timer = setTimeout(() => tell(), waitMs);
       this.forms.set(id, { tell, keepIfRefused });
-      timer = setTimeout(tell, waitMs);
-      this.flush().then(tell);
+      void this.flush().then(tell);
     });
-    clearTimeout(timer);
-    this.forms.delete(id);
     if (!verdict) return { status: 'queued', id };
     if ('refusal' in verdict) throw toRefusal(verdict.refusal);
     return { status: 'saved', id, record: verdict.record };
