@@ -4,5 +4,6 @@ export { authScreens } from '@app/features/auth';
 export { branchScreens } from '@app/features/branches';
 export { organisationScreens } from '@app/features/organisations';
 export { partyScreens } from '@app/features/parties';
+export { shipmentScreens } from '@app/features/shipments';
 export { staffScreens } from '@app/features/staff';
 export { syncScreens } from '@app/features/sync';

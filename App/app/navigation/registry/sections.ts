@@ -4,3 +4,7 @@ export {
   VendorsSection as Vendors,
 } from '@app/features/parties';
 export { SettingsSection as Settings } from '@app/features/settings';
+export {
+  BookingsSection as Bookings,
+  ShipmentsSection as Shipments,
+} from '@app/features/shipments';

@@ -1,0 +1,76 @@
+import { useState } from 'react';
+
+import {
+  type BookingField,
+  latestToEachConsignee,
+  type Party,
+} from '@haulbook/data';
+
+import { Group } from '@app/components';
+import { PartyField } from '@app/features/parties';
+
+import type { BookingForm } from '../booking-values';
+import { useAutofill } from '../hooks/useAutofill';
+import { useShipments } from '../hooks/useShipments';
+
+import { ContactField } from './ContactField';
+import { RecentConsignees } from './RecentConsignees';
+
+interface Props {
+  form: BookingForm;
+  customer: Party | undefined;
+  /** False when editing, since a past booking would replace more than its consignee. */
+  offersRecent: boolean;
+  isLocked: (name: BookingField) => boolean;
+}
+
+export function BookingParties({
+  form,
+  customer,
+  offersRecent,
+  isLocked,
+}: Props) {
+  const { control } = form;
+  const autofill = useAutofill(form, customer);
+  const [isPicking, setIsPicking] = useState(false);
+  const { shipments } = useShipments(
+    customer && offersRecent ? { customerId: customer.id } : false,
+  );
+  const recent = latestToEachConsignee(shipments);
+  return (
+    <Group title="Parties">
+      <PartyField
+        control={control}
+        name="customerId"
+        label="Customer"
+        kind="CUSTOMER"
+        disabled={isLocked('customerId')}
+        onChange={autofill.fromCustomer}
+      />
+      <ContactField
+        control={control}
+        name="consignor"
+        disabled={isLocked('consignor')}
+      />
+      <ContactField
+        control={control}
+        name="consignee"
+        disabled={isLocked('consignee')}
+        onChange={autofill.fromConsignee}
+        action={
+          recent.length > 0 && {
+            label: 'Recent',
+            onPress: () => setIsPicking(true),
+          }
+        }
+      />
+      {isPicking && (
+        <RecentConsignees
+          shipments={recent}
+          onPick={autofill.fromPast}
+          onClose={() => setIsPicking(false)}
+        />
+      )}
+    </Group>
+  );
+}

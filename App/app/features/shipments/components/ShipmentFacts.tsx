@@ -1,0 +1,79 @@
+import { Linking } from 'react-native';
+
+import {
+  formatPhone,
+  PAYMENT_MODE_LABELS,
+  SERVICE_TYPE_LABELS,
+  type ShipmentContact,
+  type ShipmentSummary,
+} from '@haulbook/data';
+
+import { Group, Row, useFormat } from '@app/components';
+
+import { addressOf } from '../words';
+
+function ContactGroup({
+  title,
+  contact,
+}: {
+  title: string;
+  contact: ShipmentContact;
+}) {
+  const { name, phone } = contact;
+  return (
+    <Group title={title}>
+      <Row title={name} subtitle={addressOf(contact)} />
+      <Row
+        icon="phone-outline"
+        title={formatPhone(phone)}
+        tone="accent"
+        accessibilityLabel={`Call ${name}, ${formatPhone(phone)}`}
+        onPress={() => Linking.openURL(`tel:${phone}`)}
+      />
+    </Group>
+  );
+}
+
+export function ShipmentFacts({ shipment }: { shipment: ShipmentSummary }) {
+  const format = useFormat();
+  return (
+    <>
+      <ContactGroup title="Consignee" contact={shipment.consignee} />
+      <ContactGroup title="Consignor" contact={shipment.consignor} />
+      <Group title="Packages">
+        {shipment.packages.map((line, index) => (
+          <Row
+            key={index}
+            title={line.description || `Line ${index + 1}`}
+            subtitle={`${line.lengthCm} × ${line.widthCm} × ${line.heightCm} cm`}
+            value={`${line.count} × ${format.weight(line.weightKg)}`}
+          />
+        ))}
+        <Row
+          title="Actual weight"
+          value={format.weight(shipment.actualWeightKg)}
+        />
+        <Row
+          strong
+          title="Chargeable weight"
+          value={format.weight(shipment.chargeableWeightKg)}
+        />
+      </Group>
+      <Group title="Charges">
+        <Row strong title="Freight" value={format.money(shipment.freight)} />
+        <Row
+          title="Payment"
+          value={PAYMENT_MODE_LABELS[shipment.paymentMode]}
+        />
+        <Row
+          title="Service"
+          value={SERVICE_TYPE_LABELS[shipment.serviceType]}
+        />
+        <Row
+          title="Declared value"
+          value={format.money(shipment.declaredValue)}
+        />
+      </Group>
+    </>
+  );
+}

@@ -1,0 +1,84 @@
+import { StackActions } from '@react-navigation/native';
+
+import { PICKUP_STATUS_LABELS, type Shipment } from '@haulbook/data';
+
+import { Group, Row, useFormat } from '@app/components';
+import { useCan } from '@app/features/session';
+import { useAppNavigation } from '@app/navigation';
+
+type Linked =
+  | 'PickupDetail'
+  | 'LoadingSheet'
+  | 'ManifestDetail'
+  | 'InvoiceDetail'
+  | 'ShipmentDetail';
+
+export function ShipmentLinks({ shipment }: { shipment: Shipment }) {
+  const navigation = useAppNavigation();
+  const format = useFormat();
+  const canReadBilling = useCan('readBilling');
+  const { pickup, sheet, manifest, invoice, returnOf, returnedBy } = shipment;
+  const open =
+    (screen: Linked, { id }: { id: string }) =>
+    () =>
+      navigation.dispatch(StackActions.push(screen, { id }));
+
+  return (
+    <Group title="Linked">
+      <Row
+        title="Customer"
+        value={shipment.customerName}
+        onPress={() =>
+          navigation.push('PartyDetail', { id: shipment.customerId })
+        }
+      />
+      {pickup && (
+        <Row
+          title="Pickup"
+          value={`${format.day(pickup.date)}, ${PICKUP_STATUS_LABELS[pickup.status].toLowerCase()}`}
+          onPress={open('PickupDetail', pickup)}
+        />
+      )}
+      {sheet && (
+        <Row
+          title="Loading sheet"
+          value={sheet.number}
+          monoValue
+          onPress={open('LoadingSheet', sheet)}
+        />
+      )}
+      {manifest && (
+        <Row
+          title="Manifest"
+          value={manifest.number}
+          monoValue
+          onPress={open('ManifestDetail', manifest)}
+        />
+      )}
+      {invoice && (
+        <Row
+          title="Invoice"
+          value={invoice.number ?? 'Draft'}
+          monoValue={invoice.number !== null}
+          onPress={canReadBilling && open('InvoiceDetail', invoice)}
+        />
+      )}
+      {returnOf && (
+        <Row
+          title="Return of"
+          value={returnOf.waybill}
+          monoValue
+          onPress={open('ShipmentDetail', returnOf)}
+        />
+      )}
+      {returnedBy && (
+        <Row
+          title="Going back as"
+          value={returnedBy.waybill}
+          monoValue
+          onPress={open('ShipmentDetail', returnedBy)}
+        />
+      )}
+    </Group>
+  );
+}

@@ -1,0 +1,30 @@
+import { isPositive, PAYMENT_MODE_LABELS } from '@haulbook/data';
+
+import { Pill, useFormat } from '@app/components';
+import { queuePill } from '@app/features/sync';
+
+import type { ShownShipment } from '../unsent';
+
+import { ShipmentStatusPill } from './ShipmentStatusPill';
+
+export function ShipmentPills({ shipment }: { shipment: ShownShipment }) {
+  const format = useFormat();
+  const { short, toCollect, unsentBooking } = shipment;
+  const mode = PAYMENT_MODE_LABELS[shipment.paymentMode];
+  return (
+    <>
+      <ShipmentStatusPill shipment={{ ...shipment, short: false }} />
+      {short && <ShipmentStatusPill shipment={shipment} />}
+      {unsentBooking && <Pill {...queuePill(unsentBooking)} />}
+      {shipment.serviceType === 'EXPRESS' && (
+        <Pill label="Express" tone="transit" />
+      )}
+      {toCollect && isPositive(toCollect) && (
+        <Pill
+          label={`${mode}: collect ${format.money(toCollect)}`}
+          tone="warning"
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,50 @@
+import { uniqBy } from 'es-toolkit';
+
+import { foldForSearch, type Instant } from '../core';
+
+import type { ShipmentFilters } from './inputs';
+import { isFinalStatus, stalledBefore } from './lifecycle';
+import type { ShipmentSummary } from './schema';
+
+/**
+ * The twin of the server's filters, for shipments that are already in hand. It
+ * can't see the hubs that a shipment in transit is passing between.
+ */
+export function matchesShipmentFilters(
+  shipment: ShipmentSummary,
+  { view, branchId, from, to, ...exact }: ShipmentFilters,
+  now: Instant,
+) {
+  const { status, bookedOn } = shipment;
+  const branchIds = [
+    shipment.originBranchId,
+    status === 'IN_TRANSIT' ? shipment.destBranchId : shipment.currentBranchId,
+  ];
+  const facts: Required<typeof exact> = {
+    ...shipment,
+    stalled: !isFinalStatus(status) && shipment.movedAt <= stalledBefore(now),
+    uninvoiced:
+      (status === 'DELIVERED' || status === 'RETURNED') &&
+      !shipment.invoiceId &&
+      !shipment.returnId,
+    awaitingPickup: status === 'BOOKED' && !shipment.pickupId,
+  };
+  return (
+    (view !== 'movement' || status !== 'BOOKED') &&
+    (!branchId || branchIds.includes(branchId)) &&
+    bookedOn >= (from ?? bookedOn) &&
+    bookedOn <= (to ?? bookedOn) &&
+    Object.entries(exact).every(
+      ([name, wanted]) =>
+        wanted === undefined || Reflect.get(facts, name) === wanted,
+    )
+  );
+}
+
+/** The latest shipment to each consignee. A return goes to the sender, so it isn't one. */
+export const latestToEachConsignee = (newestFirst: ShipmentSummary[]) =>
+  uniqBy(
+    newestFirst.filter(({ returnOfId }) => !returnOfId),
+    ({ consignee: { name, address, city } }) =>
+      foldForSearch([name, address, city].join('|')),
+  );
