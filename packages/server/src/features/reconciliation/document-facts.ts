@@ -27,9 +27,12 @@ const COLUMNS = [
   'documents.open',
 ] as const;
 
-const toFacts = (
-  row: Pick<DocumentRow, Exclude<keyof DocumentFacts, 'balance'> | 'open'>,
-): DocumentFacts => ({
+type FactColumns = Pick<
+  DocumentRow,
+  Exclude<keyof DocumentFacts, 'balance'> | 'open'
+>;
+
+const toFacts = (row: FactColumns): DocumentFacts => ({
   ...row,
   number: row.number ?? '',
   date: row.date ?? '',
@@ -56,10 +59,16 @@ export async function loadPaidDocuments(store: Store, periodEnd: Day) {
     .where('paymentId', 'in', paymentsOfPeriod(store, periodEnd).select('id'))
     .groupBy(['paymentId', 'docId'])
     .having(({ fn }) => fn.sum('allocations.amount'), '>', sql.lit(0));
-  const rows = await store
-    .from('documents')
-    .innerJoin(standing.as('standing'), 'standing.docId', 'documents.id')
+  // A left join keeps SQLite from starting at the documents and reading them all.
+  const rows = await store.db
+    .selectFrom(standing.as('standing'))
+    .leftJoin('documents', join =>
+      join
+        .on('documents.org', '=', store.org.key)
+        .onRef('documents.id', '=', 'standing.docId'),
+    )
     .select([...COLUMNS, 'standing.paymentId'])
+    .$castTo<FactColumns & { paymentId: string }>()
     .execute();
   return groupBy(
     rows
