@@ -5,12 +5,7 @@ import {
 } from '../packages/server/src/testing';
 
 import { expect, test } from './support';
-
-test.use({ timezoneId: 'Asia/Kolkata' });
-
-const button = (page, name) => page.getByRole('button', { name, exact: true });
-const tab = (page, name) => page.getByRole('tab', { name, exact: true });
-const input = (page, name) => page.getByLabel(name, { exact: true });
+import { button, input, tab } from './support/controls';
 
 async function register(page, { name, email, password }) {
   await input(page, 'Name').fill(name);
@@ -155,8 +150,9 @@ test('an admin’s reset link sets a password and signs in, over an ended sessio
   await page.goto(url);
   await input(page, 'New password').fill('battery staple');
   await button(page, 'Save password').click();
+  const exchanged = page.waitForResponse('**/auth/session');
   await page.getByRole('link', { name: 'Continue in this browser' }).click();
-  await page.waitForURL('**/app/dashboard');
+  await exchanged;
   await tab(page, 'Settings').click();
   await expect(page.getByText(account.email)).toBeVisible();
   expect((await client.raw.getMe()).status).toBe(401);

@@ -6,12 +6,12 @@ export async function openInBrowser(url: string): Promise<unknown> {
   return location.assign(url);
 }
 
-/** In a browser the link is the page's own address. It is then cleared from the history. */
+// In a browser the link is the page's own address. It is taken as the page loads,
+// before navigation rewrites it, and leaves no code in the history.
+const arrival = location.pathname === BROWSER_APP_PATH && location.search;
+if (arrival) history.replaceState(null, '', BROWSER_APP_PATH);
+
 export function listenForLinks(onLink: (params: URLSearchParams) => void) {
-  if (location.pathname === BROWSER_APP_PATH && location.search) {
-    const params = new URLSearchParams(location.search);
-    history.replaceState(null, '', BROWSER_APP_PATH);
-    onLink(params);
-  }
+  if (arrival) onLink(new URLSearchParams(arrival));
   return () => {};
 }

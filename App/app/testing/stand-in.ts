@@ -2,7 +2,11 @@ import { API, conflict, forbidden, unauthorised } from '@haulbook/data';
 
 import { serverForTests } from '../../../packages/server/src/testing';
 
-export { newFirm } from '../../../packages/server/src/testing';
+export {
+  newAccount,
+  newFirm,
+  newVisitor,
+} from '../../../packages/server/src/testing';
 
 export const SERVER = 'https://haulbook.test';
 

@@ -1,0 +1,65 @@
+import { expect, test } from './support';
+import { button, input, tab } from './support/controls';
+
+const shown = (page, text) => page.getByText(text).filter({ visible: true });
+
+test('a customer is added, edited, found, deactivated and deleted', async ({
+  page,
+  firm,
+  signIn,
+}) => {
+  await signIn(await firm.addMember('ACCOUNTS'), 'parties');
+  await button(page, 'New Customer').click();
+  await input(page, 'Name').fill('Émile Café');
+  await input(page, 'Phone').fill('12345678');
+  await button(page, 'Save').click();
+  await expect(page.getByText('Not a valid phone number')).toBeVisible();
+  await input(page, 'Phone').fill('098111 22333');
+  await button(page, 'Save').click();
+  await expect(button(page, /\+91 98111 22333/)).toBeVisible();
+
+  await button(page, 'Edit').click();
+  await input(page, 'Credit days').fill('30');
+  await button(page, 'Save').click();
+  await expect(shown(page, '30 days')).toBeVisible();
+  await button(page, 'More').click();
+  await page.getByText('Deactivate', { exact: true }).click();
+  await button(page, 'Deactivate').click();
+  await button(page, 'Back').click();
+
+  await page.getByPlaceholder('Name, phone or tax ID').fill('emile');
+  await expect(button(page, /Lotus Textiles/)).toBeHidden();
+  await button(page, /Émile Café.*Deactivated/).click();
+  await button(page, 'More').click();
+  await page.getByText('Delete', { exact: true }).click();
+  await button(page, 'Delete').click();
+  await expect(page.getByText('No matches')).toBeVisible();
+});
+
+test('a customer with records can’t be deleted', async ({
+  page,
+  firm,
+  signIn,
+}) => {
+  await firm.book();
+  await signIn(firm.admin, `party/${firm.customer.id}`);
+  await button(page, 'More').click();
+  await page.getByText('Delete', { exact: true }).click();
+  await button(page, 'Delete').click();
+  await expect(page.getByText('can only be deactivated')).toBeVisible();
+});
+
+test('operations staff add plain customers, and no vendors', async ({
+  page,
+  firm,
+  signIn,
+}) => {
+  await signIn(await firm.addMember('OPS'), 'parties');
+  await button(page, 'New Customer').click();
+  await expect(input(page, 'Tax ID')).toBeVisible();
+  await expect(input(page, 'Credit days')).toBeHidden();
+  await button(page, 'Cancel').click();
+  await tab(page, 'Vendors').click();
+  await expect(button(page, /Northline Carriers/)).toBeVisible();
+  await expect(button(page, 'New Vendor')).toBeHidden();
+});

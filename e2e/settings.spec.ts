@@ -1,0 +1,88 @@
+import { expect, test } from './support';
+import { button, input } from './support/controls';
+
+test('a changed setting shows at once, and in the audit trail', async ({
+  page,
+  firm,
+  signIn,
+}) => {
+  await signIn(firm.admin, 'settings');
+  await button(page, /Meridian Couriers/).click();
+  await input(page, 'Tax rate').fill('12,5');
+  await input(page, 'Invoice prefix').fill('MC/27/');
+  await expect(
+    page.getByText('The next invoice will be MC/27/1.'),
+  ).toBeVisible();
+  await button(page, /^Time zone/).click();
+  await page.getByPlaceholder('Search').fill('emirates');
+  await button(page, /Asia\/Dubai/).click();
+  await button(page, 'Save').click();
+  await expect(page.getByText('12.5% tax · Asia/Dubai')).toBeVisible();
+
+  await button(page, 'Audit trail').click();
+  await expect(button(page, /Updated organisation/)).toContainText(
+    'Tax rate %: 18 → 12.5',
+  );
+});
+
+test('a new branch is listed, and can be made my own', async ({
+  page,
+  firm,
+  signIn,
+}) => {
+  await signIn(firm.admin, 'settings');
+  await button(page, /^Branches/).click();
+  await button(page, 'New Branch').click();
+  await input(page, 'Name').fill('Jaipur');
+  await input(page, 'City').fill('Jaipur');
+  await input(page, 'Code').fill('del');
+  await button(page, 'Save').click();
+  await expect(page.getByText('Another branch has the code DEL')).toBeVisible();
+  await input(page, 'Code').fill('jai');
+  await button(page, 'Save').click();
+  await expect(button(page, /Jaipur.*JAI/)).toBeVisible();
+
+  await button(page, 'Back').click();
+  await button(page, /^My branch/).click();
+  await page.getByText('JAI · Jaipur').click();
+  await page.reload();
+  await expect(button(page, /^My branch/)).toContainText('JAI · Jaipur');
+});
+
+test('an admin changes a role and removes a member, but not the last admin', async ({
+  page,
+  firm,
+  signIn,
+}) => {
+  const clerk = await firm.addMember('OPS', 'DEL desk');
+  await signIn(firm.admin, 'staff');
+  await button(page, /DEL desk/).click();
+  await page.getByRole('checkbox', { name: /^Viewer/ }).click();
+  await button(page, 'Change role').click();
+  await expect(page.getByRole('checkbox', { name: /^Viewer/ })).toBeChecked();
+  await button(page, 'Remove from staff').click();
+  await button(page, 'Remove').click();
+  await expect(button(page, 'Restore as Viewer')).toBeVisible();
+  expect((await clerk.raw.getMe()).status).toBe(401);
+
+  await button(page, 'Back').click();
+  await button(page, /Head office \(you\)/).click();
+  await button(page, 'Remove from staff').click();
+  await button(page, 'Remove').click();
+  await expect(page.getByText('An organisation needs an admin')).toBeVisible();
+});
+
+test('other roles get their password and sign-out, and nothing of the admin’s', async ({
+  page,
+  firm,
+  signIn,
+}) => {
+  await signIn(await firm.addMember('VIEWER'), 'settings');
+  await expect(button(page, 'Change password')).toBeVisible();
+  await expect(button(page, 'Sign out')).toBeVisible();
+  await expect(button(page, /Staff|Audit trail|Meridian Couriers/)).toHaveCount(
+    0,
+  );
+  await page.goto('staff');
+  await expect(page.getByText('Not allowed for your role')).toBeVisible();
+});
