@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { Fragment, type ReactNode } from 'react';
 
 import { Screen, Spinner } from '@app/components';
 import { useSession } from '@app/features/session';
@@ -19,5 +19,7 @@ export function SessionGate({ children }: { children: ReactNode }) {
     );
   }
   if (!isSignedIn) return <SignInScreen {...signIn} />;
-  return me?.org ? children : <ArrivalScreen />;
+  if (!me?.org) return <ArrivalScreen />;
+  // Nothing that is open carries over to another user or firm.
+  return <Fragment key={me.membership?.id}>{children}</Fragment>;
 }
