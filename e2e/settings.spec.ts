@@ -25,6 +25,32 @@ test('a changed setting shows at once, and in the audit trail', async ({
   );
 });
 
+test('saving settings keeps what changed elsewhere meanwhile', async ({
+  page,
+  firm,
+  signIn,
+}) => {
+  const { admin, org } = firm;
+  const change = body => admin.updateOrganisation({ id: org.id, body });
+  await signIn(admin, 'settings');
+  await button(page, /Meridian Couriers/).click();
+  await expect(input(page, 'Next number')).toHaveValue('1');
+  await button(page, 'Cancel').click();
+  await change({ nextInvoiceNo: 40 });
+  await page.reload();
+  await button(page, /Meridian Couriers/).click();
+  await expect(input(page, 'Next number')).toHaveValue('40');
+
+  await change({ nextInvoiceNo: 41 });
+  await input(page, 'Tax ID').fill('07AABCM');
+  await button(page, 'Save').click();
+  await expect(button(page, 'Change password')).toBeVisible();
+  expect((await admin.getMe()).org).toMatchObject({
+    taxId: '07AABCM',
+    nextInvoiceNo: 41,
+  });
+});
+
 test('a new branch is listed, and can be made my own', async ({
   page,
   firm,

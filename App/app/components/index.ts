@@ -13,6 +13,7 @@ export { AmountCell, Cells, NumberCell } from './Form/Cells';
 export { PickerField, SegmentsField, SwitchField } from './Form/ChoiceFields';
 export { DateField, DateTimeField, TimeField } from './Form/DateFields';
 export { NumberField } from './Form/NumberField';
+export { onlyEdited } from './Form/onlyEdited';
 export { SelectField } from './Form/SelectField';
 export { TextField } from './Form/TextField';
 export { type FieldProps, useField } from './Form/useField';

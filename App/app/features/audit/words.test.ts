@@ -27,9 +27,13 @@ test.each([
     { name: 'Dock', phone: '+919876543210', city: '' },
     'Consignee: Dock, +91 98765 43210',
   ],
+  [
+    'consignee',
+    { name: 'Dock', city: 'Pune' },
+    { name: 'Dock', city: 'Goa' },
+    'Consignee city: Pune → Goa',
+  ],
   ['address', null, '', undefined],
 ])('a change of %s reads as words', (field, from, to, line) => {
-  expect(describeChanges({ changes: [{ field, from, to }] }, format)[0]).toBe(
-    line,
-  );
+  expect(describeChanges([{ field, from, to }], format)[0]).toBe(line);
 });

@@ -97,17 +97,35 @@ function describeValue(field: string, value: unknown, format: Format): string {
   return text;
 }
 
-/** One line for each change, such as "Tax rate %: 18 → 12". */
-export const describeChanges = (
-  { changes }: Pick<AuditEntry, 'changes'>,
+type Change = AuditEntry['changes'][number];
+
+const isRecord = (value: unknown): value is Record<string, unknown> =>
+  typeof value === 'object' && value !== null && !Array.isArray(value);
+
+const nameOf = (field: string) =>
+  FIELDS[field] ?? sentence(wordsOf(field.replace(/(.)(Name|Code)$/, '$1')));
+
+function linesOf(
+  { field, from, to }: Change,
   format: Format,
-) =>
-  changes
-    .filter(({ from, to }) => (from ?? '') !== (to ?? ''))
-    .map(({ field, from, to }) => {
-      const values = from === null ? [to] : [from, to];
-      const name =
-        FIELDS[field] ??
-        sentence(wordsOf(field.replace(/(.)(Name|Code)$/, '$1')));
-      return `${name}: ${values.map(value => describeValue(field, value, format)).join(' → ')}`;
-    });
+  name: string,
+): string[] {
+  if ((from ?? '') === (to ?? '')) return [];
+  if (isRecord(from) && isRecord(to)) {
+    return Object.keys(to).flatMap(part =>
+      linesOf(
+        { field: part, from: from[part], to: to[part] },
+        format,
+        `${name} ${part}`,
+      ),
+    );
+  }
+  const values = from === null ? [to] : [from, to];
+  return [
+    `${name}: ${values.map(value => describeValue(field, value, format)).join(' → ')}`,
+  ];
+}
+
+/** One line for each change, such as "Tax rate %: 18 → 12". */
+export const describeChanges = (changes: Change[], format: Format) =>
+  changes.flatMap(change => linesOf(change, format, nameOf(change.field)));

@@ -28,7 +28,7 @@ export function AuditTrailScreen({
       renderItem={entry => {
         // A new record sets every field, which would bury the edits in the whole trail.
         const isBrief = !recordId && entry.action.startsWith('create');
-        const changes = isBrief ? [] : describeChanges(entry, format);
+        const changes = isBrief ? [] : describeChanges(entry.changes, format);
         return (
           <Row
             title={describeAction(entry)}

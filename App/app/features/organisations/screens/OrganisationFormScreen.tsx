@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect } from 'react';
 import { useWatch } from 'react-hook-form';
 
 import { type Organisation, organisationChanges } from '@haulbook/data';
@@ -8,6 +8,7 @@ import {
   FormScreen,
   Group,
   NumberField,
+  onlyEdited,
   Screen,
   TextField,
   useSchemaForm,
@@ -32,22 +33,20 @@ export function OrganisationFormScreen() {
 function OrganisationForm({ org }: { org: Organisation }) {
   const navigation = useAppNavigation();
   const updateOrganisation = useAction('updateOrganisation');
-  const [opened] = useState(org);
   const form = useSchemaForm(schema, {
-    defaultValues: opened,
+    defaultValues: org,
     async onSubmit(values) {
-      // Only what was changed: invoices issued meanwhile have moved the next number on.
-      const changes = Object.entries(values).filter(
-        ([name, value]) => value !== Reflect.get(opened, name),
-      );
       await updateOrganisation({
         id: org.id,
-        body: Object.fromEntries(changes),
+        body: onlyEdited(values, dirtyFields),
       });
       navigation.goBack();
     },
   });
-  const { control } = form;
+  const { control, reset } = form;
+  const { dirtyFields } = form.formState;
+  // The form opens on the cached settings, and each invoice moves the next number on.
+  useEffect(() => reset(org, { keepDirtyValues: true }), [org, reset]);
   const [prefix, serial] = useWatch({
     control,
     name: ['invoicePrefix', 'nextInvoiceNo'],

@@ -10,6 +10,7 @@ import {
   FormScreen,
   Group,
   NumberField,
+  onlyEdited,
   TextField,
   useSchemaForm,
 } from '@app/components';
@@ -38,12 +39,13 @@ export function PartyForm({ kind, party, name = '', onSaved }: Props) {
       const body = { ...values, creditDays: values.creditDays ?? 0 };
       onSaved(
         await (party
-          ? updateParty({ id: party.id, body })
+          ? updateParty({ id: party.id, body: onlyEdited(body, dirtyFields) })
           : createParty({ body })),
       );
     },
   });
   const { control } = form;
+  const { dirtyFields } = form.formState;
   return (
     <FormScreen
       title={`${party ? 'Edit' : 'New'} ${KIND_WORDS[kind].one}`}
