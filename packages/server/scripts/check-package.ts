@@ -25,8 +25,8 @@ async function check() {
   const source = process.argv.includes('--git')
     ? `git+${pathToFileURL(checkout)}`
     : pack();
-  npm(scratch, 'install', '--global', '--prefix', scratch, source);
-  const command = path.join(scratch, 'bin/haulbook');
+  npm(scratch, 'install', '--prefix', scratch, source);
+  const command = path.join(scratch, 'node_modules/.bin/haulbook');
   assert.match(execFileSync(command, ['--help']).toString(), /backup/);
 
   const settings = { HAULBOOK_DATA: path.join(scratch, 'data') };

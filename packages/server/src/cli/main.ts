@@ -32,7 +32,7 @@ program
   .showHelpAfterError();
 
 program
-  .command('serve', { isDefault: true })
+  .command('serve')
   .description('serve the API and the app (the default)')
   .action(() => serve(settings()));
 
@@ -68,7 +68,11 @@ program
   .argument('<email>', "the user's email address")
   .action(email => resetPassword(settings(), email));
 
-program.parseAsync().catch((error: Error) => {
-  console.error(error.message);
-  process.exitCode = 1;
-});
+// Not commander's default command, which would take a mistyped one as its argument.
+const given = process.argv.slice(2);
+program
+  .parseAsync(given.length > 0 ? given : ['serve'], { from: 'user' })
+  .catch((error: Error) => {
+    console.error(error.message);
+    process.exitCode = 1;
+  });
