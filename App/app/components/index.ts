@@ -30,6 +30,7 @@ export { Logo } from './Logo/Logo';
 export { type Option, optionsOf } from './option';
 export { PickerSheet } from './PickerSheet/PickerSheet';
 export { Pill } from './Pill/Pill';
+export { readProblem } from './problem';
 export type { Format } from './Region/format';
 export { RegionProvider, useFormat } from './Region/RegionProvider';
 export { ScanField } from './ScanField/ScanField';

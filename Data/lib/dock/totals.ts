@@ -24,3 +24,9 @@ export const formatPieces = (count: number) => countOf(count, 'pc');
 /** "16 pcs · 316.5 kg" */
 export const formatCargo = (cargo: Cargo, region: Pick<Region, 'country'>) =>
   `${formatPieces(cargo.totalPackages)} · ${formatWeight(cargo.totalWeightKg, region)}`;
+
+export const joinCargo = (parts: Cargo[]): Cargo => ({
+  shipmentIds: parts.flatMap(part => part.shipmentIds),
+  totalPackages: parts.reduce((sum, part) => sum + part.totalPackages, 0),
+  totalWeightKg: sumWeights(parts.map(part => part.totalWeightKg)),
+});

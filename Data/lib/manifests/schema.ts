@@ -51,6 +51,7 @@ export const manifestSummarySchema = cargoSchema.extend({
   status: z.enum(MANIFEST_STATUSES),
   dispatchedAt: z.string().nullable(),
   receivedAt: z.string().nullable(),
+  createdAt: z.string(),
   /** Short on receipt, even if found since. */
   shortShipmentIds: z.array(z.string()),
   /** Those of them that are neither found nor returned. */

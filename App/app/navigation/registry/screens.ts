@@ -2,8 +2,11 @@
 export { auditScreens } from '@app/features/audit';
 export { authScreens } from '@app/features/auth';
 export { branchScreens } from '@app/features/branches';
+export { loadingScreens } from '@app/features/loading';
+export { manifestScreens } from '@app/features/manifests';
 export { organisationScreens } from '@app/features/organisations';
 export { partyScreens } from '@app/features/parties';
+export { pickupScreens } from '@app/features/pickups';
 export { shipmentScreens } from '@app/features/shipments';
 export { staffScreens } from '@app/features/staff';
 export { syncScreens } from '@app/features/sync';

@@ -1,8 +1,11 @@
 // One line for each section, under the name that `tabs.ts` gives it.
+export { LoadingSection as Loading } from '@app/features/loading';
+export { ManifestsSection as Manifests } from '@app/features/manifests';
 export {
   CustomersSection as Customers,
   VendorsSection as Vendors,
 } from '@app/features/parties';
+export { PickupsSection as Pickups } from '@app/features/pickups';
 export { SettingsSection as Settings } from '@app/features/settings';
 export {
   BookingsSection as Bookings,

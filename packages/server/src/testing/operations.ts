@@ -141,9 +141,9 @@ export const OPERATIONS = {
   finaliseLoadingSheet: onRecord(5, 'loadingSheets', is('OPEN')),
   takeOffLoadingSheet: onRecord(2, 'loadingSheets', is('FINAL'), onSheet),
   transferLoadingSheet: onRecord(
-    1,
+    3,
     'loadingSheets',
-    row => row.branchId === row.destBranchId,
+    row => row.branchId === row.destBranchId && !row.manifestId,
   ),
 
   createManifest: operation(5, ({ one, some, loadingSheets }) => {
@@ -164,7 +164,7 @@ export const OPERATIONS = {
       }
     );
   }),
-  updateManifest: onRecord(1, 'manifests', is('DRAFT'), (world, { id }) => ({
+  updateManifest: onRecord(2, 'manifests', is('DRAFT'), (world, { id }) => ({
     loadingSheetIds: world.some(
       world.loadingSheets,
       row => awaitsManifest(row) || row.manifestId === id,

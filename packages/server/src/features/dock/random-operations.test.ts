@@ -179,7 +179,7 @@ test('random operations keep every invariant, and a refusal changes nothing', as
         }
       },
     ),
-    { seed: 20270106, numRuns: 6, unbiased: true, endOnFailure: true },
+    { seed: 20270106, numRuns: 10, unbiased: true, endOnFailure: true },
   );
 
   // A run that never got anywhere would prove nothing.

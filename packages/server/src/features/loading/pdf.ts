@@ -22,8 +22,9 @@ export async function getLoadingSheetPdf(
     facts: [
       { label: 'Vehicle', value: sheet.vehicleNo },
       { label: 'Vendor', value: sheet.vendorName },
-      { label: 'Status', value: SHEET_STATUS_LABELS[sheet.status] },
-      { label: 'Manifest', value: sheet.manifestNumber },
+      sheet.manifestNumber
+        ? { label: 'Manifest', value: sheet.manifestNumber }
+        : { label: 'Status', value: SHEET_STATUS_LABELS[sheet.status] },
       { label: 'Printed', value: printedTime(store, store.now) },
     ],
     table: cargoTable(store, await briefShipments(store, rows), 'On'),

@@ -23,10 +23,9 @@ export async function getManifestPdf(
     facts: [
       { label: 'Vehicle', value: manifest.vehicleNo },
       { label: 'Vendor', value: manifest.vendorName },
-      { label: 'Departure', value: printedTime(store, manifest.departAt) },
       {
-        label: 'Dispatched',
-        value: dispatchedAt && printedTime(store, dispatchedAt),
+        label: dispatchedAt ? 'Dispatched' : 'Departure',
+        value: printedTime(store, dispatchedAt ?? manifest.departAt),
       },
       {
         label: 'Received',

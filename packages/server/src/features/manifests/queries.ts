@@ -74,6 +74,7 @@ async function describeManifests(
       status: row.status,
       dispatchedAt: row.dispatchedAt,
       receivedAt: row.receivedAt,
+      createdAt: row.createdAt,
       shortShipmentIds: idsOf(short),
       // One that was found, sent on and lost again is missing from that manifest.
       missingShipmentIds: idsOf(

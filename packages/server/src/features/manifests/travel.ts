@@ -62,6 +62,14 @@ export async function receiveManifest(store: Store, { id, body }: Receipt) {
   }
   const sheets = await sheetsOnManifests(store, [id]);
   const shipments = await shipmentsOnSheets(store, sheets);
+  await store.getAll(
+    'shipments',
+    [
+      ...(body.shortShipmentIds ?? []),
+      ...(body.partlyArrived ?? []).map(one => one.shipmentId),
+    ],
+    'Shipment',
+  );
   const arrived = countShort(shipments, body);
   const [short, whole] = partition(shipments, row => arrived.has(row.id));
 

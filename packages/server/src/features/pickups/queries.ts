@@ -8,6 +8,7 @@ import { cargoOfRows, LINE_COLUMNS } from '../dock';
 import { loadPartyNames } from '../parties';
 import { briefShipments } from '../shipments';
 
+// The cross join makes SQLite start from the pickups' lines.
 const linesOf = (store: Store, pickupIds: string[]) =>
   store
     .from('pickupShipments')

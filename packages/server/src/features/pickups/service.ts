@@ -101,6 +101,7 @@ export async function updatePickup(
 }
 
 async function collect(store: Store, pickup: PickupRow, missedIds: string[]) {
+  await store.getAll('shipments', missedIds, 'Shipment');
   const { collected, missed } = splitCollected(
     await shipmentsOnPickup(store, pickup.id),
     missedIds,

@@ -1,0 +1,36 @@
+import {
+  hasSheetLeft,
+  type LoadingSheet,
+  MANIFEST_STATUS_LABELS,
+  SHEET_STATUS_LABELS,
+} from '@haulbook/data';
+
+import { useShareFile } from '@app/api';
+import type { Action } from '@app/components';
+
+/** The title, subtitle and share action of a sheet's screen. */
+export function useSheetHeading(
+  sheet: LoadingSheet,
+  beforeSharing?: () => unknown,
+) {
+  const sharePdf = useShareFile('getLoadingSheetPdf');
+  const stage =
+    sheet.manifestStatus && hasSheetLeft(sheet)
+      ? MANIFEST_STATUS_LABELS[sheet.manifestStatus]
+      : SHEET_STATUS_LABELS[sheet.status];
+  const share: Action = {
+    label: 'Share PDF',
+    icon: 'export-variant',
+    async onPress() {
+      await beforeSharing?.();
+      await sharePdf({ id: sheet.id }, sheet.number);
+    },
+  };
+  return {
+    title: `${sheet.branchCode} → ${sheet.destCode}`,
+    subtitle: [sheet.vehicleNo, sheet.vendorName, stage]
+      .filter(Boolean)
+      .join(' · '),
+    actions: [share],
+  };
+}

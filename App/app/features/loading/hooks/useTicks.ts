@@ -1,0 +1,104 @@
+import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
+
+import type { Checklist } from '@haulbook/data';
+
+import { useAction, useRead } from '@app/api';
+import { readProblem } from '@app/components';
+
+import { applyTicks, newerThan, type SentTick, type Tick } from '../ticks';
+
+export interface FailedTick extends Tick {
+  detail: string;
+  canRetry: boolean;
+}
+
+const WATCH_MS = 10_000;
+
+/** Reads the whole checklist again only when someone else has changed the sheet. */
+function useOtherLoaders(
+  { sheet }: Checklist,
+  ticks: SentTick[],
+  refetch: () => unknown,
+) {
+  const { id, revision } = sheet;
+  const { data } = useRead('getSheetTally', { id }, { pollMs: WATCH_MS });
+  // A repeated tick may share one call, and so one revision.
+  const ownCalls = new Set(
+    newerThan(ticks, revision).map(tick => tick.revision ?? -tick.key),
+  );
+  const ownRevision = revision + ownCalls.size;
+  const isBehind = data !== undefined && data.revision > ownRevision;
+  const latestRefetch = useRef(refetch);
+  useEffect(() => {
+    latestRefetch.current = refetch;
+  });
+  useEffect(() => {
+    if (isBehind) latestRefetch.current();
+  }, [isBehind, data]);
+}
+
+/** A tick shows at once and is saved in its turn. One that fails is undone, and kept in sight. */
+export function useTicks(checklist: Checklist, refetch: () => unknown) {
+  const { id } = checklist.sheet;
+  const add = useAction('addToLoadingSheet');
+  const remove = useAction('removeFromLoadingSheet');
+  const [ticks, setTicks] = useState<SentTick[]>([]);
+  const [failures, setFailures] = useState<FailedTick[]>([]);
+  const running = useRef(new Set<Promise<boolean>>());
+  const lastKey = useRef(0);
+  useOtherLoaders(checklist, ticks, refetch);
+
+  const save = useCallback(
+    async ({ items, on }: Tick) => {
+      const key = ++lastKey.current;
+      const shipmentIds = items.map(item => item.id);
+      const isRedone = (failure: Tick) =>
+        failure.items.every(item => shipmentIds.includes(item.id));
+      setTicks(all => [...all, { key, items, on }]);
+      setFailures(all => all.filter(failure => !isRedone(failure)));
+      try {
+        const { revision } = await (on ? add : remove)(
+          { id, body: { shipmentIds } },
+          { refresh: false },
+        );
+        setTicks(all =>
+          all.map(one => (one.key === key ? { ...one, revision } : one)),
+        );
+        return true;
+      } catch (thrown) {
+        setTicks(all => all.filter(one => one.key !== key));
+        setFailures(all => [...all, { items, on, ...readProblem(thrown) }]);
+        return false;
+      }
+    },
+    [id, add, remove],
+  );
+
+  /** Makes `settled` wait for this work, which says whether it succeeded. */
+  const track = useCallback((work: Promise<boolean>) => {
+    running.current.add(work);
+    void work.finally(() => running.current.delete(work));
+  }, []);
+
+  /** Waits for every tick and scan under way, and says whether all were saved. */
+  async function settled() {
+    let areSaved = failures.length === 0;
+    while (running.current.size > 0) {
+      if ((await Promise.all(running.current)).includes(false))
+        areSaved = false;
+    }
+    return areSaved;
+  }
+
+  return {
+    ...useMemo(() => applyTicks(checklist, ticks), [checklist, ticks]),
+    tick: useCallback((tick: Tick) => track(save(tick)), [track, save]),
+    track,
+    settled,
+    isSaving: ticks.some(tick => tick.revision === undefined),
+    failures,
+    dismissFailures: () => setFailures([]),
+  };
+}
+
+export type Ticks = ReturnType<typeof useTicks>;

@@ -1,0 +1,27 @@
+import type { Screens } from '@app/navigation';
+
+import { LoadingSheetScreen } from './screens/LoadingSheetScreen';
+import { SheetFormScreen } from './screens/SheetFormScreen';
+
+export { LoadingSection } from './screens/LoadingSection';
+
+declare global {
+  interface ScreenParams {
+    LoadingSheet: { id: string };
+    SheetForm: { id?: string };
+  }
+}
+
+export const loadingScreens: Screens = {
+  LoadingSheet: {
+    component: LoadingSheetScreen,
+    path: 'loading-sheets/:id',
+    hideTabs: true,
+  },
+  SheetForm: {
+    component: SheetFormScreen,
+    path: 'loading-sheets/form',
+    permission: 'operate',
+    modal: true,
+  },
+};

@@ -1,0 +1,38 @@
+import type { PickupFilters } from '@haulbook/data';
+
+import type { Screens } from '@app/navigation';
+
+import { PickupDetailScreen } from './screens/PickupDetailScreen';
+import { PickupFormScreen } from './screens/PickupFormScreen';
+import { PickupListScreen } from './screens/PickupListScreen';
+
+export { PickupsSection } from './screens/PickupListScreen';
+
+declare global {
+  interface ScreenParams {
+    PickupDetail: { id: string };
+    PickupForm: { id?: string; shipmentId?: string; copyOf?: string };
+    PickupList: PickupFilters & { title: string };
+  }
+}
+
+const isTrue = (text: string) => text === 'true';
+
+export const pickupScreens: Screens = {
+  PickupDetail: {
+    component: PickupDetailScreen,
+    path: 'pickups/:id',
+    hideTabs: true,
+  },
+  PickupForm: {
+    component: PickupFormScreen,
+    path: 'pickups/schedule',
+    permission: 'operate',
+    modal: true,
+  },
+  PickupList: {
+    component: PickupListScreen,
+    path: 'pickups',
+    parse: { due: isTrue, late: isTrue },
+  },
+};
