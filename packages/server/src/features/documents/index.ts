@@ -6,7 +6,7 @@ export {
   pageDocuments,
   toAllocatable,
 } from './queries';
-export { type Match, pageMatches, startsWith } from './search';
+export { filterColumn, pageMatches, startsWith } from './search';
 export {
   blankDocument,
   getDocument,

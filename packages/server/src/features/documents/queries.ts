@@ -1,4 +1,4 @@
-import { type Expression, sql, type SqlBool } from 'kysely';
+import { sql } from 'kysely';
 
 import {
   type Allocatable,
@@ -15,7 +15,7 @@ import {
 import { type DocumentRow, page, type Store } from '../../db';
 import { loadPartyNames, partiesNamed } from '../parties';
 
-import { type Match, pageMatches, startsWith } from './search';
+import { filterColumn, pageMatches, startsWith } from './search';
 import type { StoredDocument } from './service';
 
 export interface DocumentFilters {
@@ -25,6 +25,7 @@ export interface DocumentFilters {
   manifestId?: string;
   from?: Day;
   to?: Day;
+  q?: string;
 }
 
 const OLDEST_FIRST = { dueDate: 'text', date: 'text', seq: 'number' } as const;
@@ -32,24 +33,38 @@ const OLDEST_FIRST = { dueDate: 'text', date: 'text', seq: 'number' } as const;
 export const openDocuments = (store: Store) =>
   store.from('documents').where('documents.open', '>', sql.lit(0));
 
+/** The narrowest filter given. Most documents end up paid, so that status is wide. */
+function leadingFilter(filters: DocumentFilters) {
+  const { q, manifestId, partyId, overdue, status, from, to } = filters;
+  if (q) return 'q';
+  if (manifestId) return 'manifestId';
+  if (partyId) return 'partyId';
+  if (overdue) return 'dueDate';
+  if (status && status !== 'PAID') return 'status';
+  return from || to ? 'date' : 'status';
+}
+
 export function filterDocuments(
   store: Store,
   docType: DocType,
-  { status, overdue, partyId, manifestId, from, to }: DocumentFilters,
+  filters: DocumentFilters,
 ) {
+  const { status, overdue, partyId, manifestId, from, to } = filters;
+  const leader = leadingFilter(filters);
+  const column = (name: string) => filterColumn(name, name === leader);
   let rows = overdue
-    ? openDocuments(store).where('dueDate', '<', store.today)
+    ? openDocuments(store).where(column('dueDate'), '<', store.today)
     : store.from('documents');
   if (overdue === false) {
     rows = rows.where(eb =>
       eb('open', '=', 0).or('dueDate', '>=', store.today),
     );
   }
-  if (status) rows = rows.where('status', '=', status);
-  if (partyId) rows = rows.where('partyId', '=', partyId);
-  if (manifestId) rows = rows.where('manifestId', '=', manifestId);
-  if (from) rows = rows.where('date', '>=', from);
-  if (to) rows = rows.where('date', '<=', to);
+  if (status) rows = rows.where(column('status'), '=', status);
+  if (partyId) rows = rows.where(column('partyId'), '=', partyId);
+  if (manifestId) rows = rows.where(column('manifestId'), '=', manifestId);
+  if (from) rows = rows.where(column('date'), '>=', from);
+  if (to) rows = rows.where(column('date'), '<=', to);
   return rows.where('docType', '=', docType);
 }
 
@@ -63,31 +78,34 @@ export function pageDocuments(
   const text = foldForSearch(query.q ?? '');
   if (!text) {
     if (query.overdue) return page(rows, OLDEST_FIRST, 'asc', query);
-    return query.from || query.to
+    return leadingFilter(query) === 'date'
       ? page(rows, { date: 'text', seq: 'number' }, 'desc', query)
       : page(rows, { seq: 'number' }, 'desc', query);
   }
-
-  const latestWhere = (condition: Expression<SqlBool>): Match<DocumentRow> => ({
-    condition,
-    read: (where, paging) =>
-      page(rows.where(where), { seq: 'number' }, 'desc', paging),
-  });
-  const serials = /^\d{1,12}$/.test(text) ? [Number(text)] : [];
+  // No invoice has the serial 0.
+  const serial = /^\d{1,12}$/.test(text) ? Number(text) : 0;
   return pageMatches(
+    rows,
     [
-      latestWhere(sql`"searchNumber" = ${text}`),
-      ...serials.map(serial => latestWhere(sql`serial = ${serial}`)),
-      latestWhere(sql`"partyId" in ${partiesNamed(store, text)}`),
+      {
+        condition: sql`"searchNumber" = ${text}`,
+        keys: { seq: 'number' },
+        direction: 'desc',
+      },
+      {
+        condition: sql`serial = ${serial}`,
+        keys: { seq: 'number' },
+        direction: 'desc',
+      },
+      {
+        condition: sql`"partyId" in ${partiesNamed(store, text)}`,
+        keys: { partyId: 'text', seq: 'number' },
+        direction: 'desc',
+      },
       {
         condition: startsWith('searchNumber', text),
-        read: (where, paging) =>
-          page(
-            rows.where(where),
-            { searchNumber: 'text', seq: 'number' },
-            'asc',
-            paging,
-          ),
+        keys: { searchNumber: 'text', seq: 'number' },
+        direction: 'asc',
       },
     ],
     query,

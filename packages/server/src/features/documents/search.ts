@@ -1,17 +1,28 @@
-import { type Expression, sql, type SqlBool } from 'kysely';
+import {
+  type Expression,
+  type SelectQueryBuilder,
+  sql,
+  type SqlBool,
+} from 'kysely';
 import { z } from 'zod';
 
 import type { ListQuery, Page } from '@haulbook/data';
 
-import { decodeCursor, encodeCursor } from '../../db';
+import { decodeCursor, encodeCursor, page } from '../../db';
 
-type Paging = Pick<ListQuery, 'limit' | 'cursor'>;
-
-/** One way in which a row can match a search, which an index can serve. */
-export interface Match<Row> {
+/** One way to match a search. Its keys are those of the index that serves it. */
+interface Match<DB, Table extends keyof DB> {
   condition: Expression<SqlBool>;
-  read(condition: Expression<SqlBool>, paging: Paging): Promise<Page<Row>>;
+  keys: Parameters<typeof page<DB, Table, unknown>>[1];
+  direction: 'asc' | 'desc';
 }
+
+/**
+ * A text column for a filter. With no statistics, SQLite can't tell which of
+ * several filters is narrowest, so only the one that leads may use its index.
+ */
+export const filterColumn = (name: string, leads: boolean) =>
+  leads ? sql.ref(name) : sql`(${sql.ref(name)} || '')`;
 
 /** A range, because unlike LIKE it runs along an index in both databases. */
 export const startsWith = (column: string, text: string) =>
@@ -21,22 +32,27 @@ export const startsWith = (column: string, text: string) =>
  * Pages through the rows of each match in turn, best first and each row once.
  * Joining the conditions with OR would read the whole table instead.
  */
-export async function pageMatches<Row>(
-  matches: Match<Row>[],
-  { limit, cursor }: Paging,
+export async function pageMatches<DB, Table extends keyof DB, Row>(
+  rows: SelectQueryBuilder<DB, Table, Row>,
+  matches: Match<DB, Table>[],
+  { limit, cursor }: Pick<ListQuery, 'limit' | 'cursor'>,
 ): Promise<Page<Row>> {
   const [first, firstCursor] = cursor
     ? decodeCursor(cursor, z.tuple([z.int().min(0), z.string().nullable()]))
     : [0, null];
   const items: Row[] = [];
-  for (const [index, { condition, read }] of matches.entries()) {
+  for (const [index, { condition, keys, direction }] of matches.entries()) {
     if (index < first) continue;
     const notListedYet = matches
       .slice(0, index)
       .map(earlier => sql`(${earlier.condition}) is not true`);
     const room = limit - items.length;
-    const found = await read(
-      sql<SqlBool>`${sql.join([condition, ...notListedYet], sql` and `)}`,
+    const found = await page(
+      rows.where(
+        sql<SqlBool>`${sql.join([condition, ...notListedYet], sql` and `)}`,
+      ),
+      keys,
+      direction,
       {
         limit: Math.max(room, 1),
         cursor: (index === first && firstCursor) || undefined,

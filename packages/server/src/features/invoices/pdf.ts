@@ -87,7 +87,6 @@ function layOut(
       },
     ],
     notes: [{ label: 'Reason for voiding', value: invoice.voidReason }],
-    signatures: ['Authorised signatory'],
   };
 }
 

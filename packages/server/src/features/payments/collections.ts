@@ -18,6 +18,7 @@ import {
 } from '@haulbook/data';
 
 import type { NewRow, Store } from '../../db';
+import { filterColumn } from '../documents';
 
 type Shipment = Pick<
   NewRow<'shipments'>,
@@ -50,7 +51,7 @@ async function loadCollections(store: Store, shipments: Shipment[]) {
         from allocations
         where allocations.org = payments.org
           and allocations."paymentId" = payments.id
-          and allocations."docId" || '' = shipments."invoiceId"
+          and ${filterColumn('allocations.docId', false)} = shipments."invoiceId"
       )`.as('onInvoice'),
     ])
     .where(

@@ -1,73 +1,77 @@
-import { type Expression, sql, type SqlBool } from 'kysely';
+import { sql } from 'kysely';
 
 import {
-  DIRECTIONS,
   foldForSearch,
   type ListQuery,
   type PaymentFilters,
 } from '@haulbook/data';
 
-import { page, type PaymentRow, type Store } from '../../db';
-import { type Match, pageMatches, startsWith } from '../documents';
+import { page, type Store } from '../../db';
+import { filterColumn, pageMatches, startsWith } from '../documents';
 import { partiesNamed } from '../parties';
 
 import { advances, describePayments } from './queries';
 
-export function filterPayments(store: Store, filters: PaymentFilters) {
+const BY_DAY = { date: 'text', seq: 'number' } as const;
+
+export function filterPayments(
+  store: Store,
+  filters: PaymentFilters & { q?: string },
+) {
   const { direction, partyId, shipmentId, method, from, to } = filters;
-  const { unallocated, reconciled } = filters;
-  // Naming both directions lets the index of unallocated money be used.
-  let rows = unallocated
-    ? advances(store).where('direction', 'in', DIRECTIONS)
-    : store.from('payments');
+  const { unallocated, reconciled, q } = filters;
+  const column = (name: string) => filterColumn(name, !q);
+  let rows = unallocated ? advances(store) : store.from('payments');
   if (unallocated === false) {
     rows = rows.where(eb => eb('unallocated', '=', 0).or('waiting', '=', 1));
   }
   if (reconciled !== undefined) {
-    rows = rows.where('reconciliationId', reconciled ? 'is not' : 'is', null);
+    rows = rows.where(
+      column('reconciliationId'),
+      reconciled ? 'is not' : 'is',
+      null,
+    );
   }
-  if (direction) rows = rows.where('direction', '=', direction);
+  if (direction) rows = rows.where('direction', '=', sql.lit(direction));
   if (partyId) rows = rows.where('partyId', '=', partyId);
   if (shipmentId) rows = rows.where('shipmentId', '=', shipmentId);
   if (method) rows = rows.where('method', '=', method);
-  if (from) rows = rows.where('date', '>=', from);
-  if (to) rows = rows.where('date', '<=', to);
+  if (from) rows = rows.where(column('date'), '>=', from);
+  if (to) rows = rows.where(column('date'), '<=', to);
   return rows;
 }
 
 function pagePayments(store: Store, query: PaymentFilters & ListQuery) {
   const rows = filterPayments(store, query).selectAll();
-  const latestFirst = { date: 'text', seq: 'number' } as const;
   const text = foldForSearch(query.q ?? '');
-  if (!text) return page(rows, latestFirst, 'desc', query);
-
-  const latestWhere = (condition: Expression<SqlBool>): Match<PaymentRow> => ({
-    condition,
-    read: (where, paging) =>
-      page(rows.where(where), latestFirst, 'desc', paging),
-  });
-  const startingIn = (
-    column: 'searchReference' | 'referenceDigits',
-  ): Match<PaymentRow> => ({
-    condition: startsWith(column, text),
-    read: (where, paging) =>
-      page(
-        rows.where(where),
-        { [column]: 'text', seq: 'number' },
-        'asc',
-        paging,
-      ),
-  });
+  if (!text) return page(rows, BY_DAY, 'desc', query);
   const withThatWaybill = store
     .from('shipments')
     .select('shipments.id')
     .where('waybill', '=', text.toUpperCase());
   return pageMatches(
+    rows,
     [
-      latestWhere(sql`"shipmentId" = ${withThatWaybill}`),
-      latestWhere(sql`"partyId" in ${partiesNamed(store, text)}`),
-      startingIn('searchReference'),
-      startingIn('referenceDigits'),
+      {
+        condition: sql`"shipmentId" = ${withThatWaybill}`,
+        keys: BY_DAY,
+        direction: 'desc',
+      },
+      {
+        condition: sql`"partyId" in ${partiesNamed(store, text)}`,
+        keys: { partyId: 'text', ...BY_DAY },
+        direction: 'desc',
+      },
+      {
+        condition: startsWith('searchReference', text),
+        keys: { searchReference: 'text', seq: 'number' },
+        direction: 'asc',
+      },
+      {
+        condition: startsWith('referenceDigits', text),
+        keys: { referenceDigits: 'text', seq: 'number' },
+        direction: 'asc',
+      },
     ],
     query,
   );

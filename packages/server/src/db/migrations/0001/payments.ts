@@ -34,7 +34,9 @@ create index payments_by_party on payments (org, "partyId", date, seq);
 create index payments_by_reference on payments (org, "searchReference", seq);
 create index payments_by_digits on payments (org, "referenceDigits", seq) where "referenceDigits" is not null;
 create index payments_by_period on payments (org, "reconciliationId", date, seq);
-create index payments_by_shipment on payments (org, "shipmentId") where "shipmentId" is not null;
+create index payments_by_shipment on payments (org, "shipmentId", date, seq) where "shipmentId" is not null;
+create index payments_out_by_day on payments (org, date, seq) where direction = 'OUT';
+create index payments_unallocated_by_day on payments (org, date, seq) where unallocated > 0;
 create index payments_unallocated on payments (org, direction, "partyId", unallocated) where unallocated > 0;
 
 create table allocations (
