@@ -1,4 +1,4 @@
-import { createPostgresDatabase } from '../testing/database';
+import { createPostgresDatabase, queryPostgres } from '../testing/database';
 import { commandForTests, seedFirm } from '../testing/processes';
 import { overview, trade } from '../testing/trade';
 
@@ -41,4 +41,24 @@ test('migrate-to-postgres moves everything once, and numbering carries on', asyn
     code: 1,
     stderr: expect.stringContaining('holds data already'),
   });
+});
+
+test('the copy ends with every index and constraint of a new database', async () => {
+  const structureOf = ({ DATABASE_URL }) =>
+    queryPostgres(
+      DATABASE_URL,
+      `select indexdef as part from pg_indexes where schemaname = 'public'
+       union all select conname || pg_get_constraintdef(oid) from pg_constraint
+       order by part`,
+    );
+  const [fresh, copy] = [
+    await haulbook.newSettings(),
+    await haulbook.newSettings(),
+  ];
+  await seedFirm(fresh);
+  await seedFirm({ HAULBOOK_DATA: copy.HAULBOOK_DATA });
+  expect(await haulbook.run(copy, 'migrate-to-postgres')).toMatchObject({
+    code: 0,
+  });
+  expect(await structureOf(copy)).toEqual(await structureOf(fresh));
 });

@@ -40,7 +40,10 @@ export function loadIntoPostgres(
       }
       await using(openSqlite(file), sqlite =>
         sqlite.write(null, from =>
-          copyToPostgres(from, to, showProgress('Copying to PostgreSQL')),
+          copyToPostgres(from, to, {
+            copying: showProgress('Copying to PostgreSQL'),
+            indexing: showProgress('Indexing'),
+          }),
         ),
       );
     }),

@@ -1,4 +1,4 @@
-import { type Kysely, sql } from 'kysely';
+import { CompiledQuery, sql } from 'kysely';
 
 import { batchesOf } from './batches';
 import type { Db } from './database';
@@ -48,17 +48,17 @@ async function copyTables(
   from: Db,
   to: Db,
   tables: TableShape[],
+  insert: (table: string, rows: AnyRow[]) => Promise<unknown>,
   onProgress: OnProgress,
 ) {
   const expected = await Promise.all(
     tables.map(table => totalsOf(from, table)),
   );
   const total = expected.reduce((sum, { rows }) => sum + Number(rows), 0);
-  const target = to as unknown as Kysely<Record<string, AnyRow>>;
   let done = 0;
   for (const [index, table] of tables.entries()) {
     for await (const rows of batchesOf<AnyRow>(from, table.name, table.key)) {
-      await target.insertInto(table.name).values(rows).execute();
+      await insert(table.name, rows);
       onProgress((done += rows.length), total);
     }
     const [copied, original] = [await totalsOf(to, table), expected[index]].map(
@@ -72,18 +72,52 @@ async function copyTables(
   }
 }
 
+/**
+ * Drops the foreign keys and plain indexes, and gives the statements that put
+ * them back. Built once at the end, they cost far less than row by row.
+ */
+async function dropForLoading(postgres: Db, { name }: TableShape) {
+  const table = sql`cast(quote_ident(${name}) as regclass)`;
+  const { rows } = await sql<{ remove: string; restore: string }>`
+    select format('drop index %s', indexrelid::regclass) as remove,
+      pg_get_indexdef(indexrelid) as restore
+    from pg_index where indrelid = ${table} and not indisunique
+    union all
+    select format('alter table %s drop constraint %I', conrelid::regclass, conname),
+      format('alter table %s add constraint %I %s', conrelid::regclass, conname, pg_get_constraintdef(oid))
+    from pg_constraint where conrelid = ${table} and contype = 'f'`.execute(
+    postgres,
+  );
+  for (const { remove } of rows) await sql.raw(remove).execute(postgres);
+  return rows.map(({ restore }) => restore);
+}
+
 /** Replaces everything in PostgreSQL, inside the caller's transaction. */
 export async function copyToPostgres(
   sqlite: Db,
   postgres: Db,
-  onProgress: OnProgress,
+  onProgress: { copying: OnProgress; indexing: OnProgress },
 ) {
   const tables = await tablesOf(sqlite);
   const everyTable = sql.join(tables.map(({ name }) => sql.table(name)));
   await sql`truncate ${everyTable}`.execute(postgres);
-  await sql`set constraints all deferred`.execute(postgres);
-  await copyTables(sqlite, postgres, tables, onProgress);
+  const restores = [];
+  for (const table of tables)
+    restores.push(...(await dropForLoading(postgres, table)));
+
+  const insert = (table: string, rows: AnyRow[]) =>
+    sql`
+      insert into ${sql.table(table)} select *
+      from json_populate_recordset(null::${sql.table(table)}, ${JSON.stringify(rows)})`.execute(
+      postgres,
+    );
+  await copyTables(sqlite, postgres, tables, insert, onProgress.copying);
+
   await sql`analyze ${everyTable}`.execute(postgres);
+  for (const [index, restore] of restores.entries()) {
+    await sql.raw(restore).execute(postgres);
+    onProgress.indexing(index + 1, restores.length);
+  }
 }
 
 /** Fills an empty SQLite database, which must be open without foreign key checks. */
@@ -92,5 +126,22 @@ export async function copyToSqlite(
   sqlite: Db,
   onProgress: OnProgress,
 ) {
-  await copyTables(postgres, sqlite, await tablesOf(sqlite), onProgress);
+  async function insert(table: string, rows: AnyRow[]) {
+    // Compiled once, since building a query takes longer than SQLite does to run it.
+    const columns = Object.keys(rows[0] ?? {});
+    const statement = sql`
+      insert into ${sql.table(table)} (${sql.join(columns.map(sql.ref))})
+      values (${sql.join(columns.map(() => sql`?`))})`.compile(sqlite);
+    for (const row of rows)
+      await sqlite.executeQuery(
+        CompiledQuery.raw(statement.sql, Object.values(row)),
+      );
+  }
+  await copyTables(
+    postgres,
+    sqlite,
+    await tablesOf(sqlite),
+    insert,
+    onProgress,
+  );
 }

@@ -18,12 +18,9 @@ const connect = (url: string, settings?: PoolConfig): Db =>
     dialect: new PostgresDialect({ pool: createPool(url, settings) }),
   });
 
+/** Text sorts by its bytes, as in SQLite, whatever the database's locale. */
 const adapt = (script: string) =>
-  script
-    // Text sorts by its bytes, as in SQLite, whatever the database's locale.
-    .replace(/(?<! as) text\b/g, '$& collate "C"')
-    // Lets a bulk copy add rows in any order. Otherwise they are checked at once.
-    .replace(/\breferences .*?(?=,?$)/gm, '$& deferrable');
+  script.replace(/(?<! as) text\b/g, '$& collate "C"');
 
 async function prepareSchema(url: string, upgrade: boolean) {
   const db = connect(url);

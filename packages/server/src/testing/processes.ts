@@ -41,6 +41,7 @@ export async function startServerProcess(command, settings) {
   });
   const exited = once(child, 'close');
   const server = {
+    pid: child.pid,
     output: '',
     async stop(signal = 'SIGTERM') {
       server.isStopped = true;
