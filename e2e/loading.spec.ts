@@ -198,3 +198,44 @@ test('a viewer reads an open sheet, and can’t tick it', async ({
   await expect(dock.row(/DEL\d{6}/)).toHaveCount(1);
   await expect(dock.scanField.or(dock.button('Finalise'))).toHaveCount(0);
 });
+
+test('an open sheet is edited, and then deleted', async ({
+  page,
+  firm,
+  signIn,
+}) => {
+  const shipments = await pickedUp(firm, 1);
+  const { id } = await openSheet(firm.admin, shipments, {
+    vendorId: firm.vendor.id,
+  });
+  const dock = atTheDock(page);
+  await signIn(firm.admin, `loading-sheets/${id}`);
+
+  await dock.fromMenu('Edit sheet');
+  await dock.field('Vehicle number').fill('RJ14 GC 902');
+  await dock.button('Clear Vendor').click();
+  await dock.button('Save').click();
+  await dock.sees('RJ14 GC 902 · Open');
+
+  await dock.fromMenu('Delete sheet');
+  await dock.confirm('Delete');
+  await dock.sees('No loading sheets yet');
+});
+
+test('a loader is told when someone else has finalised the sheet', async ({
+  page,
+  firm,
+  signIn,
+}) => {
+  const [loaded, late] = await pickedUp(firm, 2);
+  const sheet = await openSheet(firm.admin, [loaded]);
+  const dock = atTheDock(page);
+  await signIn(await firm.addMember('OPS'), `loading-sheets/${sheet.id}`);
+
+  await dock.sees('1 of 2 loaded');
+  await firm.admin.finaliseLoadingSheet(sheet);
+  await dock.scan(late.waybill);
+  await expect(dock.button('Create manifest')).toBeVisible();
+  await dock.sees(`Not saved: ${late.waybill}`);
+  await dock.sees('LS000001 was already finalised by Head office');
+});

@@ -131,3 +131,36 @@ test('a manifest is shared as a PDF', async ({ page, firm, signIn }) => {
   await atTheDock(page).button('Share PDF').click();
   expect((await download).suggestedFilename()).toBe('MF000001.pdf');
 });
+
+test('a draft takes sheets of one route, and frees them when deleted', async ({
+  page,
+  firm,
+  signIn,
+}) => {
+  const shipments = [
+    await firm.book(),
+    await firm.book(),
+    await firm.book({ destBranchId: firm.MAA.id }),
+  ];
+  await pickUp(firm.admin, shipments);
+  for (const shipment of shipments) await loadOnSheet(firm.admin, [shipment]);
+  const dock = atTheDock(page);
+  const sheet = name => page.getByRole('checkbox', { name });
+  await signIn(firm.admin, 'operations/manifests');
+
+  await dock.button('New Manifest').last().click();
+  await dock.button('Save').click();
+  await dock.sees('A manifest needs at least one final loading sheet');
+  await sheet('LS000001').click();
+  await sheet('LS000002').click();
+  await expect(sheet('LS000003')).toBeDisabled();
+  await expect(dock.field('Vehicle number')).toHaveValue('HR55 AB 4821');
+  await dock.button('Save').click();
+  await expect(dock.row('Loaded')).toHaveCount(2);
+
+  await dock.fromMenu('Delete draft');
+  await dock.confirm('Delete');
+  await dock.sees('No manifests yet');
+  const query = { awaitingManifest: true };
+  expect((await firm.admin.listLoadingSheets({ query })).items).toHaveLength(3);
+});

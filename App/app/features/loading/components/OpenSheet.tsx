@@ -22,7 +22,7 @@ import { useAppNavigation } from '@app/navigation';
 import { useSheetActions } from '../hooks/useSheetActions';
 import { useSheetHeading } from '../hooks/useSheetHeading';
 import { useSheetScan } from '../hooks/useSheetScan';
-import { type Ticks, useTicks } from '../hooks/useTicks';
+import type { Ticks } from '../hooks/useTicks';
 
 import { FailedTicks } from './FailedTicks';
 
@@ -45,13 +45,13 @@ const TickRow = memo(({ item, isTicked, goesFurther, tick }: RowProps) => (
 interface Props {
   checklist: Checklist;
   state: LoadState;
+  ticks: Ticks;
 }
 
 /** The loader's checklist. */
-export function OpenSheet({ checklist, state }: Props) {
+export function OpenSheet({ checklist, state, ticks }: Props) {
   const { sheet } = checklist;
   const navigation = useAppNavigation();
-  const ticks = useTicks(checklist, state.refetch);
   const { items, tickedIds, tick } = ticks;
   const goesFurther = (item: ChecklistItem) =>
     item.destBranchId !== sheet.destBranchId;

@@ -1,3 +1,5 @@
+import type { ReactNode } from 'react';
+
 import {
   type Checklist,
   type ChecklistItem,
@@ -16,10 +18,15 @@ import { useSheetHeading } from '../hooks/useSheetHeading';
 interface Props {
   checklist: Checklist;
   state: LoadState;
+  children: ReactNode;
 }
 
 /** A final sheet with its next step, or any sheet for a role that only reads. */
-export function SheetContents({ checklist: { sheet, items }, state }: Props) {
+export function SheetContents({
+  checklist: { sheet, items },
+  state,
+  children,
+}: Props) {
   const navigation = useAppNavigation();
   const mayOperate = useCan('operate');
   const { transfer, takeOff } = useSheetActions(sheet);
@@ -85,6 +92,8 @@ export function SheetContents({ checklist: { sheet, items }, state }: Props) {
           action={openManifest || transferLocally || createManifest}
         />
       }
-    />
+    >
+      {children}
+    </ListScreen>
   );
 }

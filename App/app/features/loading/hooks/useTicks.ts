@@ -21,7 +21,9 @@ function useOtherLoaders(
   refetch: () => unknown,
 ) {
   const { id, revision } = sheet;
-  const { data } = useRead('getSheetTally', { id }, { pollMs: WATCH_MS });
+  const { data } = useRead('getSheetTally', sheet.status === 'OPEN' && { id }, {
+    pollMs: WATCH_MS,
+  });
   // A repeated tick may share one call, and so one revision.
   const ownCalls = new Set(
     newerThan(ticks, revision).map(tick => tick.revision ?? -tick.key),

@@ -1,17 +1,32 @@
+import type { Checklist } from '@haulbook/data';
+
 import { useRead } from '@app/api';
-import { Screen } from '@app/components';
+import { type LoadState, Screen } from '@app/components';
 import { useCan } from '@app/features/session';
 import type { ScreenProps } from '@app/navigation';
 
+import { FailedTicks } from '../components/FailedTicks';
 import { OpenSheet } from '../components/OpenSheet';
 import { SheetContents } from '../components/SheetContents';
+import { useTicks } from '../hooks/useTicks';
+
+/** Holds the ticks, so that one refused by another loader's Finalise stays in sight. */
+function SheetView(props: { checklist: Checklist; state: LoadState }) {
+  const ticks = useTicks(props.checklist, props.state.refetch);
+  const mayOperate = useCan('operate');
+  if (mayOperate && props.checklist.sheet.status === 'OPEN') {
+    return <OpenSheet {...props} ticks={ticks} />;
+  }
+  return (
+    <SheetContents {...props}>
+      <FailedTicks ticks={ticks} />
+    </SheetContents>
+  );
+}
 
 export function LoadingSheetScreen({ route }: ScreenProps<'LoadingSheet'>) {
   const { id } = route.params;
   const { data: checklist, state } = useRead('getSheetChecklist', { id });
-  const mayOperate = useCan('operate');
   if (!checklist) return <Screen title="Loading sheet" state={state} />;
-  const Sheet =
-    mayOperate && checklist.sheet.status === 'OPEN' ? OpenSheet : SheetContents;
-  return <Sheet key={id} checklist={checklist} state={state} />;
+  return <SheetView key={id} checklist={checklist} state={state} />;
 }

@@ -86,6 +86,27 @@ describe('a draft', () => {
     expect((await draftManifest(admin, sheets)).number).toBe('MF000002');
   });
 
+  test('can’t be deleted while a bill names it', async () => {
+    const { id } = await draftManifest(admin, sheets);
+    const bill = await admin.createVendorBill({
+      body: {
+        vendorId: firm.vendor.id,
+        billNo: 'NC-1',
+        date: '2027-01-06',
+        amount: '900',
+        manifestId: id,
+      },
+    });
+    await expect(admin.deleteManifest({ id })).rejects.toThrow(
+      '409 Bill NC-1 is for MF000001',
+    );
+    await admin.voidVendorBill({
+      id: bill.id,
+      body: { reason: 'Trip called off' },
+    });
+    expect((await admin.raw.deleteManifest({ id })).status).toBe(204);
+  });
+
   test('can’t be received', async () => {
     const { id } = await draftManifest(admin, sheets);
     expect((await admin.raw.receiveManifest({ id })).status).toBe(409);
