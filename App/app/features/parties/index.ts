@@ -6,6 +6,7 @@ import { PartyDetailScreen } from './screens/PartyDetailScreen';
 import { PartyFormScreen } from './screens/PartyFormScreen';
 
 export { PartyField } from './components/PartyField';
+export { PartyPicker } from './components/PartyPicker';
 export { useParty } from './hooks/useParties';
 export { CustomersSection, VendorsSection } from './screens/PartySections';
 

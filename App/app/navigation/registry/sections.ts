@@ -1,10 +1,12 @@
 // One line for each section, under the name that `tabs.ts` gives it.
+export { InvoicesSection as Invoices } from '@app/features/invoices';
 export { LoadingSection as Loading } from '@app/features/loading';
 export { ManifestsSection as Manifests } from '@app/features/manifests';
 export {
   CustomersSection as Customers,
   VendorsSection as Vendors,
 } from '@app/features/parties';
+export { PaymentsSection as Payments } from '@app/features/payments';
 export { PickupsSection as Pickups } from '@app/features/pickups';
 export { SettingsSection as Settings } from '@app/features/settings';
 export {

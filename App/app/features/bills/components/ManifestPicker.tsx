@@ -1,0 +1,45 @@
+import { useState } from 'react';
+
+import { type ItemOf, useList } from '@app/api';
+import { PickerSheet, useFormat } from '@app/components';
+
+interface Props {
+  /** Their trips are offered first. A search looks at every vendor's. */
+  vendorId?: string;
+  selectedId?: string | null;
+  onPick: (manifest: ItemOf<'listManifests'>) => void;
+  onClose: () => void;
+}
+
+export function ManifestPicker({ vendorId, selectedId, ...events }: Props) {
+  const format = useFormat();
+  const [q, setQ] = useState('');
+  const { items, state, loadMore } = useList('listManifests', {
+    query: q ? { q } : { vendorId: vendorId || undefined },
+  });
+  return (
+    <PickerSheet
+      title="Manifest"
+      {...{ items, state, ...events }}
+      search={{ placeholder: 'Number, vehicle or vendor', onSearch: setQ }}
+      selectedKey={selectedId}
+      keyOf={manifest => manifest.id}
+      rowOf={manifest => ({
+        mono: true,
+        title: manifest.number,
+        subtitle: [
+          `${manifest.originCode} → ${manifest.destCode}`,
+          format.dayOf(manifest.departAt),
+          manifest.vendorName ?? 'Own vehicle',
+        ].join(' · '),
+        value: format.money(manifest.vendorCost),
+      })}
+      onEndReached={loadMore}
+      empty={{
+        icon: 'truck-outline',
+        title: 'No manifests',
+        message: 'A manifest shows here once it names this vendor.',
+      }}
+    />
+  );
+}

@@ -1,0 +1,39 @@
+import type { Money } from '@haulbook/data';
+
+import type { Screens } from '@app/navigation';
+
+import { BillDetailScreen } from './screens/BillDetailScreen';
+import { BillFormScreen } from './screens/BillFormScreen';
+import { BillListScreen } from './screens/BillListScreen';
+
+declare global {
+  interface ScreenParams {
+    BillList: { vendorId?: string };
+    BillDetail: { id: string };
+    BillForm: {
+      vendorId?: string;
+      manifestId?: string;
+      amount?: Money;
+      billNo?: string;
+    };
+  }
+}
+
+export const billScreens: Screens = {
+  BillList: {
+    component: BillListScreen,
+    path: 'bills',
+    permission: 'readBilling',
+  },
+  BillDetail: {
+    component: BillDetailScreen,
+    path: 'bills/:id',
+    permission: 'readBilling',
+  },
+  BillForm: {
+    component: BillFormScreen,
+    path: 'bills/form',
+    permission: 'bill',
+    modal: true,
+  },
+};

@@ -1,0 +1,114 @@
+import { useState } from 'react';
+
+import { addDays, type Money, vendorBillInput } from '@haulbook/data';
+
+import { useAction, useRead } from '@app/api';
+import {
+  DateField,
+  FormScreen,
+  Group,
+  NumberField,
+  PickerField,
+  TextField,
+  useFormat,
+  useSchemaForm,
+} from '@app/components';
+import { PartyField, useParty } from '@app/features/parties';
+import type { ScreenProps } from '@app/navigation';
+
+import { ManifestPicker } from '../components/ManifestPicker';
+
+export function BillFormScreen({ route, navigation }: ScreenProps<'BillForm'>) {
+  const format = useFormat();
+  const create = useAction('createVendorBill');
+  const [isPicking, setIsPicking] = useState(false);
+  const given = route.params ?? {};
+  const form = useSchemaForm(vendorBillInput, {
+    defaultValues: {
+      vendorId: given.vendorId ?? '',
+      billNo: given.billNo ?? '',
+      date: format.today,
+      amount: given.amount ?? '',
+      manifestId: given.manifestId ?? null,
+    },
+    onSubmit: async body =>
+      navigation.replace('BillDetail', { id: (await create({ body })).id }),
+  });
+  const { control } = form;
+  const { vendorId, date, amount, manifestId } = form.watch();
+  const vendor = useParty(vendorId);
+  const manifest = useRead(
+    'getManifest',
+    manifestId && { id: manifestId },
+  ).data;
+
+  function link(id: string | null, cost?: Money) {
+    form.setValue('manifestId', id, { shouldDirty: true });
+    if (cost && !amount)
+      form.setValue('amount', cost, { shouldValidate: true });
+  }
+
+  return (
+    <FormScreen title="New Bill" form={form}>
+      <Group>
+        <PartyField
+          control={control}
+          name="vendorId"
+          label="Vendor"
+          kind="VENDOR"
+        />
+        <TextField
+          control={control}
+          name="billNo"
+          label="Bill number"
+          kind="code"
+        />
+        <DateField
+          control={control}
+          name="date"
+          label="Date"
+          hint={
+            vendor &&
+            date &&
+            `Due ${format.shortDate(addDays(date, vendor.creditDays))}`
+          }
+          max={format.today}
+        />
+        <NumberField
+          control={control}
+          name="amount"
+          label="Amount"
+          kind="money"
+          prominent
+        />
+      </Group>
+      <Group footer="Reconciliation flags bills that differ from their manifest’s cost.">
+        <PickerField
+          control={control}
+          name="manifestId"
+          label="Manifest"
+          hint={manifest && `Cost ${format.money(manifest.vendorCost)}`}
+          text={manifestId ? (manifest?.number ?? '…') : ''}
+          monoValue
+          placeholder="None"
+          actions={[
+            Boolean(manifestId) && {
+              label: 'Clear',
+              accessibilityLabel: 'Clear Manifest',
+              onPress: () => link(null),
+            },
+          ]}
+          onPress={() => setIsPicking(true)}
+        />
+      </Group>
+      {isPicking && (
+        <ManifestPicker
+          vendorId={vendorId}
+          selectedId={manifestId}
+          onPick={({ id, vendorCost }) => link(id, vendorCost)}
+          onClose={() => setIsPicking(false)}
+        />
+      )}
+    </FormScreen>
+  );
+}

@@ -1,0 +1,92 @@
+import {
+  type Direction,
+  isPositive,
+  minMoney,
+  type Money,
+  PAYMENT_METHOD_LABELS,
+  type Settlement,
+} from '@haulbook/data';
+
+import { Banner, Button, Group, Row, useFormat } from '@app/components';
+import { useCan } from '@app/features/session';
+import { useAppNavigation } from '@app/navigation';
+
+interface Props {
+  direction: Direction;
+  partyId: string;
+  document: { id: string; balance: Money };
+  advance?: Money;
+  applyAdvance: () => Promise<unknown>;
+}
+
+/** The ways to pay what is left of an invoice or a bill. */
+export function PayActions({
+  direction,
+  partyId,
+  document: { id: docId, balance },
+  advance,
+  applyAdvance,
+}: Props) {
+  const navigation = useAppNavigation();
+  const format = useFormat();
+  if (!useCan('bill') || !isPositive(balance)) return null;
+  return (
+    <>
+      {advance && isPositive(advance) && (
+        <Banner
+          tone="info"
+          icon="cash-plus"
+          action={{ label: 'Use advance', onPress: applyAdvance }}
+        >
+          {`An advance can pay ${format.money(minMoney(advance, balance))} of this.`}
+        </Banner>
+      )}
+      <Button
+        label="Record payment"
+        onPress={() =>
+          navigation.navigate('PaymentForm', {
+            direction,
+            partyId,
+            docId,
+          })
+        }
+      />
+    </>
+  );
+}
+
+export function PaymentsGroup({ payments }: Pick<Settlement, 'payments'>) {
+  const navigation = useAppNavigation();
+  const format = useFormat();
+  if (payments.length === 0) return null;
+  return (
+    <Group title="Payments">
+      {payments.map(({ paymentId, date, method, reference, amount }) => (
+        <Row
+          key={paymentId}
+          title={format.date(date)}
+          subtitle={[PAYMENT_METHOD_LABELS[method], reference]
+            .filter(Boolean)
+            .join(' · ')}
+          value={format.money(amount)}
+          onPress={() => navigation.push('PaymentDetail', { id: paymentId })}
+        />
+      ))}
+    </Group>
+  );
+}
+
+interface Amounts extends Pick<Props['document'], 'balance'> {
+  paidAmount: Money;
+}
+
+export function BalanceRows({ paidAmount, balance }: Amounts) {
+  const format = useFormat();
+  if (!isPositive(paidAmount)) return null;
+  return (
+    <>
+      <Row title="Paid" value={format.money(paidAmount)} />
+      <Row title="Left to pay" value={format.money(balance)} strong />
+    </>
+  );
+}

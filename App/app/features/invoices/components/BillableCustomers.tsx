@@ -1,0 +1,40 @@
+import { useState } from 'react';
+
+import { countOf } from '@haulbook/data';
+
+import { useList } from '@app/api';
+import { ListScreen, Row, useFormat } from '@app/components';
+
+/** The builder's first step. */
+export function BillableCustomers(props: { onPick: (id: string) => void }) {
+  const format = useFormat();
+  const [q, setQ] = useState('');
+  const { items, state, loadMore } = useList('listBillableCustomers', {
+    query: { q },
+  });
+  return (
+    <ListScreen
+      title="New Invoice"
+      {...{ items, state }}
+      search={{ placeholder: 'Customer', onSearch: setQ }}
+      listTitle="Customers to invoice"
+      listNote="Amounts are freight before tax."
+      keyOf={customer => customer.id}
+      renderItem={({ id, name, shipmentCount, freight }) => (
+        <Row
+          title={name}
+          subtitle={countOf(shipmentCount, 'shipment')}
+          value={format.money(freight)}
+          onPress={() => props.onPick(id)}
+        />
+      )}
+      onEndReached={loadMore}
+      empty={{
+        icon: 'check-all',
+        title: 'Nothing to invoice',
+        message:
+          'Customers show here when they have booked or delivered shipments that are on no invoice.',
+      }}
+    />
+  );
+}

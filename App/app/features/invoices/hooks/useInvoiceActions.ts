@@ -1,0 +1,87 @@
+import type { Invoice } from '@haulbook/data';
+
+import { useAction } from '@app/api';
+import { type Action, dialogs, type Maybe, useFormat } from '@app/components';
+import { askToVoid } from '@app/features/documents';
+import { useCan } from '@app/features/session';
+import { useAppNavigation } from '@app/navigation';
+
+interface Actions {
+  /** The next step, apart from paying. */
+  main?: Maybe<Action>;
+  edit?: Action;
+  menu?: Action[];
+}
+
+/** What this user can do to an invoice in its present state. */
+export function useInvoiceActions(invoice: Invoice | undefined): Actions {
+  const navigation = useAppNavigation();
+  const format = useFormat();
+  const canBill = useCan('bill');
+  const issue = useAction('issueInvoice');
+  const remove = useAction('deleteInvoice');
+  const voidInvoice = useAction('voidInvoice');
+  const reissue = useAction('reissueInvoice');
+  if (!invoice || !canBill) return {};
+  const { id, status, opening, customerName, total } = invoice;
+
+  async function askToIssue() {
+    const isSure = await dialogs.confirm({
+      title: 'Issue this invoice?',
+      message: `${format.money(total)} to ${customerName}. It gets the next number, and can’t be edited afterwards.`,
+      confirmLabel: 'Issue',
+    });
+    if (isSure) await issue({ id });
+  }
+
+  async function askToDelete() {
+    const isSure = await dialogs.confirm({
+      title: 'Delete this draft?',
+      message: 'Its shipments can then go on another invoice.',
+      confirmLabel: 'Delete',
+      destructive: true,
+    });
+    if (!isSure) return;
+    await remove({ id });
+    navigation.goBack();
+  }
+
+  if (status === 'DRAFT') {
+    return {
+      main: { label: 'Issue…', onPress: askToIssue },
+      edit: {
+        label: 'Edit',
+        onPress: () => navigation.navigate('InvoiceBuilder', { id }),
+      },
+      menu: [
+        { label: 'Delete draft', destructive: true, onPress: askToDelete },
+      ],
+    };
+  }
+  if (status === 'VOID') {
+    return {
+      main: !opening && {
+        label: 'Reissue',
+        onPress: async () =>
+          navigation.replace('InvoiceDetail', {
+            id: (await reissue({ id })).id,
+          }),
+      },
+    };
+  }
+  const afterVoid = opening
+    ? 'It leaves the customer’s balance today, and can be entered again.'
+    : 'It keeps its number, and its shipments can be invoiced again.';
+  return {
+    menu: [
+      {
+        label: 'Void',
+        destructive: true,
+        onPress: () =>
+          askToVoid(invoice, afterVoid, reason =>
+            voidInvoice({ id, body: { reason } }),
+          ),
+      },
+    ],
+  };
+}

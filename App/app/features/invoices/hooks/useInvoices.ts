@@ -1,0 +1,26 @@
+import { type InvoiceFilters, matchesSearch } from '@haulbook/data';
+
+import { useList } from '@app/api';
+import { useFormat } from '@app/components';
+import {
+  hasStanding,
+  isInRange,
+  latestCreatedFirst,
+} from '@app/features/documents';
+
+export function useInvoices(query: InvoiceFilters & { q: string }) {
+  const { today } = useFormat();
+  const { customerId, q } = query;
+  return useList(
+    'listInvoices',
+    { query },
+    {
+      matches: invoice =>
+        hasStanding(invoice, query, today) &&
+        isInRange(invoice.issueDate, query) &&
+        (!customerId || invoice.customerId === customerId) &&
+        matchesSearch(`${invoice.number ?? ''} ${invoice.customerName}`, q),
+      compare: latestCreatedFirst,
+    },
+  );
+}

@@ -1,0 +1,48 @@
+import { parseFlag } from '@app/features/documents';
+import type { Screens } from '@app/navigation';
+
+import { InvoiceBuilderScreen } from './screens/InvoiceBuilderScreen';
+import { InvoiceDetailScreen } from './screens/InvoiceDetailScreen';
+import {
+  type InvoiceListParams,
+  InvoiceListScreen,
+} from './screens/InvoiceListScreen';
+import { OpeningInvoiceFormScreen } from './screens/OpeningInvoiceFormScreen';
+
+export { InvoiceRow } from './components/InvoiceRow';
+export { InvoicesSection } from './screens/InvoiceListScreen';
+
+declare global {
+  interface ScreenParams {
+    InvoiceList: InvoiceListParams;
+    InvoiceDetail: { id: string };
+    InvoiceBuilder: { id?: string; customerId?: string };
+    OpeningInvoiceForm: { customerId?: string };
+  }
+}
+
+export const invoiceScreens: Screens = {
+  InvoiceList: {
+    component: InvoiceListScreen,
+    path: 'invoices',
+    parse: { overdue: parseFlag },
+    permission: 'readBilling',
+  },
+  InvoiceDetail: {
+    component: InvoiceDetailScreen,
+    path: 'invoices/:id',
+    permission: 'readBilling',
+  },
+  InvoiceBuilder: {
+    component: InvoiceBuilderScreen,
+    path: 'invoices/form',
+    permission: 'bill',
+    modal: true,
+  },
+  OpeningInvoiceForm: {
+    component: OpeningInvoiceFormScreen,
+    path: 'invoices/opening',
+    permission: 'bill',
+    modal: true,
+  },
+};

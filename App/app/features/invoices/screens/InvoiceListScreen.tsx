@@ -1,0 +1,88 @@
+import { useState } from 'react';
+
+import { INVOICE_STATUS_LABELS, type InvoiceFilters } from '@haulbook/data';
+
+import { useShareFile } from '@app/api';
+import { DateFilter, ListScreen, optionsOf } from '@app/components';
+import { StatusFilter } from '@app/features/documents';
+import { useCan } from '@app/features/session';
+import { type ScreenProps, useAppNavigation } from '@app/navigation';
+
+import { CustomerFilter } from '../components/CustomerFilter';
+import { InvoiceRow } from '../components/InvoiceRow';
+import { useInvoices } from '../hooks/useInvoices';
+
+export type InvoiceListParams = InvoiceFilters & { title?: string };
+
+function InvoiceList({ title, ...given }: InvoiceListParams) {
+  const navigation = useAppNavigation();
+  const canBill = useCan('bill');
+  const shareCsv = useShareFile('exportInvoices');
+  const [filters, setFilters] = useState<InvoiceFilters>(given);
+  const [q, setQ] = useState('');
+  const query = { ...filters, q };
+  const { items, state, loadMore } = useInvoices(query);
+  const narrow = (changes: InvoiceFilters) =>
+    setFilters(current => ({ ...current, ...changes }));
+  const { customerId } = filters;
+  const add = canBill && {
+    label: 'New Invoice',
+    onPress: () => navigation.navigate('InvoiceBuilder', { customerId }),
+  };
+
+  return (
+    <ListScreen
+      {...{ title, state, items }}
+      actions={[add && { ...add, icon: 'plus' }]}
+      menu={[
+        canBill && {
+          label: 'Enter an opening invoice',
+          onPress: () =>
+            navigation.navigate('OpeningInvoiceForm', { customerId }),
+        },
+        {
+          label: 'Export as CSV',
+          onPress: () => shareCsv({ query }, 'Invoices'),
+        },
+      ]}
+      search={{ placeholder: 'Number or customer', onSearch: setQ }}
+      filtered={Object.values(filters).some(Boolean)}
+      filters={
+        <>
+          {!given.customerId && (
+            <CustomerFilter
+              value={customerId}
+              onChange={id => narrow({ customerId: id })}
+            />
+          )}
+          <DateFilter
+            value={filters}
+            onChange={({ from, to }) => narrow({ from, to })}
+          />
+          <StatusFilter
+            options={optionsOf(INVOICE_STATUS_LABELS)}
+            value={filters}
+            onChange={narrow}
+          />
+        </>
+      }
+      keyOf={invoice => invoice.id}
+      renderItem={invoice => <InvoiceRow invoice={invoice} />}
+      onEndReached={loadMore}
+      empty={{
+        icon: 'receipt-text',
+        title: 'No invoices yet',
+        message: 'Booked and delivered shipments are invoiced here.',
+        action: add,
+      }}
+    />
+  );
+}
+
+export function InvoicesSection() {
+  return <InvoiceList />;
+}
+
+export function InvoiceListScreen({ route }: ScreenProps<'InvoiceList'>) {
+  return <InvoiceList title="Invoices" {...route.params} />;
+}

@@ -1,0 +1,35 @@
+import { type Allocation, checkOpenDay, firstOpenDay } from '@haulbook/data';
+
+import { dialogs, useFormat } from '@app/components';
+import { useOrg } from '@app/features/session';
+import { useSubmit } from '@app/features/sync';
+import { useAppNavigation } from '@app/navigation';
+
+import type { PaymentEntry } from '../form';
+import { SIDE_WORDS } from '../words';
+
+/** Saves through the queue, so it works offline, and then leaves the form. */
+export function useRecordPayment(queuedId: string | undefined) {
+  const navigation = useAppNavigation();
+  const { today, money } = useFormat();
+  const { closedThrough } = useOrg();
+  const submit = useSubmit('createPayment');
+
+  return async (
+    { shares: _shares, ...payment }: PaymentEntry,
+    allocations: Allocation[],
+    partyName: string,
+  ) => {
+    const firstOpen = firstOpenDay(closedThrough, today);
+    checkOpenDay('date', payment.date, { today, firstOpen });
+    const what = `${SIDE_WORDS[payment.direction].done} ${money(payment.amount)}`;
+    const { status } = await submit(
+      { body: { ...payment, allocations } },
+      { summary: `${partyName} · ${what}`, queuedId },
+    );
+    dialogs.toast(
+      status === 'saved' ? what : `${what}. Pending until it syncs`,
+    );
+    navigation.goBack();
+  };
+}

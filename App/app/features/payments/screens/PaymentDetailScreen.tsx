@@ -1,0 +1,88 @@
+import { isPositive, LIMITS } from '@haulbook/data';
+
+import { useAction, useListed, useRead } from '@app/api';
+import {
+  Banner,
+  Button,
+  Columns,
+  dialogs,
+  Screen,
+  Stack,
+  useFormat,
+} from '@app/components';
+import { useCan } from '@app/features/session';
+import type { ScreenProps } from '@app/navigation';
+
+import { AllocationsGroup } from '../components/AllocationsGroup';
+import { PaymentFacts } from '../components/PaymentFacts';
+import { PaymentHistory } from '../components/PaymentHistory';
+import { PaymentPill } from '../components/PaymentPill';
+
+export function PaymentDetailScreen({
+  route,
+  navigation,
+}: ScreenProps<'PaymentDetail'>) {
+  const { id } = route.params;
+  const format = useFormat();
+  const canBill = useCan('bill');
+  const { data: detail, state, stateOf } = useRead('getPayment', { id });
+  const listed = useListed('listPayments', id);
+  const reverse = useAction('reversePayment');
+  const payment = detail ?? listed;
+  if (!payment) return <Screen state={state} />;
+  const { direction, partyName, amount, reversedOn, waiting } = payment;
+  const canMove = canBill && isPositive(payment.unallocated);
+  const allocate = {
+    label: 'Allocate',
+    onPress: () => navigation.navigate('Allocate', { id }),
+  };
+
+  const askToReverse = () =>
+    dialogs.prompt({
+      title: `Reverse this payment of ${format.money(amount)}?`,
+      message:
+        'For a bounced cheque or a typing error. What it paid is open again from today. This can’t be undone.',
+      label: 'Reason',
+      maxLength: LIMITS.noteLength,
+      confirmLabel: 'Reverse',
+      destructive: true,
+      submit: reason => reverse({ id, body: { reason } }),
+    });
+
+  return (
+    <Screen
+      title={format.money(amount)}
+      subtitle={`${direction === 'IN' ? 'Received from' : 'Paid to'} ${partyName}`}
+      pills={<PaymentPill payment={payment} />}
+      state={stateOf(true)}
+      menu={[
+        canMove && waiting && { ...allocate, label: 'Allocate elsewhere' },
+        canMove && {
+          label: 'Refund',
+          onPress: () => navigation.navigate('RefundForm', { id }),
+        },
+        canBill &&
+          !reversedOn &&
+          payment.refunded !== amount && {
+            label: 'Reverse',
+            destructive: true,
+            onPress: askToReverse,
+          },
+      ]}
+    >
+      {reversedOn && (
+        <Banner tone="neutral" icon="undo">
+          {`Reversed ${format.date(reversedOn)}: ${payment.reverseReason}`}
+        </Banner>
+      )}
+      {canMove && !waiting && <Button {...allocate} />}
+      <Columns>
+        <Stack>
+          <PaymentFacts payment={payment} />
+          <AllocationsGroup {...payment} />
+        </Stack>
+        {detail && <PaymentHistory payment={detail} />}
+      </Columns>
+    </Screen>
+  );
+}

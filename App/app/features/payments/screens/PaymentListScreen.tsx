@@ -1,0 +1,118 @@
+import { useState } from 'react';
+
+import type { PaymentFilters } from '@haulbook/data';
+
+import { useShareFile } from '@app/api';
+import {
+  DateFilter,
+  Filter,
+  Group,
+  ListScreen,
+  optionsOf,
+  Row,
+  useFormat,
+} from '@app/components';
+import { useCan } from '@app/features/session';
+import { type ScreenProps, useAppNavigation } from '@app/navigation';
+
+import { PaymentRow, PendingRow } from '../components/PaymentRow';
+import { usePayments } from '../hooks/usePayments';
+
+export type PaymentListParams = PaymentFilters & { title?: string };
+
+const VIEW_LABELS = {
+  received: 'Received',
+  paid: 'Paid out',
+  unallocated: 'Unallocated',
+  unreconciled: 'Not reconciled',
+};
+
+const VIEWS: Record<keyof typeof VIEW_LABELS, PaymentFilters> = {
+  received: { direction: 'IN' },
+  paid: { direction: 'OUT' },
+  unallocated: { unallocated: true },
+  unreconciled: { reconciled: false },
+};
+
+/** With a title it is a screen of its own, already narrowed by its params. */
+function PaymentList({ title, ...given }: PaymentListParams) {
+  const navigation = useAppNavigation();
+  const format = useFormat();
+  const shareCsv = useShareFile('exportPayments');
+  const [q, setQ] = useState('');
+  const [view, setView] = useState<keyof typeof VIEWS>();
+  const [dates, setDates] = useState({ from: given.from, to: given.to });
+  const query = { ...given, ...dates, ...(view && VIEWS[view]), q };
+  const { items, state, loadMore } = usePayments(query);
+  const { direction, partyId } = query;
+  const add = useCan('bill') && {
+    label: 'New Payment',
+    onPress: () => navigation.navigate('PaymentForm', { direction, partyId }),
+  };
+
+  return (
+    <ListScreen
+      {...{ title, items, state }}
+      actions={[add && { ...add, icon: 'plus' }]}
+      menu={[
+        {
+          label: 'Export as CSV',
+          onPress: () => shareCsv({ query }, 'Payments'),
+        },
+      ]}
+      search={{ placeholder: 'Party, reference or waybill', onSearch: setQ }}
+      filtered={Boolean(view || dates.from || given.unallocated)}
+      filters={
+        <>
+          <DateFilter
+            value={dates}
+            onChange={({ from, to }) => setDates({ from, to })}
+          />
+          {!title && (
+            <Filter
+              label="Show"
+              all="All payments"
+              options={optionsOf(VIEW_LABELS)}
+              value={view}
+              onChange={setView}
+            />
+          )}
+        </>
+      }
+      keyOf={item => item.id}
+      sectionOf={item => ('input' in item ? 'Not sent' : format.day(item.date))}
+      renderItem={item =>
+        'input' in item ? (
+          <PendingRow item={item} />
+        ) : (
+          <PaymentRow payment={item} />
+        )
+      }
+      onEndReached={loadMore}
+      empty={{
+        icon: 'cash-multiple',
+        title: 'No payments yet',
+        message: 'Record money from customers and to vendors here.',
+        action: add,
+      }}
+    >
+      {!title && (
+        <Group>
+          <Row
+            icon="file-document-outline"
+            title="Vendor bills"
+            onPress={() => navigation.push('BillList', {})}
+          />
+        </Group>
+      )}
+    </ListScreen>
+  );
+}
+
+export function PaymentsSection() {
+  return <PaymentList />;
+}
+
+export function PaymentListScreen({ route }: ScreenProps<'PaymentList'>) {
+  return <PaymentList title="Payments" {...route.params} />;
+}

@@ -1,0 +1,33 @@
+import {
+  type Direction,
+  PAYMENT_METHOD_LABELS,
+  type PaymentMethod,
+} from '@haulbook/data';
+
+export const DIRECTION_LABELS: Record<Direction, string> = {
+  IN: 'Received from customer',
+  OUT: 'Paid to vendor',
+};
+
+export const SIDE_WORDS = {
+  IN: {
+    done: 'Received',
+    party: 'Customer',
+    owing: 'Owes',
+    documents: 'invoices',
+  },
+  OUT: {
+    done: 'Paid',
+    party: 'Vendor',
+    owing: 'You owe',
+    documents: 'bills',
+  },
+} as const;
+
+export const methodAndReference = (payment: {
+  method: PaymentMethod;
+  reference?: string | null;
+}) =>
+  [PAYMENT_METHOD_LABELS[payment.method], payment.reference]
+    .filter(Boolean)
+    .join(' · ');
