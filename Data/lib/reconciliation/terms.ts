@@ -1,14 +1,14 @@
 export const MATCH_RULES = ['REFERENCE', 'AMOUNT', 'SUM', 'OLDEST'] as const;
 export type MatchRule = (typeof MATCH_RULES)[number];
 
-/** In the order in which they are best mended: a reversal may undo the later ones. */
+/** As listed. The last kind mostly goes away by itself, as suggestions are accepted. */
 export const FLAG_KINDS = [
   'DUPLICATE',
   'WRONG_REFERENCE',
-  'UNALLOCATED',
   'SHORT_PAID',
   'ADVANCE',
   'BILL_DIFFERS',
+  'UNALLOCATED',
 ] as const;
 export type FlagKind = (typeof FLAG_KINDS)[number];
 

@@ -2,12 +2,14 @@
 export { InvoicesSection as Invoices } from '@app/features/invoices';
 export { LoadingSection as Loading } from '@app/features/loading';
 export { ManifestsSection as Manifests } from '@app/features/manifests';
+export { OutstandingSection as Outstanding } from '@app/features/outstanding';
 export {
   CustomersSection as Customers,
   VendorsSection as Vendors,
 } from '@app/features/parties';
 export { PaymentsSection as Payments } from '@app/features/payments';
 export { PickupsSection as Pickups } from '@app/features/pickups';
+export { ReconciliationSection as Reconciliation } from '@app/features/reconciliation';
 export { SettingsSection as Settings } from '@app/features/settings';
 export {
   BookingsSection as Bookings,

@@ -1,0 +1,30 @@
+import type { LedgerItem } from '@haulbook/data';
+
+import { Row, Text, useFormat } from '@app/components';
+
+import { useOpenRecord } from '../hooks/useOpenRecord';
+
+export function LedgerRow({ entry }: { entry: LedgerItem }) {
+  const openRecord = useOpenRecord();
+  const { money, shortDate } = useFormat();
+  const { docId, paymentId, reference } = entry;
+
+  return (
+    <Row
+      title={
+        <>
+          {entry.title}
+          {docId && <Text mono> {reference}</Text>}
+        </>
+      }
+      subtitle={[shortDate(entry.date), entry.detail, paymentId && reference]
+        .filter(Boolean)
+        .join(' · ')}
+      value={money(entry.amount)}
+      valueTone={entry.kind === 'PAYMENT' ? 'success' : undefined}
+      subValue={`Balance ${money(entry.balance)}`}
+      chevron={false}
+      onPress={() => openRecord(entry)}
+    />
+  );
+}

@@ -1,0 +1,30 @@
+import type { Day, PartyKind } from '@haulbook/data';
+
+import type { Screens } from '@app/navigation';
+
+import { OutstandingScreen } from './screens/OutstandingScreen';
+import { PartyLedgerScreen } from './screens/PartyLedgerScreen';
+
+export { OutstandingSection } from './screens/OutstandingScreen';
+
+declare global {
+  interface ScreenParams {
+    Outstanding: { kind: PartyKind };
+    PartyLedger: { id: string; to?: Day };
+  }
+}
+
+export const outstandingScreens: Screens = {
+  Outstanding: {
+    component: OutstandingScreen,
+    path: 'outstanding',
+    permission: 'readBilling',
+  },
+  PartyLedger: {
+    component: PartyLedgerScreen,
+    path: 'parties/:id/ledger',
+    permission: 'readBilling',
+  },
+};
+export { PastDayMenu } from './components/PastDayMenu';
+export { useOpenRecord } from './hooks/useOpenRecord';

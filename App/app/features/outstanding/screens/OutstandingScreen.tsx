@@ -1,0 +1,113 @@
+import { useState } from 'react';
+
+import type { Day, PartyKind } from '@haulbook/data';
+
+import { useList, useShareFile } from '@app/api';
+import { AgeingBar, ListScreen, Row, useFormat } from '@app/components';
+import { type ScreenProps, useAppNavigation } from '@app/navigation';
+
+import { BalanceCard } from '../components/BalanceCard';
+import { PastDayMenu } from '../components/PastDayMenu';
+
+const SIDES = {
+  CUSTOMER: {
+    total: 'Receivable',
+    parties: 'Customers',
+    other: 'VENDOR',
+    search: 'Customer',
+    empty:
+      'A customer shows here while it has an unpaid invoice or an advance.',
+  },
+  VENDOR: {
+    total: 'Payable',
+    parties: 'Vendors',
+    other: 'CUSTOMER',
+    search: 'Vendor',
+    empty: 'A vendor shows here while it has an unpaid bill or an advance.',
+  },
+} as const;
+
+function Outstanding({ title, first }: { title?: string; first: PartyKind }) {
+  const navigation = useAppNavigation();
+  const format = useFormat();
+  const [kind, setKind] = useState(first);
+  const [asOf, setAsOf] = useState<Day>();
+  const [q, setQ] = useState('');
+  const query = { kind, asOf, q };
+  const { items, page, state, loadMore } = useList('listOutstanding', {
+    query,
+  });
+  const exportCsv = useShareFile('exportOutstanding');
+
+  const side = SIDES[kind];
+  const largest = items?.[0];
+  const asOfMenu = (
+    <PastDayMenu
+      label="Balances on"
+      prefix="As of"
+      value={asOf}
+      onChange={setAsOf}
+      inBar={!title}
+    />
+  );
+  return (
+    <ListScreen
+      title={title}
+      left={!title && asOfMenu}
+      filters={title && asOfMenu}
+      actions={[
+        largest && {
+          label: 'Export CSV',
+          icon: 'export-variant',
+          onPress: () =>
+            exportCsv({ query }, `${side.total} ${asOf ?? format.today}`),
+        },
+      ]}
+      search={{ placeholder: side.search, onSearch: setQ }}
+      state={state}
+      listTitle={side.parties}
+      listAction={{
+        label: SIDES[side.other].parties,
+        accessibilityLabel: `Show ${SIDES[side.other].parties.toLowerCase()}`,
+        onPress: () => setKind(side.other),
+      }}
+      listNote="Days are counted from the due date."
+      items={items}
+      keyOf={item => item.partyId}
+      renderItem={item => (
+        <Row
+          strong
+          title={item.name}
+          value={format.money(item.balance)}
+          onPress={() =>
+            navigation.push('PartyLedger', { id: item.partyId, to: asOf })
+          }
+        >
+          <AgeingBar ageing={item} fullAt={largest?.balance} />
+        </Row>
+      )}
+      onEndReached={loadMore}
+      empty={{
+        icon: 'scale-balance',
+        title: `Nothing ${side.total.toLowerCase()}${asOf ? ` on ${format.date(asOf)}` : ''}`,
+        message: side.empty,
+      }}
+    >
+      {page && largest && (
+        <BalanceCard
+          label={q ? `${side.total}, for “${q}”` : side.total}
+          ageing={page.totals}
+        />
+      )}
+    </ListScreen>
+  );
+}
+
+export const OutstandingSection = () => <Outstanding first="CUSTOMER" />;
+
+export const OutstandingScreen = ({ route }: ScreenProps<'Outstanding'>) => (
+  <Outstanding
+    title="Outstanding"
+    first={route.params?.kind === 'VENDOR' ? 'VENDOR' : 'CUSTOMER'}
+  />
+);

@@ -1,0 +1,77 @@
+import { useState } from 'react';
+
+import {
+  allocateOldestFirst,
+  NO_MONEY,
+  type Payment,
+  PAYMENT_SIDES,
+  type ReconciliationPreview,
+  sumMoney,
+} from '@haulbook/data';
+
+import { useAction, useWholeList } from '@app/api';
+import { dialogs, useFormat } from '@app/components';
+
+interface Choice {
+  paymentId: string;
+  docIds: string[];
+  suggestedIds: string[];
+}
+
+/** Matching by hand: one payment, and the documents that it should pay. */
+export function useMatching(preview: ReconciliationPreview | undefined) {
+  const { money } = useFormat();
+  const [choice, setChoice] = useState<Choice>();
+  const allocatePayment = useAction('allocatePayment');
+  const payment = preview?.payments.find(({ id }) => id === choice?.paymentId);
+  // The preview's own list may be cut short, so it only fills the wait.
+  const { items } = useWholeList(
+    'listOpenDocuments',
+    payment && {
+      query: {
+        partyId: payment.partyId,
+        docType: PAYMENT_SIDES[payment.direction].docType,
+      },
+    },
+  );
+  const suggested = new Set(payment && choice?.suggestedIds);
+  const documents = (items ?? preview?.documents ?? [])
+    .filter(({ partyId }) => !payment || partyId === payment.partyId)
+    // Those that start ticked must be in sight, however long the list is.
+    .sort((a, b) => Number(suggested.has(b.id)) - Number(suggested.has(a.id)));
+  const ticked = new Set(payment && choice?.docIds);
+  const allocations = allocateOldestFirst(
+    payment?.unallocated ?? NO_MONEY,
+    documents.filter(({ id }) => ticked.has(id)),
+  );
+  const total = sumMoney(allocations.map(({ amount }) => amount));
+  const cancel = () => setChoice(undefined);
+
+  return {
+    payment,
+    documents,
+    ticked,
+    allocations,
+    total,
+    cancel,
+    /** Starts from the suggestion for that payment, if there is one. */
+    pick({ id }: Payment) {
+      if (id === payment?.id) return cancel();
+      const suggestion = preview?.suggestions.find(one => one.paymentId === id);
+      const docIds = suggestion?.allocations.map(({ docId }) => docId) ?? [];
+      setChoice({ paymentId: id, docIds, suggestedIds: docIds });
+    },
+    toggle(docId: string) {
+      if (!ticked.delete(docId)) ticked.add(docId);
+      setChoice(choice && { ...choice, docIds: [...ticked] });
+    },
+    async match() {
+      if (!payment) return;
+      await allocatePayment({ id: payment.id, body: { allocations } });
+      cancel();
+      dialogs.toast(`Matched ${money(total)}`);
+    },
+  };
+}
+
+export type Matching = ReturnType<typeof useMatching>;

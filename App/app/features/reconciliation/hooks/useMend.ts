@@ -1,0 +1,80 @@
+import { type Flag, type FlagKind, NO_MONEY } from '@haulbook/data';
+
+import { useAction } from '@app/api';
+import { type Action, dialogs, useFormat } from '@app/components';
+import { useAppNavigation } from '@app/navigation';
+
+/** Gives the action that removes the cause of a flag. */
+export function useMend() {
+  const navigation = useAppNavigation();
+  const { money } = useFormat();
+  const getPayment = useAction('getPayment');
+  const reversePayment = useAction('reversePayment');
+  const refundPayment = useAction('refundPayment');
+  const unallocatePayment = useAction('unallocatePayment');
+
+  async function takeBack(id: string, detail: string) {
+    const isSure = await dialogs.confirm({
+      title: 'Take its allocations back?',
+      message: `${detail}. The payment then comes up here to be matched again.`,
+      confirmLabel: 'Take back',
+    });
+    if (!isSure) return;
+    for (const { docId } of (await getPayment({ id })).allocations) {
+      await unallocatePayment({ id, body: { docId } });
+    }
+  }
+
+  return (flag: Flag): Action => {
+    const id = flag.paymentId ?? flag.docId ?? '';
+    const amount = flag.amount ?? NO_MONEY;
+    const mends: Record<FlagKind, Action> = {
+      DUPLICATE: {
+        label: 'Reverse',
+        onPress: () =>
+          dialogs.prompt({
+            title: `Reverse ${money(amount)}?`,
+            message: `${flag.detail}. The one recorded last is reversed, and what it paid reopens.`,
+            label: 'Reason',
+            initialValue: 'Recorded twice',
+            confirmLabel: 'Reverse',
+            destructive: true,
+            submit: reason => reversePayment({ id, body: { reason } }),
+          }),
+      },
+      WRONG_REFERENCE: {
+        label: 'Take back',
+        onPress: () => takeBack(id, flag.detail),
+      },
+      UNALLOCATED: {
+        label: 'Allocate',
+        onPress: () => navigation.navigate('Allocate', { id }),
+      },
+      SHORT_PAID: {
+        label: 'Record the rest',
+        onPress: () =>
+          navigation.navigate('PaymentForm', {
+            direction: flag.docType === 'INVOICE' ? 'IN' : 'OUT',
+            partyId: flag.partyId ?? undefined,
+            docId: id,
+          }),
+      },
+      ADVANCE: {
+        label: 'Refund',
+        onPress: () =>
+          dialogs.prompt({
+            title: `Refund ${money(amount)}?`,
+            message: `${flag.detail}. To keep it on the account, accept it instead.`,
+            label: 'Reason',
+            confirmLabel: 'Refund',
+            submit: reason => refundPayment({ id, body: { amount, reason } }),
+          }),
+      },
+      BILL_DIFFERS: {
+        label: 'Open',
+        onPress: () => navigation.push('BillDetail', { id }),
+      },
+    };
+    return mends[flag.kind];
+  };
+}

@@ -1,0 +1,26 @@
+import type { Screens } from '@app/navigation';
+
+import { PeriodDetailScreen } from './screens/PeriodDetailScreen';
+import { PeriodListScreen } from './screens/PeriodListScreen';
+
+export { ReconciliationSection } from './screens/ReconciliationSection';
+
+declare global {
+  interface ScreenParams {
+    PeriodList: undefined;
+    PeriodDetail: { id: string };
+  }
+}
+
+export const reconciliationScreens: Screens = {
+  PeriodList: {
+    component: PeriodListScreen,
+    path: 'reconciliations',
+    permission: 'readBilling',
+  },
+  PeriodDetail: {
+    component: PeriodDetailScreen,
+    path: 'reconciliations/:id',
+    permission: 'readBilling',
+  },
+};

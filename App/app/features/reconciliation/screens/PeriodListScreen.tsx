@@ -1,0 +1,35 @@
+import { countOf } from '@haulbook/data';
+
+import { useList } from '@app/api';
+import { ListScreen, Pill, Row, useFormat } from '@app/components';
+import type { ScreenProps } from '@app/navigation';
+
+import { periodName } from '../words';
+
+export function PeriodListScreen({ navigation }: ScreenProps<'PeriodList'>) {
+  const { dateTime } = useFormat();
+  const { items, state, loadMore } = useList('listReconciliations', {});
+  return (
+    <ListScreen
+      title="Closed periods"
+      state={state}
+      items={items}
+      keyOf={period => period.id}
+      renderItem={period => (
+        <Row
+          title={periodName(period)}
+          subtitle={`${countOf(period.totals.paymentCount, 'payment')} · ${period.closedBy} · ${dateTime(period.closedAt)}`}
+          pill={period.reopenedAt && <Pill label="Reopened" tone="warning" />}
+          onPress={() => navigation.push('PeriodDetail', { id: period.id })}
+        />
+      )}
+      onEndReached={loadMore}
+      empty={{
+        icon: 'history',
+        title: 'No period closed yet',
+        message:
+          'Mark a period reconciled, and its totals and notes are kept here.',
+      }}
+    />
+  );
+}

@@ -1,0 +1,86 @@
+import { countOf } from '@haulbook/data';
+
+import { Columns, EmptyState, Screen } from '@app/components';
+import { PastDayMenu } from '@app/features/outstanding';
+import { useAppNavigation } from '@app/navigation';
+import { useIsWide } from '@app/theme';
+
+import { DocumentsToMatch } from '../components/DocumentsToMatch';
+import { MatchFooter, PeriodFooter } from '../components/Footers';
+import { Mismatches } from '../components/Mismatches';
+import { PaymentsToMatch } from '../components/PaymentsToMatch';
+import { Suggestions } from '../components/Suggestions';
+import { useMatching } from '../hooks/useMatching';
+import { usePeriod } from '../hooks/usePeriod';
+
+export function ReconciliationSection() {
+  const navigation = useAppNavigation();
+  const isWide = useIsWide();
+  const period = usePeriod();
+  const { preview } = period;
+  const matching = useMatching(preview);
+  const { payment } = matching;
+  const hasWork = Boolean(preview?.payments.length || preview?.flags.length);
+  // A phone has room for one job at a time.
+  const showsReview = isWide || !payment;
+
+  return (
+    <Screen
+      state={period.state}
+      left={
+        <PastDayMenu
+          inBar
+          label="Period end"
+          prefix="Up to"
+          value={period.chosenEnd}
+          onChange={period.chooseEnd}
+          min={preview?.closedThrough ?? undefined}
+        />
+      }
+      actions={[
+        {
+          label: 'Closed periods',
+          icon: 'history',
+          onPress: () => navigation.push('PeriodList'),
+        },
+      ]}
+      footer={
+        payment ? (
+          <MatchFooter payment={payment} matching={matching} />
+        ) : (
+          preview && <PeriodFooter preview={preview} period={period} />
+        )
+      }
+    >
+      {preview && hasWork && (
+        <Columns>
+          <>
+            <PaymentsToMatch preview={preview} matching={matching} />
+            {showsReview && <Suggestions suggestions={preview.suggestions} />}
+          </>
+          <>
+            {(isWide || payment) && <DocumentsToMatch matching={matching} />}
+            {showsReview && (
+              <Mismatches
+                preview={preview}
+                notes={period.notes}
+                addNotes={period.addNotes}
+              />
+            )}
+          </>
+        </Columns>
+      )}
+      {preview && !hasWork && (
+        <EmptyState
+          icon="check-decagram-outline"
+          title="Nothing to match"
+          message={
+            preview.totals.paymentCount > 0
+              ? `This period holds ${countOf(preview.totals.paymentCount, 'payment')}, and nothing looks wrong.`
+              : 'Payments with money left to allocate show here, with anything that looks wrong.'
+          }
+        />
+      )}
+    </Screen>
+  );
+}
