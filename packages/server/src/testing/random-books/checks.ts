@@ -100,6 +100,13 @@ export async function checkBooks(run) {
   await checkRecords(run);
   await checkDay(run, model.today - 1 - dice.upTo(dice.pick([3, 40])));
   await checkClosedDays(run);
+  // An allocation with the wrong date shows on one side of its right one.
+  const newest = model.allocations.at(-1);
+  if (newest && newest !== run.lastChecked) {
+    await checkDay(run, newest.day - 1);
+    await checkDay(run, newest.day);
+    run.lastChecked = newest;
+  }
 
   for (const { day } of model.allocations) {
     const amounts = [

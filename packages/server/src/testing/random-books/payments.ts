@@ -99,6 +99,19 @@ export const paymentSteps = {
     }
   },
 
+  async reallocate({ model, dice, call }) {
+    const { payment, document } =
+      dice.pick(model.allocations.filter(row => model.allocated(row) > 0)) ??
+      {};
+    if (!payment) return;
+    const { id } = payment;
+    await call('unallocatePayment', { id, body: { docId: document.id } });
+    model.takeBack(payment, document);
+    payment.period = null;
+    await call('allocatePayment', { id, body: { autoAllocate: true } });
+    if (!payment.waiting) model.fillOldestFirst(payment);
+  },
+
   async refund({ model, dice, call }) {
     const payment = dice.pick(model.payments);
     if (!payment) return;
