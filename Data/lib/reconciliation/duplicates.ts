@@ -9,6 +9,14 @@ interface Comparable {
   shipmentId: string | null;
 }
 
+/** Most payments share their amount with none of their party's, and need no closer look. */
+function withSharedAmounts<Payment extends Comparable>(payments: Payment[]) {
+  const keyOf = ({ partyId, amount }: Payment) => partyId + amount;
+  const isShared = new Map<string, boolean>();
+  for (const key of payments.map(keyOf)) isShared.set(key, isShared.has(key));
+  return payments.filter(payment => isShared.get(keyOf(payment)));
+}
+
 /**
  * Pairs each payment with an earlier one that it may repeat: the same party and
  * amount, with the same reference or date, and not for different shipments.
@@ -17,7 +25,7 @@ export function findDuplicates<Payment extends Comparable>(
   payments: Payment[],
 ) {
   const latest = new Map<string, Payment>();
-  const asRecorded = [...payments].sort((a, b) => a.seq - b.seq);
+  const asRecorded = withSharedAmounts(payments).sort((a, b) => a.seq - b.seq);
   return asRecorded.flatMap(payment => {
     const { partyId, amount, date, shipmentId } = payment;
     const reference = foldForSearch(payment.reference);

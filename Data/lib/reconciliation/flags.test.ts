@@ -4,6 +4,7 @@ import {
   flagLeftOver,
   flagShortPaid,
   flagWrongReference,
+  strayNumbers,
 } from './flags';
 import { invoice, receipt, REGION } from './testing';
 
@@ -49,7 +50,8 @@ describe('a reference that names another document', () => {
     ['Cheque 417', [one], undefined],
   ])('case %#: %s', (reference, paid, detail) => {
     const payment = receipt(100, { reference, paid });
-    expect(detailsOf(flagWrongReference(payment, numbered, REGION))).toEqual(
+    const named = strayNumbers(payment).flatMap(n => numbered.get(n) ?? []);
+    expect(detailsOf(flagWrongReference(payment, named, REGION))).toEqual(
       detail ? [`Lotus Textiles · ₹100.00 on 30 Dec 2026 ${detail}`] : [],
     );
   });

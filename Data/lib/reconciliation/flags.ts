@@ -77,10 +77,10 @@ export function strayNumbers({ reference, paid }: PeriodPayment) {
   return unnamed.length > 0 ? [...named] : [];
 }
 
-/** `numbered` holds documents by their number, in its folded form. */
+/** The candidates are the documents that have one of its stray numbers. */
 export function flagWrongReference(
   payment: PeriodPayment,
-  numbered: ReadonlyMap<string, DocumentFacts[]>,
+  candidates: DocumentFacts[],
   region: Region,
 ) {
   const isOwn = ({ partyId }: DocumentFacts) => partyId === payment.partyId;
@@ -89,9 +89,6 @@ export function flagWrongReference(
     payment.direction === 'IN' &&
     docType === 'INVOICE' &&
     /\p{L}/u.test(number);
-  const candidates = strayNumbers(payment).flatMap(
-    number => numbered.get(number) ?? [],
-  );
   const named = candidates.find(isOwn) ?? candidates.find(isTelling);
   const [paid] = payment.paid;
   if (!named || !paid) return [];

@@ -31,17 +31,22 @@ async function flagPayments(store: Store, periodEnd: Day) {
   const paidBy = await loadPaidDocuments(store, periodEnd);
   const payments = (await loadPeriodPayments(store, periodEnd))
     .sort(oldestPaymentFirst)
-    .map(payment => ({ ...payment, paid: paidBy[payment.id] ?? [] }));
+    .map(payment => ({ ...payment, paid: paidBy[payment.id] ?? [] }))
+    .map(payment => ({ ...payment, stray: strayNumbers(payment) }));
   const [oldest] = payments;
   if (!oldest) return [];
   const lookalikes = await loadLookalikes(store, oldest.date, periodEnd);
   const numbered = await loadNumbered(store, [
-    ...new Set(payments.flatMap(strayNumbers)),
+    ...new Set(payments.flatMap(({ stray }) => stray)),
   ]);
   return [
     ...flagDuplicates([...lookalikes, ...payments], org),
     ...payments.flatMap(payment => [
-      ...flagWrongReference(payment, numbered, org),
+      ...flagWrongReference(
+        payment,
+        payment.stray.flatMap(number => numbered.get(number) ?? []),
+        org,
+      ),
       ...payment.paid.flatMap(paid =>
         flagShortPaid(paid, payment.partyName, org),
       ),
