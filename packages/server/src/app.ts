@@ -35,6 +35,8 @@ export async function buildApp({
     // Addresses can hold sign-in codes and invite secrets.
     logController: new LogController({ disableRequestLogging: true }),
     trustProxy: config.trustedProxies,
+    // Or a phone that lost its signal mid-request would hold a socket for good.
+    requestTimeout: 120_000,
     bodyLimit: LIMITS.bodyBytes,
     frameworkErrors: (_error, _request, reply) =>
       sendProblem(reply, notFound('Address')),
