@@ -1,24 +1,21 @@
 import { StyleSheet, View } from 'react-native';
 
-import { isPositive, type Money, subtractMoney } from '@haulbook/data';
+import {
+  AGEING_BUCKETS,
+  AGEING_LABELS,
+  type AgeingBucket,
+  isPositive,
+  type Money,
+  subtractMoney,
+} from '@haulbook/data';
 
-import { type Colors, space, useColors } from '@app/theme';
+import { space, useColors } from '@app/theme';
 
 import { useFormat } from '../Region/RegionProvider';
 import { Text } from '../Text/Text';
 
-type Bucket = keyof Colors['ageing'];
-
-const BUCKETS: [Bucket, string][] = [
-  ['notDue', 'Not due'],
-  ['days0to30', '0–30 days'],
-  ['days31to60', '31–60 days'],
-  ['days61to90', '61–90 days'],
-  ['over90', '90+ days'],
-];
-
 interface Props {
-  ageing: Record<Bucket, Money> & { unallocated?: Money };
+  ageing: Record<AgeingBucket, Money> & { unallocated?: Money };
   /** The amount that would fill the width, so that rows can be compared. */
   fullAt?: Money;
   /** Gives each figure under the bar. */
@@ -28,15 +25,12 @@ interface Props {
 export function AgeingBar({ ageing, fullAt, legend }: Props) {
   const colors = useColors();
   const { money } = useFormat();
-  const filled = BUCKETS.filter(([bucket]) => isPositive(ageing[bucket]));
+  const filled = AGEING_BUCKETS.filter(bucket => isPositive(ageing[bucket]));
   // Floats are good enough for widths.
-  const total = filled.reduce(
-    (sum, [bucket]) => sum + Number(ageing[bucket]),
-    0,
-  );
+  const total = filled.reduce((sum, bucket) => sum + Number(ageing[bucket]), 0);
   const share = total ? total / Math.max(total, Number(fullAt ?? 0)) : 1;
   const summary = filled
-    .map(([bucket, label]) => `${label} ${money(ageing[bucket])}`)
+    .map(bucket => `${AGEING_LABELS[bucket]} ${money(ageing[bucket])}`)
     .join(', ');
 
   return (
@@ -51,7 +45,7 @@ export function AgeingBar({ ageing, fullAt, legend }: Props) {
           !total && { backgroundColor: colors.field },
         ]}
       >
-        {filled.map(([bucket]) => (
+        {filled.map(bucket => (
           <View
             key={bucket}
             style={[
@@ -65,11 +59,11 @@ export function AgeingBar({ ageing, fullAt, legend }: Props) {
         ))}
       </View>
       {legend &&
-        BUCKETS.map(([bucket, label]) => (
+        AGEING_BUCKETS.map(bucket => (
           <LegendLine
             key={bucket}
             color={colors.ageing[bucket]}
-            label={label}
+            label={AGEING_LABELS[bucket]}
             value={money(ageing[bucket])}
           />
         ))}

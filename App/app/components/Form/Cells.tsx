@@ -21,6 +21,9 @@ import { useInputStyles } from './FieldRow';
 import type { FieldProps } from './useField';
 import { type NumberKind, useNumberEntry } from './useNumberEntry';
 
+/** A text input doesn't grow with its text, so a cell allows for each digit. */
+const widthOf = (text: string) => text.length * 9.5 + 10;
+
 type Errors = Record<string, string | undefined>;
 
 const ReportError = createContext<Dispatch<SetStateAction<Errors>> | undefined>(
@@ -64,6 +67,11 @@ export function NumberCell<Values extends FieldValues, Output>({
   const { error, focused, focus, inputProps } = useNumberEntry(props, kind);
   const report = use(ReportError);
   const { label } = props;
+  const width = Math.max(
+    sizes.target,
+    label.length * 6 + 10,
+    widthOf(inputProps.value),
+  );
 
   useEffect(
     () => report?.(errors => ({ ...errors, [label]: error })),
@@ -78,7 +86,7 @@ export function NumberCell<Values extends FieldValues, Output>({
       style={[
         styles.box,
         styles.cell,
-        { flexBasis: 52 * fontScale },
+        { flexBasis: width * fontScale },
         focused && styles.focused,
         Boolean(error) && styles.wrong,
       ]}
@@ -113,7 +121,9 @@ export function AmountCell<Values extends FieldValues, Output>(
     <View
       style={[
         styles.amount,
-        { width: Math.max(118, inputProps.value.length * 10 + 16) * fontScale },
+        {
+          width: Math.max(118, widthOf(inputProps.value) + space.s) * fontScale,
+        },
       ]}
     >
       <TextInput
