@@ -1,25 +1,17 @@
+import { billingFor } from './billing';
 import { newFirm } from './firm';
 
-/** A firm with short ways to put documents and payments in its books. */
+/** A firm whose December is waiting to be closed. */
 export async function newBooks(server, settings?) {
-  const firm = await newFirm(server, settings);
-  const { admin, customer, vendor } = firm;
+  const billing = billingFor(await newFirm(server, settings), '2026-12-30');
+  const { admin, customer, vendor } = billing;
   let serial = 0;
 
-  const pay = (amount, changes) =>
-    admin.createPayment({
-      body: {
-        direction: 'IN',
-        partyId: customer.id,
-        date: '2026-12-30',
-        amount,
-        method: 'BANK_TRANSFER',
-        ...changes,
-      },
-    });
+  const pay = (amount, changes?) =>
+    billing.receive(amount, { method: 'BANK_TRANSFER', ...changes });
 
   return {
-    ...firm,
+    ...billing,
     /** An opening invoice, which needs no shipment and adds no tax. */
     owe: (amount, { date = '2026-12-01', ...changes } = {}) =>
       admin.createOpeningInvoice({
@@ -32,28 +24,16 @@ export async function newBooks(server, settings?) {
         },
       }),
     enterBill: (amount, changes?) =>
-      admin.createVendorBill({
-        body: {
-          vendorId: vendor.id,
-          billNo: `NC-${++serial}`,
-          date: '2026-12-01',
-          amount,
-          ...changes,
-        },
+      billing.bill(`NC-${++serial}`, amount, {
+        date: '2026-12-01',
+        ...changes,
       }),
-    receive: (amount, changes?) => pay(amount, changes),
+    receive: pay,
     payVendor: (amount, changes?) =>
       pay(amount, { direction: 'OUT', partyId: vendor.id, ...changes }),
     preview: (periodEnd = '2026-12-31') =>
       admin.previewReconciliation({ query: { periodEnd } }),
-    /** Accepts every flag, and closes. */
-    async close(periodEnd = '2026-12-31') {
-      const { flags } = await admin.previewReconciliation({
-        query: { periodEnd },
-      });
-      const acceptedFlags = flags.map(({ id }) => ({ id, note: 'Checked' }));
-      return admin.createReconciliation({ body: { periodEnd, acceptedFlags } });
-    },
+    close: (periodEnd = '2026-12-31') => billing.close(periodEnd),
   };
 }
 

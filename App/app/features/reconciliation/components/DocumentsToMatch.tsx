@@ -1,6 +1,7 @@
-import { daysOverdue, type OpenDocument, subtractMoney } from '@haulbook/data';
+import { type OpenDocument, subtractMoney } from '@haulbook/data';
 
-import { Group, Row, Text, useFormat } from '@app/components';
+import { Group, Row, useFormat } from '@app/components';
+import { DueText } from '@app/features/documents';
 import { useOpenRecord } from '@app/features/outstanding';
 import { useAppNavigation } from '@app/navigation';
 
@@ -11,7 +12,7 @@ import { ShortList } from './ShortList';
 export function DocumentsToMatch({ matching }: { matching: Matching }) {
   const navigation = useAppNavigation();
   const openRecord = useOpenRecord();
-  const { money, shortDate, today } = useFormat();
+  const { money } = useFormat();
   const { payment, documents, ticked, allocations } = matching;
   const shares = new Map(allocations.map(one => [one.docId, one.amount]));
   const noun = payment
@@ -42,32 +43,27 @@ export function DocumentsToMatch({ matching }: { matching: Matching }) {
         key={payment?.id}
         items={documents}
         empty={`No open ${noun}`}
-        renderItem={document => {
-          const isLate = daysOverdue(document, today) > 0;
-          return (
-            <Row
-              key={document.id}
-              mono
-              title={document.number}
-              subtitle={
-                <>
-                  {!payment && `${document.partyName} · `}
-                  <Text variant="caption" tone={isLate ? 'danger' : 'muted'}>
-                    {isLate ? 'Was due' : 'Due'} {shortDate(document.dueDate)}
-                  </Text>
-                </>
-              }
-              value={money(document.balance)}
-              subValue={outcomeOf(document)}
-              checked={payment && ticked.has(document.id)}
-              onPress={() =>
-                payment
-                  ? matching.toggle(document.id)
-                  : openRecord({ ...document, docId: document.id })
-              }
-            />
-          );
-        }}
+        renderItem={document => (
+          <Row
+            key={document.id}
+            mono
+            title={document.number}
+            subtitle={
+              <>
+                {!payment && `${document.partyName} · `}
+                <DueText {...document} />
+              </>
+            }
+            value={money(document.balance)}
+            subValue={outcomeOf(document)}
+            checked={payment && ticked.has(document.id)}
+            onPress={() =>
+              payment
+                ? matching.toggle(document.id)
+                : openRecord({ ...document, docId: document.id })
+            }
+          />
+        )}
       />
     </Group>
   );

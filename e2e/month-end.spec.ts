@@ -1,0 +1,263 @@
+import { readFile } from 'node:fs/promises';
+
+import { billingFor, paying, sendOff } from '../packages/server/src/testing';
+
+import { expect, TABLET, test } from './support';
+import { button, tab } from './support/controls';
+
+const row = (page, name) => page.getByRole('button', { name });
+const text = (page, words) => page.getByText(words).filter({ visible: true });
+const inDialog = (page, name) => button(page.getByRole('dialog'), name);
+
+async function choose(page, menu, item) {
+  await row(page, menu).click();
+  await page.getByRole('menuitem', { name: item }).click();
+}
+
+async function answer(page, words, confirm) {
+  await page.getByRole('dialog').getByRole('textbox').fill(words);
+  await inDialog(page, confirm).click();
+}
+
+async function downloaded(page, start) {
+  const download = page.waitForEvent('download');
+  await start();
+  return readFile(await (await download).path(), 'utf8');
+}
+
+test.beforeEach(async ({ page, server }) => {
+  const now = '2027-01-06T06:00:00Z';
+  server.setNow(now);
+  await page.clock.setSystemTime(now);
+});
+
+/** Books on a day of December, with a way to invoice on that day. */
+function december(firm, date) {
+  const books = billingFor(firm, `2026-12-${date}`);
+  const invoice = async (freight, party = firm.customer) =>
+    books.invoiceOf(await books.bookEach([freight], { customerId: party.id }), {
+      issueDate: `2026-12-${date}`,
+    });
+  return { ...books, invoice };
+}
+
+test('a month end, from loose receipts to the close', async ({
+  page,
+  firm,
+  signIn,
+}) => {
+  const { admin, vendor } = firm;
+  const [kaveri, orion, summit] = [
+    await firm.addParty('CUSTOMER', 'Kaveri Foods'),
+    await firm.addParty('CUSTOMER', 'Orion Auto Parts'),
+    await firm.addParty('CUSTOMER', 'Summit Pharma'),
+  ];
+  const [early, late] = [december(firm, '02'), december(firm, '30')];
+  const lotusInvoice = await early.invoice('10000');
+  await early.invoice('5000', kaveri);
+  const disputed = await early.invoice('1000', kaveri);
+  await early.invoice('10000', summit);
+  await late.receive('4000', paying(lotusInvoice, '4000'));
+  await late.receive('3000', { reference: 'NEFT inv-1' });
+  await late.receive('2500', { partyId: orion.id });
+  const cheque = await late.receive('5900', {
+    partyId: kaveri.id,
+    method: 'CHEQUE',
+    autoAllocate: true,
+  });
+  const cash = { partyId: summit.id, autoAllocate: true };
+  await late.receive('2000', cash);
+  await late.receive('2000', cash);
+  const manifest = await sendOff(admin, [await firm.book()], {
+    vendorId: vendor.id,
+    vendorCost: '17000',
+  });
+  await late.bill('NC-2210', '18500', { manifestId: manifest.id });
+  const accounts = await firm.addMember('ACCOUNTS', 'Accounts');
+
+  await test.step('a cheque bounces', async () => {
+    await signIn(accounts, `payments/${cheque.id}`);
+    await choose(page, 'More', 'Reverse');
+    await answer(page, 'Cheque bounced', 'Reverse');
+    await expect(text(page, 'Reversed ₹5,900.00')).toBeVisible();
+  });
+
+  await test.step('an invoice is voided and reissued', async () => {
+    await page.goto(`invoices/${disputed.id}`);
+    await choose(page, 'More', 'Void');
+    await answer(page, 'Wrong address', 'Void');
+    await button(page, 'Reissue').click();
+    await button(page, 'Issue…').click();
+    await inDialog(page, 'Issue').click();
+    await expect(page.getByRole('heading', { name: 'INV-5' })).toBeVisible();
+  });
+
+  await test.step('a part payment is matched, and a duplicate reversed', async () => {
+    await tab(page, 'Billing').click();
+    await tab(page, 'Reconciliation').click();
+    await choose(page, 'Period end', 'End of last month');
+    await expect(text(page, '4 mismatches')).toBeVisible();
+    await expect(button(page, 'Reconcile')).toBeDisabled();
+    await expect(text(page, 'The reference names this invoice')).toBeVisible();
+    await button(page, 'Match ₹3,000.00 to INV-1').click();
+    await button(page, 'Reverse: Possible duplicate receipt').click();
+    await inDialog(page, 'Reverse').click();
+    await expect(text(page, '2 mismatches')).toBeVisible();
+  });
+
+  await test.step('the advance and the bill are accepted', async () => {
+    await button(page, 'Accept: Advance').click();
+    await answer(page, 'For January’s bookings', 'Accept');
+    await button(page, 'Open: Bill differs from the manifest').click();
+    await expect(page.getByRole('heading', { name: 'NC-2210' })).toBeVisible();
+    await page.goto('billing/reconciliation');
+    await expect(text(page, 'Accepted: For January’s bookings')).toBeVisible();
+    await button(page, 'Accept: Bill differs from the manifest').click();
+    await answer(page, 'Toll agreed by phone', 'Accept');
+  });
+
+  await test.step('December closes', async () => {
+    await button(page, 'Reconcile').click();
+    await expect(text(page, '6 payments: ₹11,500.00 received')).toBeVisible();
+    await inDialog(page, 'Mark reconciled').click();
+    await expect(text(page, 'Closed by Accounts')).toBeVisible();
+    await expect(text(page, 'Toll agreed by phone')).toBeVisible();
+    await expect(text(page, '₹11,280.00')).toBeVisible();
+    await expect(row(page, 'Reopen period')).toBeHidden();
+    await button(page, 'Back').click();
+    await expect(text(page, 'Reconciled up to 31 Dec 2026')).toBeVisible();
+    await expect(text(page, 'Nothing to match')).toBeVisible();
+  });
+
+  await test.step('Outstanding and the ledger explain the figures', async () => {
+    await tab(page, 'Outstanding').click();
+    await expect(text(page, '₹19,180.00')).toBeVisible();
+    await row(page, /^Kaveri Foods.*₹7,080.00/).click();
+    await expect(row(page, /^Receipt reversed.*Cheque bounced/)).toBeVisible();
+    await expect(row(page, /^Invoice voided INV-3/)).toBeVisible();
+    await button(page, 'Back').click();
+    await choose(page, 'Balances on', 'End of last month');
+    await expect(text(page, '₹11,280.00')).toBeVisible();
+    await expect(row(page, /^Kaveri Foods.*₹1,180.00/)).toBeVisible();
+  });
+});
+
+test('the figures on screen add up, and export as they are', async ({
+  page,
+  firm,
+  signIn,
+}) => {
+  const books = billingFor(firm);
+  await firm.admin.createOpeningInvoice({
+    body: {
+      customerId: firm.customer.id,
+      number: 'OLD-1',
+      issueDate: '2027-01-01',
+      dueDate: '2027-01-07',
+      amount: '500',
+    },
+  });
+  await books.receive('200');
+  await signIn(await firm.addMember('VIEWER'), 'billing/outstanding');
+  await expect(page.getByRole('group').first()).toHaveText(
+    'Receivable₹300.00' +
+      'Not due₹500.00' +
+      '0–30 days₹0.0031–60 days₹0.0061–90 days₹0.0090+ days₹0.00' +
+      'Less unallocated−₹200.00',
+  );
+  expect(
+    await downloaded(page, () => button(page, 'Export CSV').click()),
+  ).toContain('Lotus Textiles,500.00,0.00,0.00,0.00,0.00,200.00,300.00');
+
+  await row(page, /^Lotus Textiles/).click();
+  await expect(row(page, /^Receipt.*Balance ₹300.00/)).toBeVisible();
+  await expect(button(page, 'Record payment')).toBeHidden();
+  const share = kind => downloaded(page, () => choose(page, 'Share', kind));
+  expect(await share('Statement (PDF)')).toMatch(/^%PDF/);
+  expect(await share('Ledger (CSV)')).toContain('-200.00,300.00');
+  await row(page, /^Invoice OLD-1/).click();
+  await expect(page.getByRole('heading', { name: 'OLD-1' })).toBeVisible();
+});
+
+test('a payment is matched by hand, and a wrong one is taken back', async ({
+  page,
+  firm,
+  signIn,
+}) => {
+  const books = december(firm, '10');
+  const invoices = [
+    await books.invoice('100'),
+    await books.invoice('200'),
+    await books.invoice('300'),
+  ];
+  await books.receive('400');
+  await signIn(firm.admin, 'billing/reconciliation');
+  await page.getByRole('checkbox', { name: /Lotus Textiles/ }).click();
+  // The suggestion starts ticked: all three, oldest first.
+  for (const name of [/INV-1/, /INV-2/]) {
+    await page.getByRole('checkbox', { name, checked: true }).click();
+  }
+  await expect(text(page, '₹46.00 left')).toBeVisible();
+  await button(page, 'Match').click();
+  await expect(text(page, 'of ₹400.00')).toBeVisible();
+  expect((await firm.admin.getInvoice(invoices[2])).status).toBe('PAID');
+
+  await books.receive('100', {
+    reference: 'INV-2',
+    ...paying(invoices[0], '100'),
+  });
+  await page.reload();
+  await button(page, 'Take back: Reference names another invoice').click();
+  await inDialog(page, 'Take back').click();
+  await expect(button(page, 'Match ₹100.00 to INV-2')).toBeVisible();
+});
+
+test.describe('on a tablet', () => {
+  test.use({ viewport: TABLET });
+
+  test('suggestions are accepted at once, and a period is reopened', async ({
+    page,
+    firm,
+    signIn,
+  }) => {
+    const books = december(firm, '10');
+    for (const freight of ['100', '200', '500']) await books.invoice(freight);
+    await books.receive('354');
+    await books.receive('590');
+    await signIn(firm.admin, 'billing/reconciliation');
+    const boxOf = name => page.getByRole('group', { name }).boundingBox();
+    const [payments, documents] = [
+      await boxOf('Unallocated payments'),
+      await boxOf('Open invoices'),
+    ];
+    expect(documents.x).toBeGreaterThan(payments.x + payments.width);
+
+    await button(page, 'Accept both').click();
+    await expect(text(page, 'This period holds 2 payments')).toBeVisible();
+    await button(page, 'Mark period reconciled').click();
+    await inDialog(page, 'Mark reconciled').click();
+    await row(page, 'Reopen period').click();
+    await inDialog(page, 'Reopen').click();
+    await expect(text(page, 'Reopened by Head office')).toBeVisible();
+    await button(page, 'Back').click();
+    await expect(text(page, 'No period closed yet')).toBeVisible();
+    await button(page, 'Closed periods').click();
+    await expect(row(page, /^Up to 6 Jan 2027.*Reopened/)).toBeVisible();
+  });
+
+  test('a viewer sees the work, and is offered none of it', async ({
+    page,
+    firm,
+    signIn,
+  }) => {
+    const books = december(firm, '10');
+    await books.invoice('100');
+    await books.receive('118');
+    await signIn(await firm.addMember('VIEWER'), 'billing/reconciliation');
+    await expect(text(page, 'Money not allocated')).toBeVisible();
+    await expect(page.getByRole('checkbox')).toHaveCount(0);
+    await expect(row(page, /^(Match|Accept|Allocate|Mark period)/)).toHaveCount(
+      0,
+    );
+  });
+});
