@@ -121,7 +121,7 @@ test('after a breakdown, the vehicle and cost change, and the bill follows', asy
   await dock.sees('−₹500.00');
 
   await dock.button('Enter bill').click();
-  await expect(dock.field('Amount')).toHaveValue('3,500.00');
+  await expect(dock.field('Amount')).toHaveValue('₹3,500.00');
 });
 
 test('a manifest is shared as a PDF', async ({ page, firm, signIn }) => {

@@ -1,5 +1,3 @@
-import { StackActions } from '@react-navigation/native';
-
 import {
   BILL_STATUS_LABELS,
   compareMoney,
@@ -29,13 +27,11 @@ export function TripMoney({ manifest }: { manifest: Manifest }) {
   );
   const unbilled = subtractMoney(vendorCost, billed);
   const enterBill = () =>
-    navigation.dispatch(
-      StackActions.push('BillForm', {
-        manifestId: id,
-        vendorId: vendorId ?? undefined,
-        amount: isPositive(unbilled) ? unbilled : undefined,
-      }),
-    );
+    navigation.navigate('BillForm', {
+      manifestId: id,
+      vendorId: vendorId ?? undefined,
+      amount: isPositive(unbilled) ? unbilled : undefined,
+    });
 
   return (
     <Group
@@ -59,11 +55,7 @@ export function TripMoney({ manifest }: { manifest: Manifest }) {
           value={money(bill.amount)}
           subValue={BILL_STATUS_LABELS[bill.status]}
           dimmed={Boolean(bill.voidedAt)}
-          onPress={() =>
-            navigation.dispatch(
-              StackActions.push('BillDetail', { id: bill.id }),
-            )
-          }
+          onPress={() => navigation.push('BillDetail', { id: bill.id })}
         />
       ))}
     </Group>

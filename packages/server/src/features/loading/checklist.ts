@@ -19,6 +19,8 @@ import { briefShipments } from '../shipments';
 
 import { getLoadingSheet, getSheetRow, shipmentsOnSheet } from './queries';
 
+const bySerial = (a: ShipmentRow, b: ShipmentRow) => a.serial - b.serial;
+
 export async function toChecklistItems(
   store: Store,
   rows: ShipmentRow[],
@@ -63,7 +65,7 @@ export async function getSheetChecklist(
     .execute();
   const items = await toChecklistItems(
     store,
-    [...loaded, ...waiting].sort((a, b) => a.serial - b.serial),
+    [...loaded, ...waiting].sort(bySerial),
   );
   return {
     sheet,
@@ -82,7 +84,7 @@ export async function lookUpForSheet(
 ) {
   const { branchId } = await getSheetRow(store, id);
   const code = cleanScan(query.waybill);
-  const shipments = store.from('shipments').selectAll().limit(MOST_MATCHES);
+  const shipments = store.from('shipments').selectAll();
   const searches = [shipments.where('waybill', '=', code)];
   if (isOnlyDigits(code) && Number.isSafeInteger(Number(code))) {
     searches.push(
@@ -99,7 +101,10 @@ export async function lookUpForSheet(
   }
   for (const search of searches) {
     const rows = await search.execute();
-    if (rows.length > 0) return { items: await toChecklistItems(store, rows) };
+    // Sorted here, since an order in SQL could draw the search off its index.
+    const first = rows.sort(bySerial).slice(0, MOST_MATCHES);
+    if (first.length > 0)
+      return { items: await toChecklistItems(store, first) };
   }
   return { items: [] };
 }
