@@ -18,3 +18,5 @@ export const dashboardLists = (today: Day, branchId?: string) =>
     unallocated: { unallocated: true },
     recent: { view: 'movement', branchId },
   }) as const;
+
+export type DashboardLists = ReturnType<typeof dashboardLists>;

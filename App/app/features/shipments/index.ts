@@ -9,6 +9,7 @@ import { ShipmentListScreen } from './screens/ShipmentLists';
 export { ShipmentRow } from './components/ShipmentRow';
 export { ShipmentStatusPill } from './components/ShipmentStatusPill';
 export { useShipment } from './hooks/useShipment';
+export { useShipments } from './hooks/useShipments';
 export { BookingsSection, ShipmentsSection } from './screens/ShipmentLists';
 
 declare global {

@@ -109,18 +109,17 @@ describe('on the demo data', () => {
 
   test('every tile has something behind it', async () => {
     firm.setNow('2027-01-06T18:25:00.000Z');
-    const {
-      attention,
-      recent,
-      today: _today,
-      ...tiles
-    } = await firm.admin('getDashboard', {});
+    const { attention, recent, today, ...tiles } = await firm.admin(
+      'getDashboard',
+      {},
+    );
     const figures = [
       ...Object.values(tiles),
       attention.short,
       attention.unallocated.count,
       recent.length,
     ];
+    expect(today).toBe('2027-01-06');
     expect(figures.filter(figure => !(Number(figure) > 0))).toEqual([]);
   });
 });

@@ -1,6 +1,11 @@
 import { sql } from 'kysely';
 
-import { type Dashboard, dashboardLists, fromHundredths } from '@haulbook/data';
+import {
+  type Dashboard,
+  type DashboardLists,
+  dashboardLists,
+  fromHundredths,
+} from '@haulbook/data';
 
 import { exactSum, type Store } from '../../db';
 import { countInvoices } from '../invoices';
@@ -8,8 +13,6 @@ import { outstandingTotals } from '../outstanding';
 import { filterPayments } from '../payments';
 import { countPickups } from '../pickups';
 import { countShipments, filterShipments, listShipments } from '../shipments';
-
-type Lists = ReturnType<typeof dashboardLists>;
 
 const RECENT_MOVES = 5;
 
@@ -23,7 +26,7 @@ const toFigure = ({ count, sum }: { count: number; sum: string }) => ({
   amount: fromHundredths(sum),
 });
 
-async function moneyFigures(store: Store, lists: Lists) {
+async function moneyFigures(store: Store, lists: DashboardLists) {
   const uninvoiced = await filterShipments(store, lists.uninvoiced)
     .select(countAndSum('freight'))
     .executeTakeFirstOrThrow();

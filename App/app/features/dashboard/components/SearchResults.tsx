@@ -1,0 +1,125 @@
+import type { ReactNode } from 'react';
+
+import { matchesSearch, partyMatches } from '@haulbook/data';
+
+import { useList } from '@app/api';
+import { Banner, EmptyState, Group, Row, Spinner } from '@app/components';
+import { InvoiceRow } from '@app/features/invoices';
+import { ManifestPill } from '@app/features/manifests';
+import { useCan } from '@app/features/session';
+import { ShipmentRow, useShipments } from '@app/features/shipments';
+import { useAppNavigation } from '@app/navigation';
+
+const SHOWN = 5;
+
+/** The best few of each kind, found by the lists' own searches. */
+export function SearchResults({ q }: { q: string }) {
+  const { push } = useAppNavigation();
+  const query = { q, limit: SHOWN };
+  const { shipments, state } = useShipments({}, q);
+  const parties = useList(
+    'listParties',
+    { query },
+    { matches: party => partyMatches(party, q) },
+  );
+  const invoices = useList('listInvoices', useCan('readBilling') && { query }, {
+    matches: ({ number, customerName }) =>
+      matchesSearch(`${number} ${customerName}`, q),
+  });
+  const manifests = useList(
+    'listManifests',
+    { query },
+    {
+      matches: ({ number, vehicleNo }) =>
+        matchesSearch(`${number} ${vehicleNo}`, q),
+    },
+  );
+  const states = [state, parties.state, invoices.state, manifests.state];
+  const failed = states.find(each => each.error);
+  const isEmpty = ![
+    shipments,
+    parties.items,
+    invoices.items,
+    manifests.items,
+  ].some(found => found?.length);
+
+  return (
+    <>
+      {failed && (
+        <Banner
+          tone="warning"
+          action={{ label: 'Retry', onPress: failed.refetch }}
+        >
+          {failed.error}
+        </Banner>
+      )}
+      <Found title="Parties" items={parties.items}>
+        {({ id, name, kind }) => (
+          <Row
+            key={id}
+            title={name}
+            value={kind === 'CUSTOMER' ? 'Customer' : 'Vendor'}
+            onPress={() => push('PartyDetail', { id })}
+          />
+        )}
+      </Found>
+      <Found
+        title="Shipments"
+        items={shipments}
+        onMore={() => push('ShipmentList', { title: 'Shipments', q })}
+      >
+        {shipment => (
+          <ShipmentRow key={shipment.id} dated shipment={shipment} />
+        )}
+      </Found>
+      <Found title="Invoices" items={invoices.items}>
+        {invoice => <InvoiceRow key={invoice.id} invoice={invoice} />}
+      </Found>
+      <Found title="Manifests" items={manifests.items}>
+        {manifest => (
+          <Row
+            key={manifest.id}
+            mono
+            title={manifest.number}
+            subtitle={`${manifest.originCode} → ${manifest.destCode}`}
+            pill={<ManifestPill status={manifest.status} />}
+            onPress={() => push('ManifestDetail', { id: manifest.id })}
+          />
+        )}
+      </Found>
+      {isEmpty && states.some(each => each.isLoading) ? (
+        <Spinner />
+      ) : (
+        isEmpty &&
+        !failed && (
+          <EmptyState
+            icon="magnify"
+            title="Nothing found"
+            message="Try a waybill’s last digits, or part of a name."
+          />
+        )
+      )}
+    </>
+  );
+}
+
+interface FoundProps<Item> {
+  title: string;
+  items: Item[] | undefined;
+  onMore?: () => void;
+  children: (item: Item) => ReactNode;
+}
+
+function Found<Item>({ title, items, onMore, children }: FoundProps<Item>) {
+  if (!items?.length) return null;
+  return (
+    <Group
+      title={title}
+      action={
+        onMore && items.length > SHOWN && { label: 'See all', onPress: onMore }
+      }
+    >
+      {items.slice(0, SHOWN).map(children)}
+    </Group>
+  );
+}

@@ -1,0 +1,1 @@
+export { DashboardSection } from './screens/DashboardSection';
