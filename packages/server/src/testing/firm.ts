@@ -17,6 +17,9 @@ const contact = (name, city) => ({
   city,
 });
 
+const addParty = (admin, kind, name, more) =>
+  admin.createParty({ body: { kind, ...contact(name, 'Delhi'), ...more } });
+
 /** An organisation with an admin, three branches, a customer and a vendor. */
 export async function newFirm(server, settings = {}) {
   const admin = await server.newUser('Head office');
@@ -25,15 +28,18 @@ export async function newFirm(server, settings = {}) {
   });
   const addBranch = (code, city) =>
     admin.createBranch({ body: { code, name: city, city } });
-  const addParty = (kind, name, more) =>
-    admin.createParty({ body: { kind, ...contact(name, 'Delhi'), ...more } });
 
   const [DEL] = (await admin.listBranches()).items;
   const BOM = await addBranch('BOM', 'Mumbai');
   const MAA = await addBranch('MAA', 'Chennai');
-  const customer = await addParty('CUSTOMER', 'Lotus Textiles');
-  const vendor = await addParty('VENDOR', 'Northline Carriers');
+  const customer = await addParty(admin, 'CUSTOMER', 'Lotus Textiles');
+  const vendor = await addParty(admin, 'VENDOR', 'Northline Carriers');
+  return firmOn(server, admin, { org, DEL, BOM, MAA, customer, vendor });
+}
 
+/** Adds the helpers to a firm's records. */
+export function firmOn(server, admin, records) {
+  const { org, DEL, BOM, customer } = records;
   const booking = changes => ({
     customerId: customer.id,
     consignor: contact('Lotus Textiles', 'Delhi'),
@@ -83,14 +89,9 @@ export async function newFirm(server, settings = {}) {
   }
 
   return {
-    org,
+    ...records,
     admin,
-    DEL,
-    BOM,
-    MAA,
-    customer,
-    vendor,
-    addParty,
+    addParty: (...details) => addParty(admin, ...details),
     addMember,
     booking,
     book: changes => admin.createShipment({ body: booking(changes) }),
