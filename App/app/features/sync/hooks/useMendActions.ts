@@ -6,6 +6,7 @@ import {
   SHIPMENT_STATUS_LABELS,
 } from '@haulbook/data';
 
+import { useAction } from '@app/api';
 import { type Action, dialogs, type Maybe } from '@app/components';
 import { useCan } from '@app/features/session';
 import { useAppNavigation } from '@app/navigation';
@@ -30,18 +31,21 @@ export function useMendActions() {
   const navigation = useAppNavigation();
   const queue = useQueue();
   const submit = useSubmitDraft();
+  const getShipment = useAction('getShipment');
   const canBill = useCan('bill');
   const openForm = (form: 'BookingForm' | 'PaymentForm', queuedId: string) =>
     navigation.dispatch(CommonActions.navigate(form, { queuedId }));
 
   function forPayment(item: QueuedItem<'createPayment'>): Maybe<Action>[] {
+    const code = item.refusal?.code ?? '';
+    const hasLostItsShipment = code === 'NOT_FOUND' && Boolean(item.input.body.shipmentId);
     const unallocated = {
       ...item,
       input: { body: asUnallocatedPayment(item.input.body) },
     };
     return [
       canBill &&
-        canSaveUnallocated(item.refusal?.code ?? '') && {
+        (canSaveUnallocated(code) || hasLostItsShipment) && {
           label: 'Save unallocated',
           onPress: () => submit(unallocated),
         },
@@ -55,22 +59,24 @@ export function useMendActions() {
   function forEvent(item: QueuedEvent): Maybe<Action>[] {
     const { status, note, receiverName } = item.input.body;
     const field = status === 'DELIVERED' ? 'receiverName' : 'note';
-    const asNote = withBody(item, {
-      status: undefined,
-      receiverName: undefined,
-      note: [
+    async function saveAsNote() {
+      const shipment = await getShipment({ id: item.input.id });
+      const parts = [
         status && `Reported as ${SHIPMENT_STATUS_LABELS[status].toLowerCase()}`,
         receiverName && `Received by ${receiverName}`,
         note,
-      ]
-        .filter(Boolean)
-        .join('. '),
-    });
+      ];
+      return submit(
+        withBody(item, {
+          status: null,
+          receiverName: null,
+          expectedStatus: shipment.status,
+          note: parts.filter(Boolean).join('. '),
+        }),
+      );
+    }
     return [
-      Boolean(item.refusal && status) && {
-        label: 'Save as a note',
-        onPress: () => submit(asNote),
-      },
+      item.refusal?.status === 409 && { label: 'Save as a note', onPress: saveAsNote },
       {
         label: 'Edit',
         onPress: () =>

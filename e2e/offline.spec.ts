@@ -1,0 +1,303 @@
+import { todayIn } from '@haulbook/data';
+
+import {
+  billingFor,
+  paying,
+  shipmentStates,
+} from '../packages/server/src/testing';
+
+import { expect, test } from './support';
+import { input, tab } from './support/controls';
+
+const button = (page, name) => page.getByRole('button', { name }).last();
+const text = (page, words) =>
+  page.getByText(words).filter({ visible: true }).last();
+const pendingRows = page => page.getByRole('button', { name: /^Pending/ });
+const waybills = async firm =>
+  (await firm.admin.listShipments()).items.map(({ waybill }) => waybill);
+
+const storedKeys = (page, prefix) =>
+  page.evaluate(
+    start => Object.keys(localStorage).filter(key => key.startsWith(start)),
+    prefix,
+  );
+
+const hasCached = (page, ...parts) =>
+  expect
+    .poll(async () => {
+      const keys = (await storedKeys(page, 'cache:')).join();
+      return parts.filter(part => !keys.includes(part));
+    })
+    .toEqual([]);
+
+const hasFetchedAhead = page => hasCached(page, '/branches#', '/parties?');
+
+/** The API goes, and the page's own files stay, as they do on a phone. */
+async function cutOffApi(context) {
+  const isApi = ({ pathname }) => !pathname.startsWith('/app/');
+  await context.route(isApi, route => route.abort());
+  return () => context.unroute(isApi);
+}
+
+/** From the Bookings list and back to it. */
+async function book(page, heading = 'Pending') {
+  const fillIn = async values => {
+    for (const [name, typed] of Object.entries(values)) {
+      await page.getByRole('textbox', { name }).last().fill(typed);
+    }
+  };
+  await button(page, 'New Booking').click();
+  await button(page, /^Customer/).click();
+  await button(page, /^Lotus Textiles/).click();
+  await button(page, /^Consignee/).click();
+  await fillIn({
+    Name: 'Marine Drapery',
+    Phone: '098765 43210',
+    Address: '4 Dock Road',
+    City: 'Mumbai',
+  });
+  await button(page, 'Done').click();
+  await input(page, 'From').selectOption({ label: 'DEL · Delhi' });
+  await input(page, 'To').selectOption({ label: 'BOM · Mumbai' });
+  await fillIn({ Weight: '2', Length: '50', Width: '40', Height: '30', Freight: '1000' });
+  await button(page, 'Save').click();
+  await expect(page.getByRole('heading', { name: heading })).toBeVisible();
+  await button(page, 'Back').click();
+}
+
+test('check 11: offline booking', async ({ page, context, firm, signIn }) => {
+  await signIn(await firm.addMember('OPS'));
+  await hasFetchedAhead(page);
+  await context.setOffline(true);
+  await tab(page, 'Operations').click();
+  await expect(text(page, 'Offline')).toBeVisible();
+  await book(page);
+  await expect(pendingRows(page)).toContainText('Lotus Textiles');
+  await expect(text(page, '1 waiting to sync')).toBeVisible();
+  expect(await waybills(firm)).toEqual([]);
+
+  await context.setOffline(false);
+  await expect(button(page, /^DEL000001/)).toBeVisible();
+  await expect(pendingRows(page)).toHaveCount(0);
+  await expect(page.getByText('Offline')).toHaveCount(0);
+  await expect(button(page, 'Sync: all sent')).toBeVisible();
+});
+
+test('a reload keeps the queue and the cache, with no server', async ({
+  page,
+  context,
+  firm,
+  signIn,
+}) => {
+  await firm.book();
+  await signIn(firm.admin, 'operations/bookings');
+  await expect(button(page, /^DEL000001/)).toBeVisible();
+  await hasFetchedAhead(page);
+  const restore = await cutOffApi(context);
+  await book(page);
+  await book(page);
+
+  await page.reload();
+  await expect(pendingRows(page)).toHaveCount(2);
+  await expect(button(page, /^DEL000001/)).toBeVisible();
+  await expect(text(page, /Offline · as of \d\d:\d\d · 2 waiting/)).toBeVisible();
+
+  await restore();
+  await expect(button(page, /^DEL000003/)).toBeVisible({ timeout: 15_000 });
+  expect(await waybills(firm)).toHaveLength(3);
+});
+
+test('a cached list is searched without case or accents', async ({
+  page,
+  context,
+  firm,
+  signIn,
+}) => {
+  await firm.addParty('CUSTOMER', 'Émile Café');
+  await signIn(firm.admin);
+  await hasFetchedAhead(page);
+  await context.setOffline(true);
+  await tab(page, 'Parties').click();
+  for (const typed of ['emile', 'CAFÉ']) {
+    await page.getByRole('searchbox').last().fill('');
+    await expect(button(page, /^Lotus Textiles/)).toBeVisible();
+    await page.getByRole('searchbox').last().fill(typed);
+    await expect(button(page, /^Lotus Textiles/)).toBeHidden();
+    await expect(button(page, /^Émile Café/)).toBeVisible();
+  }
+});
+
+test('a queued delivery in conflict says why, and is kept as a note', async ({
+  page,
+  context,
+  firm,
+  signIn,
+}) => {
+  const states = shipmentStates(firm);
+  const shipment = await states.shipmentThatIs('outForDelivery');
+  await signIn(await firm.addMember('OPS'));
+  await hasCached(page, 'OUT_FOR_DELIVERY');
+  await context.setOffline(true);
+  await tab(page, 'Operations').click();
+  await button(page, /^DEL000001/).click();
+  await button(page, 'Delivered…').click();
+  await input(page, 'Receiver’s name').fill('Stores desk');
+  await button(page, 'Mark delivered').click();
+  await button(page, 'Back').click();
+
+  await states.tryMove(shipment, 'RETURNED');
+  await context.setOffline(false);
+  await button(page, 'Review').click();
+  await expect(text(page, 'Head office marked DEL000001 “Returned”')).toBeVisible();
+  await button(page, 'Save as a note').click();
+  await expect(text(page, 'Everything is sent')).toBeVisible();
+  const { status, events } = await firm.admin.getShipment(shipment);
+  expect([status, events.at(-1).note]).toEqual([
+    'RETURNED',
+    'Reported as delivered. Received by Stores desk',
+  ]);
+});
+
+test.describe('a receipt queued for an invoice of 118.00', () => {
+  const booksOf = firm => billingFor(firm, todayIn(firm.org.timeZone, new Date()));
+
+  test.beforeEach(async ({ page, context, firm, signIn }) => {
+    const invoice = await booksOf(firm).invoice(['100']);
+    await signIn(await firm.addMember('ACCOUNTS'), 'billing/payments');
+    await hasCached(page, '/open-documents', '/parties?');
+    await context.setOffline(true);
+    await button(page, 'New Payment').click();
+    await button(page, /^Customer/).click();
+    await button(page, /^Lotus Textiles/).click();
+    await input(page, 'Amount').fill('118');
+    await button(page, 'Auto-allocate').click();
+    await button(page, 'Save').click();
+    await expect(pendingRows(page)).toHaveCount(1);
+
+    await booksOf(firm).receive('100', paying(invoice, '100'));
+    await context.setOffline(false);
+    await button(page, 'Sync: 1 refused').click();
+    await expect(text(page, 'INV-1 has only ₹18.00 open')).toBeVisible();
+  });
+
+  async function savedReceipts(page, firm) {
+    await expect(text(page, 'Everything is sent')).toBeVisible();
+    const { items } = await firm.admin.listPayments();
+    return items.filter(({ amount }) => amount === '118.00');
+  }
+
+  test('is refused, and mended by hand', async ({ page, firm }) => {
+    await button(page, 'Edit').click();
+    await input(page, 'Amount for INV-1').fill('18');
+    await button(page, /^Save$/).click();
+    expect(await savedReceipts(page, firm)).toMatchObject([{ unallocated: '100.00' }]);
+  });
+
+  test('is saved unallocated in one tap', async ({ page, firm }) => {
+    await button(page, 'Save unallocated').click();
+    expect(await savedReceipts(page, firm)).toMatchObject([{ unallocated: '118.00' }]);
+  });
+
+  test('is discarded only after a question', async ({ page, firm }) => {
+    await button(page, 'Discard').click();
+    await button(page, 'Cancel').click();
+    await button(page, 'Retry').click();
+    await button(page, 'OK').click();
+    expect(await storedKeys(page, 'queue:')).toHaveLength(1);
+    await button(page, 'Discard').click();
+    await button(page, 'Discard').click();
+    expect(await savedReceipts(page, firm)).toEqual([]);
+  });
+});
+
+test('two tabs lose none of each other’s bookings', async ({
+  page,
+  context,
+  firm,
+  signIn,
+}) => {
+  await signIn(firm.admin, 'operations/bookings');
+  await hasFetchedAhead(page);
+  const other = await context.newPage();
+  await other.goto('operations/bookings');
+  await expect(text(other, 'No bookings yet')).toBeVisible();
+  await context.setOffline(true);
+  await book(page);
+  await book(other);
+  await book(page);
+  await expect(pendingRows(page)).toHaveCount(3);
+
+  await context.setOffline(false);
+  for (const one of [page, other]) {
+    await expect(button(one, /^DEL000003/)).toBeVisible();
+    await expect(pendingRows(one)).toHaveCount(0);
+  }
+  expect(await waybills(firm)).toHaveLength(3);
+});
+
+test('after a 401 the queue waits for its own user', async ({
+  page,
+  context,
+  firm,
+  signIn,
+}) => {
+  // Unlike `signIn`, this leaves the rest of the device's storage as it is.
+  async function returnAs({ token }) {
+    const session = JSON.stringify({ token: JSON.stringify(token) });
+    await page.evaluate(value => localStorage.setItem('persist:session', value), session);
+    await page.goto('operations/bookings');
+  }
+  const clerk = await firm.addMember('OPS');
+  await signIn(clerk, 'operations/bookings');
+  await hasFetchedAhead(page);
+  await context.setOffline(true);
+  await book(page);
+
+  const json = { title: '', status: 401, code: 'NO_SESSION', detail: '' };
+  await page.route('**/shipments', route => route.fulfill({ status: 401, json }));
+  await context.setOffline(false);
+  await expect(button(page, /^Sign in/)).toBeVisible();
+  await page.unrouteAll();
+
+  await returnAs(firm.admin);
+  await expect(text(page, 'No bookings yet')).toBeVisible();
+  await expect(button(page, 'Sync: all sent')).toBeVisible();
+  expect(await waybills(firm)).toEqual([]);
+
+  await returnAs(clerk);
+  await expect(button(page, /^DEL000001/)).toBeVisible();
+});
+
+test('issuing needs a connection, and Retry does it once', async ({
+  page,
+  context,
+  firm,
+  signIn,
+}) => {
+  const { id } = await billingFor(firm).draft(['100']);
+  await signIn(firm.admin, `invoices/${id}`);
+  await button(page, 'Issue…').click();
+  await context.setOffline(true);
+  await button(page, /^Issue$/).click();
+  await expect(text(page, 'Connection needed')).toBeVisible();
+  await context.setOffline(false);
+  await button(page, 'Retry').click();
+  await expect(page.getByRole('heading', { name: 'INV-1' })).toBeVisible();
+});
+
+test('a PDF call that answers 401 shows Sign-in, and saves no file', async ({
+  page,
+  firm,
+  signIn,
+}) => {
+  const { id } = await billingFor(firm).invoice(['100']);
+  await signIn(firm.admin, `invoices/${id}`);
+  await hasFetchedAhead(page);
+  await expect(button(page, 'Share PDF')).toBeVisible();
+  const downloads = [];
+  page.on('download', download => downloads.push(download));
+  await firm.admin.signOut();
+  await button(page, 'Share PDF').click();
+  await expect(button(page, /^Sign in/)).toBeVisible();
+  expect(downloads).toEqual([]);
+});
