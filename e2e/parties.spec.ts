@@ -63,3 +63,37 @@ test('operations staff add plain customers, and no vendors', async ({
   await expect(button(page, /Northline Carriers/)).toBeVisible();
   await expect(button(page, 'New Vendor')).toBeHidden();
 });
+
+test('a party’s page leads to what the role may see and do', async ({
+  page,
+  firm,
+  signIn,
+}) => {
+  const { admin, customer, vendor, addMember, book } = firm;
+  const { id } = await admin.createInvoice({
+    body: { customerId: customer.id, shipmentIds: [(await book()).id] },
+  });
+  await admin.issueInvoice({ id });
+
+  await signIn(admin, `party/${customer.id}`);
+  await expect(button(page, /^Ledger/)).toContainText('₹1,180.00');
+  for (const [link, record] of [
+    [/^Ledger/, 'INV-1'],
+    ['Invoices', 'INV-1'],
+    ['Shipments', 'DEL000001'],
+  ]) {
+    await button(page, link).click();
+    await expect(shown(page, record).first()).toBeVisible();
+    await button(page, 'Back').click();
+  }
+  await page.goto(`party/${vendor.id}`);
+  await button(page, 'Record payment').click();
+  await expect(button(page, /^Vendor/)).toContainText(vendor.name);
+
+  await signIn(await addMember('OPS'), `party/${customer.id}`);
+  await expect(button(page, 'New booking')).toBeVisible();
+  await expect(button(page, /Ledger|Invoices|payment|Edit/i)).toHaveCount(0);
+  await signIn(await addMember('VIEWER'), `party/${customer.id}`);
+  await expect(button(page, /^Ledger/)).toBeVisible();
+  await expect(button(page, /New |Record|Edit|More/)).toHaveCount(0);
+});

@@ -5,7 +5,7 @@ import {
 } from '../packages/server/src/testing';
 
 import { expect, test } from './support';
-import { button, input, tab } from './support/controls';
+import { button, fillIn, input, tab } from './support/controls';
 
 async function register(page, { name, email, password }) {
   await input(page, 'Name').fill(name);
@@ -29,6 +29,23 @@ async function joined(server, { admin }, account = newAccount()) {
   return { account, client };
 }
 
+const EMPTY_STATES = {
+  Operations: {
+    Bookings: 'No bookings yet',
+    Pickups: 'No pickups yet',
+    Loading: 'No loading sheets yet',
+    Manifests: 'No manifests yet',
+    Shipments: 'No shipments yet',
+  },
+  Billing: {
+    Invoices: 'No invoices yet',
+    Payments: 'No payments yet',
+    Outstanding: 'Nothing receivable',
+    Reconciliation: 'Nothing to match',
+  },
+  Parties: { Customers: 'No customers yet', Vendors: 'No vendors yet' },
+};
+
 test('check 1: new organisation', async ({ page }) => {
   await page.goto('');
   await button(page, 'Create an account').click();
@@ -46,8 +63,25 @@ test('check 1: new organisation', async ({ page }) => {
   await expect(page.getByText('Use 3 to 6 letters or digits')).toBeVisible();
   await input(page, 'Code').fill('del');
   await button(page, 'Create').click();
-  await tab(page, 'Parties').click();
-  await expect(page.getByText('No customers yet')).toBeVisible();
+
+  for (const tile of [
+    /Today.s bookings/,
+    /Pickups due/,
+    /In transit/,
+    /Invoices overdue/,
+  ]) {
+    await expect(button(page, tile)).toHaveAccessibleName(/: 0$/);
+  }
+  for (const tile of [/Receivable/, /Payable/]) {
+    await expect(button(page, tile)).toContainText('₹0.00');
+  }
+  for (const [name, sections] of Object.entries(EMPTY_STATES)) {
+    await tab(page, name).click();
+    for (const [section, words] of Object.entries(sections)) {
+      await tab(page, section).click();
+      await expect(page.getByText(words)).toBeVisible();
+    }
+  }
 });
 
 test('signing in works under localhost too, and lasts until signing out', async ({
@@ -109,6 +143,38 @@ test('an invite leads from its link to a first booking', async ({
   await clerk.getByRole('link', { name: 'Continue in this browser' }).click();
   await tab(clerk, 'Operations').click();
   await expect(tab(clerk, 'Billing')).toBeHidden();
+
+  // The customer is new too, and is added without leaving the form.
+  await button(clerk, 'New Booking').last().click();
+  await button(clerk, /^Customer/).click();
+  await clerk.getByPlaceholder('Name, phone or tax ID').fill('Kaveri Foods');
+  await expect(clerk.getByText('No matches')).toBeVisible();
+  await button(clerk, 'New Customer').click();
+  await fillIn(clerk, {
+    Phone: '098111 22333',
+    Address: '7 Mill Lane',
+    City: 'Delhi',
+  });
+  await button(clerk, 'Save').last().click();
+  await expect(button(clerk, /^Customer/)).toContainText('Kaveri Foods');
+  await button(clerk, /^Consignee/).click();
+  await fillIn(clerk, {
+    Name: 'Marine Drapery',
+    Phone: '098765 43210',
+    Address: '4 Dock Road',
+    City: 'Mumbai',
+  });
+  await button(clerk, 'Done').click();
+  await clerk.getByLabel('From').selectOption({ label: 'DEL · Delhi' });
+  await fillIn(clerk, {
+    Weight: '2',
+    Length: '50',
+    Width: '40',
+    Height: '30',
+    Freight: '1000',
+  });
+  await button(clerk, 'Save').click();
+  await expect(clerk.getByRole('heading', { name: 'DEL000001' })).toBeVisible();
   await clerk.close();
 });
 

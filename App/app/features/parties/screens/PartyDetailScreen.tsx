@@ -2,10 +2,11 @@ import { Linking } from 'react-native';
 
 import { countOf, formatPhone } from '@haulbook/data';
 
-import { Group, Pill, Row, Screen } from '@app/components';
+import { Columns, Group, Pill, Row, Screen, Stack } from '@app/components';
 import { useCan } from '@app/features/session';
 import type { ScreenProps } from '@app/navigation';
 
+import { PartyActions, PartyRecords } from '../components/PartyLinks';
 import { usePartyRead } from '../hooks/useParties';
 import { usePartyMenu } from '../hooks/usePartyMenu';
 import { KIND_WORDS } from '../words';
@@ -34,21 +35,31 @@ export function PartyDetailScreen({
       ]}
       menu={canManage ? menuFor(party) : []}
     >
-      <Group title="Details">
-        <Row
-          title="Phone"
-          value={formatPhone(party.phone)}
-          valueTone="accent"
-          chevron={false}
-          onPress={() => Linking.openURL(`tel:${party.phone}`)}
-        />
-        {address !== '' && <Row title="Address" subtitle={address} />}
-        {party.taxId && <Row title="Tax ID" value={party.taxId} monoValue />}
-        <Row
-          title="Credit"
-          value={party.creditDays ? countOf(party.creditDays, 'day') : 'None'}
-        />
-      </Group>
+      <Columns>
+        <Stack>
+          <PartyActions party={party} />
+          <Group title="Details">
+            <Row
+              title="Phone"
+              value={formatPhone(party.phone)}
+              valueTone="accent"
+              chevron={false}
+              onPress={() => Linking.openURL(`tel:${party.phone}`)}
+            />
+            {address !== '' && <Row title="Address" subtitle={address} />}
+            {party.taxId && (
+              <Row title="Tax ID" value={party.taxId} monoValue />
+            )}
+            <Row
+              title="Credit"
+              value={
+                party.creditDays ? countOf(party.creditDays, 'day') : 'None'
+              }
+            />
+          </Group>
+        </Stack>
+        <PartyRecords party={party} />
+      </Columns>
     </Screen>
   );
 }
