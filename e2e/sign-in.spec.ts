@@ -6,19 +6,7 @@ import {
 
 import { expect, test } from './support';
 import { button, fillIn, input, tab } from './support/controls';
-
-async function register(page, { name, email, password }) {
-  await input(page, 'Name').fill(name);
-  await input(page, 'Email').fill(email);
-  await input(page, 'Password').fill(password);
-  await button(page, 'Create account').click();
-}
-
-async function signInWith(page, { email, password }) {
-  await input(page, 'Email').fill(email);
-  await input(page, 'Password').fill(password);
-  await button(page, 'Sign in').click();
-}
+import { register, signInWith } from './support/hosted-pages';
 
 async function joined(server, { admin }, account = newAccount()) {
   const invite = await admin.createInvite({

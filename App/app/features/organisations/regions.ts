@@ -8,7 +8,7 @@ import {
 import countryToCurrency from 'country-to-currency';
 import { data as currencies } from 'currency-codes';
 
-import { COUNTRIES, type Region } from '@haulbook/data';
+import { COUNTRIES, foldForSearch, type Region } from '@haulbook/data';
 
 // Hermes can't list or name countries, currencies or zones, so the lists come with the app.
 
@@ -18,7 +18,8 @@ export interface Choice {
   detail: string;
 }
 
-const byLabel = (a: Choice, b: Choice) => a.label.localeCompare(b.label);
+const byLabel = (a: Choice, b: Choice) =>
+  foldForSearch(a.label) < foldForSearch(b.label) ? -1 : 1;
 
 export const countryChoices = (): Choice[] =>
   Object.values(getAllCountries())
