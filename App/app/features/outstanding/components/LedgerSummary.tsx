@@ -1,23 +1,28 @@
 import {
-  type Day,
   ledgerBalanceLabel,
   type LedgerPage,
   subtractMoney,
 } from '@haulbook/data';
 
 import { useList } from '@app/api';
-import { Columns, Group, Row, useFormat } from '@app/components';
+import {
+  Columns,
+  type DateRange,
+  Group,
+  Row,
+  useFormat,
+} from '@app/components';
+import { useIsWide } from '@app/theme';
 
 import { BalanceCard } from './BalanceCard';
 
 /** How the closing balance ages, and how the period led to it. */
 export function LedgerSummary({
   ledger,
+  from,
   to,
-}: {
-  ledger: LedgerPage;
-  to?: Day;
-}) {
+}: DateRange & { ledger: LedgerPage }) {
+  const isWide = useIsWide();
   const { money, date } = useFormat();
   const { id: partyId, kind } = ledger.party;
   const { page } = useList('listOutstanding', {
@@ -25,30 +30,35 @@ export function LedgerSummary({
   });
   const label = ledgerBalanceLabel(kind, ledger.closingBalance);
   const isCustomer = kind === 'CUSTOMER';
+  const ageing = page?.items[0];
+  // A phone keeps the room for the entries, unless a period was asked for.
+  const showsMovement = isWide || from || (page && !ageing);
   return (
     <Columns>
-      {page && page.items.length > 0 && (
+      {ageing && (
         <BalanceCard
           label={to ? `${label} on ${date(to)}` : label}
-          ageing={page.totals}
+          ageing={ageing}
         />
       )}
-      <Group>
-        <Row title="Opening balance" value={money(ledger.openingBalance)} />
-        <Row
-          title={isCustomer ? 'Invoiced' : 'Billed'}
-          value={money(ledger.billed)}
-        />
-        <Row
-          title={isCustomer ? 'Less received' : 'Less paid'}
-          value={money(subtractMoney('0', ledger.paid))}
-        />
-        <Row
-          strong
-          title="Closing balance"
-          value={money(ledger.closingBalance)}
-        />
-      </Group>
+      {showsMovement && (
+        <Group>
+          <Row title="Opening balance" value={money(ledger.openingBalance)} />
+          <Row
+            title={isCustomer ? 'Invoiced' : 'Billed'}
+            value={money(ledger.billed)}
+          />
+          <Row
+            title={isCustomer ? 'Less received' : 'Less paid'}
+            value={money(subtractMoney('0', ledger.paid))}
+          />
+          <Row
+            strong
+            title="Closing balance"
+            value={money(ledger.closingBalance)}
+          />
+        </Group>
+      )}
     </Columns>
   );
 }

@@ -86,7 +86,7 @@ export function PartyLedgerScreen({
       }}
     >
       {page && (isRanged || page.items.length > 0) && (
-        <LedgerSummary ledger={page} to={range.to} />
+        <LedgerSummary ledger={page} {...range} />
       )}
     </ListScreen>
   );

@@ -7,8 +7,8 @@ import {
 import { Group, Row, useFormat } from '@app/components';
 import { useCan } from '@app/features/session';
 import { useAppNavigation } from '@app/navigation';
-import { useIsWide } from '@app/theme';
 
+import { useIsSideBySide } from '../hooks/useIsSideBySide';
 import type { Matching } from '../hooks/useMatching';
 
 import { ShortList } from './ShortList';
@@ -22,7 +22,7 @@ export function PaymentsToMatch({ preview, matching }: Props) {
   const navigation = useAppNavigation();
   const { money, shortDate } = useFormat();
   const canBill = useCan('bill');
-  const isWide = useIsWide();
+  const isSideBySide = useIsSideBySide();
   const { payment: picked } = matching;
   const unlisted = preview.counts.payments - preview.payments.length;
   const open = ({ id }: Payment) => navigation.push('PaymentDetail', { id });
@@ -41,7 +41,7 @@ export function PaymentsToMatch({ preview, matching }: Props) {
     >
       <ShortList
         // On a phone the others make way, so that its documents are right under it.
-        items={picked && !isWide ? [picked] : preview.payments}
+        items={picked && !isSideBySide ? [picked] : preview.payments}
         empty="Every payment is allocated"
         renderItem={payment => (
           <Row

@@ -3,6 +3,7 @@ import { countOf, type Suggestion } from '@haulbook/data';
 import { useAction } from '@app/api';
 import { dialogs, Group, Row, Text, useFormat } from '@app/components';
 import { useCan } from '@app/features/session';
+import { useIsWide } from '@app/theme';
 
 import { ShortList } from './ShortList';
 
@@ -17,6 +18,7 @@ function numbersOf({ allocations }: Suggestion) {
 export function Suggestions({ suggestions }: { suggestions: Suggestion[] }) {
   const { money } = useFormat();
   const canBill = useCan('bill');
+  const isWide = useIsWide();
   const matchPayments = useAction('matchPayments');
 
   async function accept(chosen: Suggestion[]) {
@@ -62,7 +64,8 @@ export function Suggestions({ suggestions }: { suggestions: Suggestion[] }) {
             key={suggestion.paymentId}
             title={
               <>
-                {money(suggestion.amount)} →{' '}
+                {money(suggestion.amount)} →
+                {isWide || suggestion.allocations.length === 1 ? ' ' : '\n'}
                 <Text mono>{numbersOf(suggestion)}</Text>
               </>
             }

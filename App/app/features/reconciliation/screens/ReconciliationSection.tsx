@@ -3,26 +3,26 @@ import { countOf } from '@haulbook/data';
 import { Columns, EmptyState, Screen } from '@app/components';
 import { PastDayMenu } from '@app/features/outstanding';
 import { useAppNavigation } from '@app/navigation';
-import { useIsWide } from '@app/theme';
 
 import { DocumentsToMatch } from '../components/DocumentsToMatch';
 import { MatchFooter, PeriodFooter } from '../components/Footers';
 import { Mismatches } from '../components/Mismatches';
 import { PaymentsToMatch } from '../components/PaymentsToMatch';
 import { Suggestions } from '../components/Suggestions';
+import { useIsSideBySide } from '../hooks/useIsSideBySide';
 import { useMatching } from '../hooks/useMatching';
 import { usePeriod } from '../hooks/usePeriod';
 
 export function ReconciliationSection() {
   const navigation = useAppNavigation();
-  const isWide = useIsWide();
+  const isSideBySide = useIsSideBySide();
   const period = usePeriod();
   const { preview } = period;
   const matching = useMatching(preview);
   const { payment } = matching;
   const hasWork = Boolean(preview?.payments.length || preview?.flags.length);
   // A phone has room for one job at a time.
-  const showsReview = isWide || !payment;
+  const showsReview = isSideBySide || !payment;
 
   return (
     <Screen
@@ -59,7 +59,9 @@ export function ReconciliationSection() {
             {showsReview && <Suggestions suggestions={preview.suggestions} />}
           </>
           <>
-            {(isWide || payment) && <DocumentsToMatch matching={matching} />}
+            {(isSideBySide || payment) && (
+              <DocumentsToMatch matching={matching} />
+            )}
             {showsReview && (
               <Mismatches
                 preview={preview}
