@@ -1,19 +1,8 @@
 import { billingFor, paying } from '../packages/server/src/testing';
 
 import { expect, test } from './support';
-
-const button = (page, name) => page.getByRole('button', { name }).last();
-const field = (page, name) => page.getByRole('textbox', { name }).last();
-const heading = (page, name) => page.getByRole('heading', { name }).last();
-const text = (page, words) =>
-  page.getByText(words).filter({ visible: true }).last();
-const dateField = (page, name) =>
-  page.getByLabel(name).filter({ visible: true }).last();
-
-async function fromMenu(page, name) {
-  await button(page, 'More').click();
-  await page.getByRole('menuitem', { name }).click();
-}
+import { button, field, fromMenu, heading, text } from './support/billing';
+import { input } from './support/controls';
 
 async function issue(page) {
   await button(page, 'Issue…').click();
@@ -94,7 +83,7 @@ test('a draft needs a shipment and dates in order, and can be deleted', async ({
   await button(page, 'Save').click();
   await expect(text(page, 'Choose at least one shipment')).toBeVisible();
   await page.getByRole('checkbox').click();
-  await dateField(page, 'Due date').fill('2020-01-01');
+  await input(page, 'Due date').fill('2020-01-01');
   await button(page, 'Save').click();
   await expect(
     text(page, 'The due date can’t be before the issue date'),
@@ -120,7 +109,7 @@ test('an opening invoice is entered, and found among the overdue', async ({
   await button(page, /^Customer/).click();
   await button(page, /^Lotus Textiles/).click();
   await field(page, 'Old number').fill('OLD/77');
-  await dateField(page, 'Issue date').fill('2024-05-01');
+  await input(page, 'Issue date').fill('2024-05-01');
   await field(page, 'Amount').fill('12,50');
   await button(page, 'Save').click();
   await expect(heading(page, 'OLD/77')).toBeVisible();
@@ -156,7 +145,7 @@ test.describe('from Los Angeles', () => {
     await signIn(firm.admin, `invoices/${id}`);
     for (let saves = 0; saves < 3; saves++) {
       await button(page, 'Edit').click();
-      await expect(dateField(page, 'Due date')).toHaveValue(dueDate);
+      await expect(input(page, 'Due date')).toHaveValue(dueDate);
       await button(page, 'Save').click();
       await expect(text(page, '1 Mar 2099')).toBeVisible();
     }

@@ -3,22 +3,13 @@ import { todayIn } from '@haulbook/data';
 import { billingFor, paying, sendOff } from '../packages/server/src/testing';
 
 import { expect, test } from './support';
+import { button, field, fromMenu, heading, text } from './support/billing';
 
-const button = (page, name) => page.getByRole('button', { name }).last();
-const field = (page, name) => page.getByRole('textbox', { name }).last();
-const heading = (page, name) => page.getByRole('heading', { name }).last();
-const text = (page, words) =>
-  page.getByText(words).filter({ visible: true }).last();
 const amount = page => field(page, /^Amount$/);
 
 const booksOf = firm =>
   billingFor(firm, todayIn(firm.org.timeZone, new Date()));
 const payments = async firm => (await firm.admin.listPayments()).items;
-
-async function fromMenu(page, name) {
-  await button(page, 'More').click();
-  await page.getByRole('menuitem', { name }).click();
-}
 
 async function openPayments(page) {
   await page.getByRole('tab', { name: 'Billing' }).click();
@@ -107,6 +98,43 @@ test('a payment from an invoice follows an amount typed on a comma keypad', asyn
 
   await button(page, 'Use advance').click();
   await expect(text(page, '₹97.50')).toBeVisible();
+});
+
+test('leaving a payment asks only once something was typed', async ({
+  page,
+  firm,
+  signIn,
+}) => {
+  const { id } = await booksOf(firm).invoice(['100']);
+  await signIn(firm.admin, `invoices/${id}`);
+  await button(page, 'Record payment').click();
+  await expect(text(page, 'Settles it')).toBeVisible();
+  await button(page, 'Cancel').click();
+  await button(page, 'Record payment').click();
+  await field(page, 'Reference').fill('UTR 88412');
+  await button(page, 'Cancel').click();
+  await expect(button(page, /^Discard/)).toBeVisible();
+});
+
+test('a payment that turns to a vendor leaves the customer’s invoices', async ({
+  page,
+  firm,
+  signIn,
+}) => {
+  await booksOf(firm).invoice(['100']);
+  await signIn(firm.admin, 'payments');
+  await startReceipt(page, '50');
+  await button(page, 'Auto-allocate').click();
+  await page.getByRole('radio', { name: 'Paid to vendor' }).click();
+  await expect(page.getByRole('checkbox')).toBeHidden();
+  await button(page, /^Vendor/).click();
+  await button(page, /^Northline/).click();
+  await button(page, 'Save').click();
+  await expect
+    .poll(() => payments(firm))
+    .toMatchObject([
+      { direction: 'OUT', allocations: [], unallocated: '50.00' },
+    ]);
 });
 
 test('ticking invoices adds up an amount that wasn’t typed', async ({
@@ -210,7 +238,7 @@ test('OPS collects for a shipment, online and offline', async ({
 
   await context.setOffline(true);
   await button(page, /^Collect/).click();
-  await button(page, 'Save').click();
+  await button(page, 'Record').click();
   await expect(text(page, /₹105.50. Pending/)).toBeVisible();
   await context.setOffline(false);
   await expect

@@ -38,6 +38,5 @@ export const vendorBillDetailSchema = vendorBillSchema.extend({
   ...settlementSchema.shape,
 });
 
-export type VendorBillInput = z.output<typeof vendorBillInput>;
 export type VendorBill = z.output<typeof vendorBillSchema>;
 export type VendorBillDetail = z.output<typeof vendorBillDetailSchema>;

@@ -56,7 +56,7 @@ export const invoiceSchema = z.object({
   createdAt: z.string(),
 });
 
-export const invoiceLineSchema = z.object({
+const invoiceLineSchema = z.object({
   shipmentId: z.string(),
   waybill: z.string(),
   bookedOn: z.string(),
@@ -82,10 +82,7 @@ export const billableShipmentSchema = invoiceLineSchema.extend({
 });
 
 export type InvoiceInput = z.output<typeof invoiceInput>;
-export type OpeningInvoiceInput = z.output<typeof openingInvoiceInput>;
 export type InvoiceFilters = z.output<typeof invoiceFilters>;
 export type Invoice = z.output<typeof invoiceSchema>;
 export type InvoiceLine = z.output<typeof invoiceLineSchema>;
 export type InvoiceDetail = z.output<typeof invoiceDetailSchema>;
-export type BillableCustomer = z.output<typeof billableCustomerSchema>;
-export type BillableShipment = z.output<typeof billableShipmentSchema>;

@@ -5,7 +5,7 @@ import { correctionInput, DOC_TYPES } from '../documents';
 
 import { DIRECTIONS, PAYMENT_METHODS } from './terms';
 
-export const allocationInput = z.object({
+const allocationInput = z.object({
   docType: field.oneOf(DOC_TYPES),
   docId: field.id,
   amount: field.positiveMoney,

@@ -23,3 +23,12 @@ export const PAYMENT_METHOD_LABELS: Record<PaymentMethod, string> = {
   CARD: 'Card',
   OTHER: 'Other',
 };
+
+/** "Cheque · 004417" */
+export const methodAndReference = (payment: {
+  method: PaymentMethod;
+  reference?: string | null;
+}) =>
+  [PAYMENT_METHOD_LABELS[payment.method], payment.reference]
+    .filter(Boolean)
+    .join(' · ');

@@ -2,7 +2,8 @@ export { askToVoid } from './askToVoid';
 export { DocumentPills } from './components/DocumentPill';
 export { DocumentRow } from './components/DocumentRow';
 export { DueText } from './components/DueText';
-export { PostedRow, VoidBanner } from './components/History';
+export { FirstRows } from './components/FirstRows';
+export { PostedRow, VoidBanner } from './components/Notices';
 export {
   BalanceRows,
   PayActions,

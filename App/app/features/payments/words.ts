@@ -1,8 +1,4 @@
-import {
-  type Direction,
-  PAYMENT_METHOD_LABELS,
-  type PaymentMethod,
-} from '@haulbook/data';
+import type { Direction } from '@haulbook/data';
 
 export const DIRECTION_LABELS: Record<Direction, string> = {
   IN: 'Received from customer',
@@ -23,11 +19,3 @@ export const SIDE_WORDS = {
     documents: 'bills',
   },
 } as const;
-
-export const methodAndReference = (payment: {
-  method: PaymentMethod;
-  reference?: string | null;
-}) =>
-  [PAYMENT_METHOD_LABELS[payment.method], payment.reference]
-    .filter(Boolean)
-    .join(' · ');

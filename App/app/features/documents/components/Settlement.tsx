@@ -1,15 +1,17 @@
 import {
   type Direction,
   isPositive,
+  methodAndReference,
   minMoney,
   type Money,
-  PAYMENT_METHOD_LABELS,
   type Settlement,
 } from '@haulbook/data';
 
 import { Banner, Button, Group, Row, useFormat } from '@app/components';
 import { useCan } from '@app/features/session';
 import { useAppNavigation } from '@app/navigation';
+
+import { FirstRows } from './FirstRows';
 
 interface Props {
   direction: Direction;
@@ -61,17 +63,20 @@ export function PaymentsGroup({ payments }: Pick<Settlement, 'payments'>) {
   if (payments.length === 0) return null;
   return (
     <Group title="Payments">
-      {payments.map(({ paymentId, date, method, reference, amount }) => (
-        <Row
-          key={paymentId}
-          title={format.date(date)}
-          subtitle={[PAYMENT_METHOD_LABELS[method], reference]
-            .filter(Boolean)
-            .join(' · ')}
-          value={format.money(amount)}
-          onPress={() => navigation.push('PaymentDetail', { id: paymentId })}
-        />
-      ))}
+      <FirstRows
+        items={payments}
+        renderItem={payment => (
+          <Row
+            key={payment.paymentId}
+            title={format.date(payment.date)}
+            subtitle={methodAndReference(payment)}
+            value={format.money(payment.amount)}
+            onPress={() =>
+              navigation.push('PaymentDetail', { id: payment.paymentId })
+            }
+          />
+        )}
+      />
     </Group>
   );
 }

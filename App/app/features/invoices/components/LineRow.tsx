@@ -19,7 +19,7 @@ export function LineRow({ line, ...press }: Props) {
       subtitle={[
         format.shortDate(line.bookedOn),
         line.route,
-        format.weight(line.chargeableWeightKg),
+        format.weight(line.chargeableWeightKg).replace(' ', '\u00a0'),
       ].join(' · ')}
       value={format.money(line.amount)}
       subValue={line.status && SHIPMENT_STATUS_LABELS[line.status]}

@@ -10,6 +10,7 @@ import {
 
 import {
   Banner,
+  Footer,
   FormScreen,
   Group,
   Row,
@@ -74,7 +75,21 @@ function Receipt({
   });
 
   return (
-    <FormScreen title="Collect" form={form}>
+    <FormScreen
+      title="Collect"
+      form={form}
+      footer={
+        <Footer
+          label="Collecting"
+          value={money(form.watch('amount') || NO_MONEY)}
+          action={{
+            label: 'Record',
+            onPress: form.submit,
+            busy: form.isSubmitting,
+          }}
+        />
+      }
+    >
       {refusal && <Banner tone="warning">{refusal}</Banner>}
       <Group>
         <Row

@@ -1,14 +1,9 @@
-import { useState } from 'react';
+import type { PaymentDetail } from '@haulbook/data';
 
-import { countOf, type PaymentDetail } from '@haulbook/data';
+import { Group, TimelineRow, useFormat } from '@app/components';
+import { FirstRows } from '@app/features/documents';
 
-import { Group, Row, TimelineRow, useFormat } from '@app/components';
-
-const SHOWN_AT_FIRST = 10;
-
-type Step = PaymentDetail['history'][number];
-
-const TITLES: Record<Step['kind'], string> = {
+const TITLES: Record<PaymentDetail['history'][number]['kind'], string> = {
   ALLOCATION: 'Allocated',
   TAKE_BACK: 'Taken back',
   REFUND: 'Refunded',
@@ -17,29 +12,20 @@ const TITLES: Record<Step['kind'], string> = {
 
 export function PaymentHistory({ payment }: { payment: PaymentDetail }) {
   const format = useFormat();
-  const [count, setCount] = useState(SHOWN_AT_FIRST);
   const { history, createdAt, recordedBy } = payment;
-  const hidden = history.length - count;
   return (
     <Group title="History">
-      {history
-        .slice(-count)
-        .reverse()
-        .map(({ kind, amount, date, note }, index) => (
+      <FirstRows
+        items={[...history].reverse()}
+        renderItem={({ kind, amount, date, note }, index) => (
           <TimelineRow
             key={history.length - index}
             current={index === 0}
             title={`${TITLES[kind]} ${format.money(amount)}`}
             detail={`${format.date(date)} · ${note}`}
           />
-        ))}
-      {hidden > 0 && (
-        <Row
-          title={countOf(hidden, 'earlier step')}
-          tone="accent"
-          onPress={() => setCount(count * 5)}
-        />
-      )}
+        )}
+      />
       <TimelineRow
         current={history.length === 0}
         title="Recorded"

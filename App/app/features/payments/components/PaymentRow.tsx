@@ -1,10 +1,10 @@
-import type { Payment } from '@haulbook/data';
+import { methodAndReference, type Payment } from '@haulbook/data';
 
 import { dialogs, Pill, Row, useFormat } from '@app/components';
 import { type QueuedItem, queuePill, useMendActions } from '@app/features/sync';
 import { useAppNavigation } from '@app/navigation';
 
-import { methodAndReference, SIDE_WORDS } from '../words';
+import { SIDE_WORDS } from '../words';
 
 import { PaymentPill } from './PaymentPill';
 

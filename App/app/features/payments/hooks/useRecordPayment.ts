@@ -1,5 +1,6 @@
 import { type Allocation, checkOpenDay, firstOpenDay } from '@haulbook/data';
 
+import { useIsOnline } from '@app/api';
 import { dialogs, useFormat } from '@app/components';
 import { useOrg } from '@app/features/session';
 import { useSubmit } from '@app/features/sync';
@@ -13,6 +14,7 @@ export function useRecordPayment(queuedId: string | undefined) {
   const navigation = useAppNavigation();
   const { today, money } = useFormat();
   const { closedThrough } = useOrg();
+  const isOnline = useIsOnline();
   const submit = useSubmit('createPayment');
 
   return async (
@@ -20,7 +22,8 @@ export function useRecordPayment(queuedId: string | undefined) {
     allocations: Allocation[],
     partyName: string,
   ) => {
-    const firstOpen = firstOpenDay(closedThrough, today);
+    // Online, the server knows better whether a period has been reopened.
+    const firstOpen = isOnline ? null : firstOpenDay(closedThrough, today);
     checkOpenDay('date', payment.date, { today, firstOpen });
     const what = `${SIDE_WORDS[payment.direction].done} ${money(payment.amount)}`;
     const { status } = await submit(

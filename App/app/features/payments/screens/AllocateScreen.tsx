@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 
-import type { Payment } from '@haulbook/data';
+import { methodAndReference, type Payment } from '@haulbook/data';
 
 import { useAction, useRead } from '@app/api';
 import { Group, Row, Screen, useFormat } from '@app/components';
@@ -8,7 +8,6 @@ import { type ScreenProps, useAppNavigation } from '@app/navigation';
 
 import { AllocatingScreen } from '../components/AllocatingScreen';
 import { useAllocatingForm } from '../hooks/useAllocatingForm';
-import { methodAndReference } from '../words';
 
 export function AllocateScreen({ route }: ScreenProps<'Allocate'>) {
   const { data, state } = useRead('getPayment', { id: route.params.id });

@@ -18,7 +18,7 @@ import { loadPartyNames, partiesNamed } from '../parties';
 import { filterColumn, pageMatches, startsWith } from './search';
 import type { StoredDocument } from './service';
 
-export interface DocumentFilters {
+interface DocumentFilters {
   status?: DocumentRow['status'];
   overdue?: boolean;
   partyId?: string;

@@ -18,7 +18,7 @@ import {
 export type StoredPayment = NewRow<'payments'>;
 
 /** Money that goes from a payment to a document or, when negative, comes back. */
-export interface Movement {
+interface Movement {
   payment: StoredPayment;
   document: StoredDocument;
   amount: Hundredths;

@@ -1,4 +1,4 @@
-import type { Day, Instant } from '@haulbook/data';
+import { type Day, type Instant, todayIn } from '@haulbook/data';
 
 import { Banner, Row, useFormat } from '@app/components';
 
@@ -12,7 +12,7 @@ export function VoidBanner({ voidedAt, voidReason }: Voiding) {
   if (!voidedAt) return null;
   return (
     <Banner tone="neutral" icon="cancel">
-      {`Voided ${format.dateTime(voidedAt)}: ${voidReason}`}
+      {`Voided ${format.date(todayIn(format.timeZone, voidedAt))}: ${voidReason}`}
     </Banner>
   );
 }
