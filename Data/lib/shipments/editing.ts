@@ -42,18 +42,17 @@ export function bookingEditRefusal(
   if (name === 'consignee') return undefined;
 
   const wasLoaded = status !== 'BOOKED' && status !== 'PICKED_UP';
+  const isOnTheRoad = status === 'IN_TRANSIT' || status === 'OUT_FOR_DELIVERY';
+  if (wasLoaded && name === 'freight') {
+    return locked('only Accounts can correct its freight');
+  }
+  if (isOnTheRoad) return locked('only its consignee can change');
   if (wasLoaded && name !== 'destBranchId') {
     return locked(
-      name === 'freight'
-        ? 'only Accounts can correct its freight'
-        : 'only its consignee and destination can change',
+      `only its consignee ${sheetId ? '' : 'and destination '}can change`,
     );
   }
-  if (name !== 'destBranchId' && name !== 'originBranchId') return undefined;
-  if (status === 'IN_TRANSIT' || status === 'OUT_FOR_DELIVERY') {
-    return locked('its destination can’t change');
-  }
-  if (sheetId) {
+  if (sheetId && (name === 'destBranchId' || name === 'originBranchId')) {
     return conflict(
       'SHIPMENT_ON_SHEET',
       `Take ${waybill} off its loading sheet before changing its route`,

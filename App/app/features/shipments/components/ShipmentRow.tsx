@@ -5,6 +5,7 @@ import { queuePill } from '@app/features/sync';
 import { useAppNavigation } from '@app/navigation';
 
 import type { ShownShipment } from '../unsent';
+import { joined, unbroken } from '../words';
 
 import { ShipmentStatusPill } from './ShipmentStatusPill';
 
@@ -24,19 +25,21 @@ export function ShipmentRow({ shipment, subtitle, dated }: Props) {
   const refusal = [unsentBooking, ...unsentEvents].find(
     item => item?.refusal,
   )?.refusal;
-  const facts = [
+  const facts = joined(
     shipment.customerName,
-    `${shipment.originCode} → ${shipment.destCode}`,
-    dated
-      ? format.day(shipment.bookedOn)
-      : format.weight(shipment.chargeableWeightKg),
-  ];
+    unbroken(`${shipment.originCode} → ${shipment.destCode}`),
+    unbroken(
+      dated
+        ? format.day(shipment.bookedOn)
+        : format.weight(shipment.chargeableWeightKg),
+    ),
+  );
   return (
     <Row
       title={shipment.waybill}
       mono={!unsentBooking}
       dimmed={Boolean(unsentBooking)}
-      subtitle={subtitle ?? facts.join(' · ')}
+      subtitle={subtitle ?? facts}
       subValue={
         !unsentBooking && !refusal && unsentEvents.length > 0 && 'Pending'
       }

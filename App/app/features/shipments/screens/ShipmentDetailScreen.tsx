@@ -4,7 +4,6 @@ import { countOf } from '@haulbook/data';
 
 import {
   Banner,
-  Button,
   Columns,
   type LoadState,
   Screen,
@@ -14,6 +13,7 @@ import {
 import type { ScreenProps } from '@app/navigation';
 
 import { FreightSheet } from '../components/FreightSheet';
+import { NextSteps } from '../components/NextSteps';
 import { ShipmentFacts } from '../components/ShipmentFacts';
 import { ShipmentLinks } from '../components/ShipmentLinks';
 import { ShipmentPills } from '../components/ShipmentPills';
@@ -21,7 +21,7 @@ import { Timeline } from '../components/Timeline';
 import { useShipment } from '../hooks/useShipment';
 import { useShipmentActions } from '../hooks/useShipmentActions';
 import type { ShownShipment } from '../unsent';
-import { joined } from '../words';
+import { joined, unbroken } from '../words';
 
 function ShipmentDetail({
   shipment,
@@ -43,25 +43,17 @@ function ShipmentDetail({
       subtitle={joined(
         shipment.customerName,
         `${shipment.originName} → ${shipment.destName}`,
-        countOf(shipment.pieces, 'piece'),
-        format.weight(shipment.chargeableWeightKg),
+        unbroken(countOf(shipment.pieces, 'piece')),
+        unbroken(format.weight(shipment.chargeableWeightKg)),
       )}
       pills={<ShipmentPills shipment={shipment} />}
       actions={[label]}
       {...{ menu, state }}
     >
       {refusal && <Banner tone="danger">{refusal.detail}</Banner>}
-      {(main || buttons.length > 0) && (
-        <Stack gap="s">
-          {main && <Button {...main} />}
-          {buttons.map(
-            action =>
-              action && <Button key={action.label} kind="tinted" {...action} />,
-          )}
-        </Stack>
-      )}
       <Columns>
         <Stack>
+          <NextSteps main={main} others={buttons} />
           <Timeline shipment={shipment} />
           <ShipmentLinks shipment={shipment} />
         </Stack>

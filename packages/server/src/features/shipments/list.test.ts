@@ -1,3 +1,5 @@
+import { matchesShipmentFilters } from '@haulbook/data';
+
 import {
   newFirm,
   schedulePickup,
@@ -72,11 +74,17 @@ test.each([
   [{ branch: 'BOM', status: 'DELIVERED' }, 'delivered'],
   [{ branch: 'DEL', status: 'IN_TRANSIT' }, 'short'],
 ])(
-  '%j lists %s, on any page size',
+  '%j lists %s, on any page size and in the cache',
   async ({ branch, ...filters }, expected) => {
+    const query = { ...filters, branchId: firm[branch]?.id };
     for (const limit of [1, 2, 50]) {
-      const branchId = firm[branch]?.id;
-      expect(await list({ ...filters, branchId, limit })).toBe(expected);
+      expect(await list({ ...query, limit })).toBe(expected);
     }
+    const cached = (await firm.admin.listShipments()).items
+      .filter(one =>
+        matchesShipmentFilters(one, query, '2027-01-06T06:00:00.000Z'),
+      )
+      .map(({ id }) => stateOf.get(id));
+    expect(cached.sort()).toEqual(expected.split(' ').sort());
   },
 );
