@@ -1,5 +1,3 @@
-import { StackActions } from '@react-navigation/native';
-
 import { PICKUP_STATUS_LABELS, type Shipment } from '@haulbook/data';
 
 import { Group, Row, useFormat } from '@app/components';
@@ -21,7 +19,7 @@ export function ShipmentLinks({ shipment }: { shipment: Shipment }) {
   const open =
     (screen: Linked, { id }: { id: string }) =>
     () =>
-      navigation.dispatch(StackActions.push(screen, { id }));
+      navigation.push(screen, { id });
 
   return (
     <Group title="Linked">

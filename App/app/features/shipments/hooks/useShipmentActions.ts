@@ -1,5 +1,3 @@
-import { StackActions } from '@react-navigation/native';
-
 import { type ShipmentAction, shipmentActions } from '@haulbook/data';
 
 import { useShareFile } from '@app/api';
@@ -43,17 +41,11 @@ export function useShipmentActions(
     correctFreight: { label: 'Correct freight', onPress: correctFreight },
     schedulePickup: {
       label: 'Schedule pickup',
-      onPress: () =>
-        navigation.dispatch(
-          StackActions.push('PickupForm', { shipmentId: id }),
-        ),
+      onPress: () => navigation.navigate('PickupForm', { shipmentId: id }),
     },
     collect: {
       label: 'Collect',
-      onPress: () =>
-        navigation.dispatch(
-          StackActions.push('PaymentForm', { shipmentId: id }),
-        ),
+      onPress: () => navigation.navigate('PaymentForm', { shipmentId: id }),
     },
   };
 
