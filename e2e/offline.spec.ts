@@ -59,7 +59,13 @@ async function book(page, heading = 'Pending') {
   await button(page, 'Done').click();
   await input(page, 'From').selectOption({ label: 'DEL · Delhi' });
   await input(page, 'To').selectOption({ label: 'BOM · Mumbai' });
-  await fillIn({ Weight: '2', Length: '50', Width: '40', Height: '30', Freight: '1000' });
+  await fillIn({
+    Weight: '2',
+    Length: '50',
+    Width: '40',
+    Height: '30',
+    Freight: '1000',
+  });
   await button(page, 'Save').click();
   await expect(page.getByRole('heading', { name: heading })).toBeVisible();
   await button(page, 'Back').click();
@@ -100,7 +106,9 @@ test('a reload keeps the queue and the cache, with no server', async ({
   await page.reload();
   await expect(pendingRows(page)).toHaveCount(2);
   await expect(button(page, /^DEL000001/)).toBeVisible();
-  await expect(text(page, /Offline · as of \d\d:\d\d · 2 waiting/)).toBeVisible();
+  await expect(
+    text(page, /Offline · as of \d\d:\d\d · 2 waiting/),
+  ).toBeVisible();
 
   await restore();
   await expect(button(page, /^DEL000003/)).toBeVisible({ timeout: 15_000 });
@@ -148,7 +156,9 @@ test('a queued delivery in conflict says why, and is kept as a note', async ({
   await states.tryMove(shipment, 'RETURNED');
   await context.setOffline(false);
   await button(page, 'Review').click();
-  await expect(text(page, 'Head office marked DEL000001 “Returned”')).toBeVisible();
+  await expect(
+    text(page, 'Head office marked DEL000001 “Returned”'),
+  ).toBeVisible();
   await button(page, 'Save as a note').click();
   await expect(text(page, 'Everything is sent')).toBeVisible();
   const { status, events } = await firm.admin.getShipment(shipment);
@@ -159,7 +169,8 @@ test('a queued delivery in conflict says why, and is kept as a note', async ({
 });
 
 test.describe('a receipt queued for an invoice of 118.00', () => {
-  const booksOf = firm => billingFor(firm, todayIn(firm.org.timeZone, new Date()));
+  const booksOf = firm =>
+    billingFor(firm, todayIn(firm.org.timeZone, new Date()));
 
   test.beforeEach(async ({ page, context, firm, signIn }) => {
     const invoice = await booksOf(firm).invoice(['100']);
@@ -190,12 +201,16 @@ test.describe('a receipt queued for an invoice of 118.00', () => {
     await button(page, 'Edit').click();
     await input(page, 'Amount for INV-1').fill('18');
     await button(page, /^Save$/).click();
-    expect(await savedReceipts(page, firm)).toMatchObject([{ unallocated: '100.00' }]);
+    expect(await savedReceipts(page, firm)).toMatchObject([
+      { unallocated: '100.00' },
+    ]);
   });
 
   test('is saved unallocated in one tap', async ({ page, firm }) => {
     await button(page, 'Save unallocated').click();
-    expect(await savedReceipts(page, firm)).toMatchObject([{ unallocated: '118.00' }]);
+    expect(await savedReceipts(page, firm)).toMatchObject([
+      { unallocated: '118.00' },
+    ]);
   });
 
   test('is discarded only after a question', async ({ page, firm }) => {
@@ -244,7 +259,10 @@ test('after a 401 the queue waits for its own user', async ({
   // Unlike `signIn`, this leaves the rest of the device's storage as it is.
   async function returnAs({ token }) {
     const session = JSON.stringify({ token: JSON.stringify(token) });
-    await page.evaluate(value => localStorage.setItem('persist:session', value), session);
+    await page.evaluate(
+      value => localStorage.setItem('persist:session', value),
+      session,
+    );
     await page.goto('operations/bookings');
   }
   const clerk = await firm.addMember('OPS');
@@ -254,7 +272,9 @@ test('after a 401 the queue waits for its own user', async ({
   await book(page);
 
   const json = { title: '', status: 401, code: 'NO_SESSION', detail: '' };
-  await page.route('**/shipments', route => route.fulfill({ status: 401, json }));
+  await page.route('**/shipments', route =>
+    route.fulfill({ status: 401, json }),
+  );
   await context.setOffline(false);
   await expect(button(page, /^Sign in/)).toBeVisible();
   await page.unrouteAll();

@@ -1,0 +1,6 @@
+export const button = (page, name) => page.getByRole('button', { name }).last();
+export const field = (page, name) => page.getByRole('textbox', { name }).last();
+export const heading = (page, name) =>
+  page.getByRole('heading', { name }).last();
+export const text = (page, words) =>
+  page.getByText(words).filter({ visible: true }).last();
