@@ -41,6 +41,7 @@ export function DateTimeInput({
   const isEditing = focused || standalone;
   const text = mode === 'date' && value ? formatDate(value) : value;
   const resting = {
+    textAlign: 'right' as const,
     ...typeScale.body,
     color: disabled ? colors.muted : colors.accent,
   };

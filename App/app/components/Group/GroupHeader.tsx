@@ -42,7 +42,7 @@ export function GroupHeader({
           {title}
         </Text>
       ) : null}
-      {controls}
+      {controls ? <View style={styles.controls}>{controls}</View> : null}
       {action ? <Button kind="plain" size="callout" {...action} /> : null}
     </View>
   );
@@ -51,10 +51,18 @@ export function GroupHeader({
 const styles = StyleSheet.create({
   header: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
+    // Controls that don't fit beside the title go above it, so that it stays with its card.
+    flexWrap: 'wrap-reverse',
     alignItems: 'center',
     justifyContent: 'flex-end',
-    columnGap: space.m,
+    columnGap: space.s,
+  },
+  controls: {
+    maxWidth: '100%',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    columnGap: space.s,
   },
   inset: { paddingHorizontal: space.l },
   // A 44-point target reaches into the gap above, so that all headers sit alike.

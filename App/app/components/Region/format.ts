@@ -15,6 +15,8 @@ import {
 /** A timestamp from the server, or milliseconds from this device's clock. */
 type Moment = Instant | number;
 
+const NO_BREAK = '\u00a0';
+
 const NEAR_DAYS: Record<number, string> = {
   [-1]: 'Yesterday',
   0: 'Today',
@@ -31,7 +33,8 @@ export function createFormat(region: Region, today: Day) {
     ...region,
     today,
     money: (amount: Money) => formatMoney(amount, region),
-    weight: (weight: Kilograms) => formatWeight(weight, region),
+    weight: (weight: Kilograms) =>
+      formatWeight(weight, region).replace(' ', NO_BREAK),
     number: (value: string | number) =>
       formatNumber(String(value), region.country),
     /** "6 Jan 2027" */

@@ -95,7 +95,7 @@ const useStyles = makeStyles(colors => ({
   row: { flexDirection: 'row', gap: 6, paddingHorizontal: space.l },
   target: { minHeight: sizes.target, justifyContent: 'center' },
   segment: {
-    paddingHorizontal: 11,
+    paddingHorizontal: 9,
     paddingVertical: 7,
     borderRadius: 22,
     backgroundColor: colors.card,

@@ -1,0 +1,56 @@
+import { expect, TABLET, test } from './support';
+import { button, input, tab } from './support/controls';
+
+test('every screen has an address, and Back retraces them', async ({
+  page,
+  firm,
+  signIn,
+}) => {
+  const { id, waybill } = await firm.book();
+  await signIn(firm.admin, 'billing/payments');
+  await expect(tab(page, 'Payments')).toHaveAttribute('aria-selected', 'true');
+  await tab(page, 'Operations').click();
+  await page.getByRole('button', { name: waybill }).click();
+  await expect(page).toHaveURL(new RegExp(`/app/shipments/${id}$`));
+  await expect(page).toHaveTitle(`${waybill} · Haulbook`);
+  await expect(page.getByRole('searchbox')).toHaveCount(0);
+
+  await page.goBack();
+  await expect(page).toHaveURL(/operations\/bookings$/);
+  await page.goBack();
+  await expect(page).toHaveURL(/billing\/payments$/);
+});
+
+test('Enter moves to the next field, and the browser’s Back asks before dropping a form', async ({
+  page,
+  firm,
+  signIn,
+}) => {
+  await signIn(firm.admin, 'parties/customers');
+  await button(page, 'New Customer').click();
+  await input(page, 'Name').fill('Kaveri Foods');
+  await page.keyboard.press('Enter');
+  await expect(input(page, 'Phone')).toBeFocused();
+
+  await page.evaluate('history.back()');
+  await button(page, 'Keep editing').click();
+  await expect(input(page, 'Name')).toHaveValue('Kaveri Foods');
+  await expect(page).toHaveURL(/party\/form/);
+
+  await page.evaluate('history.back()');
+  await button(page, 'Discard').click();
+  await expect(page).toHaveURL(/parties\/customers$/);
+});
+
+test('on a tablet the sidebar stays beside a form, and asks before leaving it', async ({
+  page,
+  firm,
+  signIn,
+}) => {
+  await page.setViewportSize(TABLET);
+  await signIn(firm.admin, 'party/form');
+  await input(page, 'Name').fill('Kaveri Foods');
+  await tab(page, 'Billing').click();
+  await button(page, 'Discard').click();
+  await expect(page).toHaveURL(/billing\/invoices$/);
+});
