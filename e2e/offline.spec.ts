@@ -302,6 +302,7 @@ test('issuing needs a connection, and Retry does it once', async ({
   await expect(text(page, 'Connection needed')).toBeVisible();
   await context.setOffline(false);
   await button(page, 'Retry').click();
+  await button(page, /^Issue$/).click();
   await expect(page.getByRole('heading', { name: 'INV-1' })).toBeVisible();
 });
 
@@ -318,6 +319,7 @@ test('a PDF call that answers 401 shows Sign-in, and saves no file', async ({
   page.on('download', download => downloads.push(download));
   await firm.admin.signOut();
   await button(page, 'Share PDF').click();
+  await button(page, 'OK').click();
   await expect(button(page, /^Sign in/)).toBeVisible();
   expect(downloads).toEqual([]);
 });

@@ -9,13 +9,13 @@ import { listsOf, mergeRows, rowsIn } from './cache/rows';
 import { selectEntries } from './cache/slice';
 import { joinPages, queries } from './queries';
 import type { Answer, Input, ItemOf, ListRoute } from './routes';
+import { useIsSlow } from './useIsSlow';
 import {
   type ReadOptions,
   type Skip,
   useAnswer,
   useQueryArguments,
 } from './useQuery';
-import { useIsSlow } from './useIsSlow';
 import { useWhenIdle } from './useWhenIdle';
 
 interface ListOptions<Item> extends ReadOptions {

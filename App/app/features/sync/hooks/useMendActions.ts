@@ -1,5 +1,3 @@
-import { CommonActions } from '@react-navigation/native';
-
 import {
   asUnallocatedPayment,
   canSaveUnallocated,
@@ -34,11 +32,12 @@ export function useMendActions() {
   const getShipment = useAction('getShipment');
   const canBill = useCan('bill');
   const openForm = (form: 'BookingForm' | 'PaymentForm', queuedId: string) =>
-    navigation.dispatch(CommonActions.navigate(form, { queuedId }));
+    navigation.navigate(form, { queuedId });
 
   function forPayment(item: QueuedItem<'createPayment'>): Maybe<Action>[] {
     const code = item.refusal?.code ?? '';
-    const hasLostItsShipment = code === 'NOT_FOUND' && Boolean(item.input.body.shipmentId);
+    const hasLostItsShipment =
+      code === 'NOT_FOUND' && Boolean(item.input.body.shipmentId);
     const unallocated = {
       ...item,
       input: { body: asUnallocatedPayment(item.input.body) },
@@ -76,7 +75,10 @@ export function useMendActions() {
       );
     }
     return [
-      item.refusal?.status === 409 && { label: 'Save as a note', onPress: saveAsNote },
+      item.refusal?.status === 409 && {
+        label: 'Save as a note',
+        onPress: saveAsNote,
+      },
       {
         label: 'Edit',
         onPress: () =>

@@ -1,4 +1,4 @@
-import { SHIPMENT_STATUS_LABELS } from '@haulbook/data';
+import { StyleSheet, View } from 'react-native';
 
 import { useIsOnline } from '@app/api';
 import {
@@ -7,11 +7,11 @@ import {
   ListScreen,
   Pill,
   Row,
-  Stack,
   Text,
   useFormat,
 } from '@app/components';
 import { useAppSelector } from '@app/redux';
+import { space } from '@app/theme';
 
 import { queuePill } from '../components/pill';
 import { useMendActions } from '../hooks/useMendActions';
@@ -24,8 +24,7 @@ function titleOf(item: QueuedItem) {
   if (item.name === 'createPayment') {
     return item.input.body.direction === 'IN' ? 'Receipt' : 'Vendor payment';
   }
-  const { status } = item.input.body;
-  return status ? SHIPMENT_STATUS_LABELS[status] : 'Note';
+  return 'Shipment update';
 }
 
 function QueueRow({ item, isHeld }: { item: QueuedItem; isHeld: boolean }) {
@@ -47,12 +46,12 @@ function QueueRow({ item, isHeld }: { item: QueuedItem; isHeld: boolean }) {
           Goes once the refused item before it is mended.
         </Text>
       )}
-      <Stack row>
+      <View style={styles.actions}>
         {actions.map(
           action =>
             action && <Button key={action.label} kind="plain" {...action} />,
         )}
-      </Stack>
+      </View>
     </Row>
   );
 }
@@ -86,3 +85,7 @@ export function SyncQueueScreen() {
     </ListScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  actions: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.l },
+});
