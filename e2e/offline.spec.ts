@@ -40,7 +40,8 @@ async function cutOffApi(context) {
 }
 
 /** From the Bookings list and back to it. */
-async function book(page, heading = 'Pending') {
+async function book(page) {
+  await page.bringToFront();
   const fillIn = async values => {
     for (const [name, typed] of Object.entries(values)) {
       await page.getByRole('textbox', { name }).last().fill(typed);
@@ -67,7 +68,7 @@ async function book(page, heading = 'Pending') {
     Freight: '1000',
   });
   await button(page, 'Save').click();
-  await expect(page.getByRole('heading', { name: heading })).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'Pending' })).toBeVisible();
   await button(page, 'Back').click();
 }
 
