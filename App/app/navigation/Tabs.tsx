@@ -6,12 +6,7 @@ import {
 } from '@react-navigation/bottom-tabs';
 import { useNavigationState } from '@react-navigation/native';
 
-import {
-  ErrorBoundary,
-  PlacementContext,
-  Screen,
-  Segments,
-} from '@app/components';
+import { ErrorBoundary, PlacementContext, Segments } from '@app/components';
 
 import { useAllowedTabs } from './access';
 import { SECTIONS, type Tab } from './registry';
@@ -52,20 +47,18 @@ function TabScreen({
   const hasSections = options.length > 1;
   const asked = route.params?.section;
   // Choosing a tab names no section, so it reopens where it was left.
-  const [last, setLast] = useState(options[0]?.value);
-  const current =
-    options.find(({ value }) => value === asked) ??
-    options.find(({ value }) => value === last);
-  const section = current?.value;
+  const [last, setLast] = useState(tab.sections[0]);
+  const current = options.find(({ value }) => value === asked)?.label ?? last;
+  const section = current.toLowerCase();
   const isShown = useNavigationState(
     ({ routes, index }) => routes[index]?.key === route.key,
   );
-  const Section = SECTIONS[current?.label ?? ''] ?? Screen;
+  const Section = SECTIONS[current];
 
   useEffect(() => {
-    setLast(section);
+    setLast(current);
     if (hasSections && asked !== section) navigation.setParams({ section });
-  }, [hasSections, asked, section, navigation]);
+  }, [hasSections, asked, current, section, navigation]);
 
   const switcher = hasSections && (
     <Segments

@@ -4,10 +4,14 @@ import type { IconName } from '@app/components';
 
 import type { TabName } from '../types';
 
+import type * as sections from './sections';
+
+type SectionName = keyof typeof sections;
+
 export interface Tab {
   name: TabName;
   icon: IconName;
-  sections: string[];
+  sections: [SectionName, ...SectionName[]];
   permission?: Permission;
 }
 
