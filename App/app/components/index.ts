@@ -42,6 +42,7 @@ export { SearchField } from './SearchField/SearchField';
 export { Segments } from './Segments/Segments';
 export { Sheet } from './Sheet/Sheet';
 export { Stack } from './Stack/Stack';
+export { dotted } from './Text/dotted';
 export { Text } from './Text/Text';
 export { Tile, Tiles } from './Tile/Tile';
 export { TimelineRow } from './TimelineRow/TimelineRow';

@@ -1,13 +1,16 @@
 import { StyleSheet, useColorScheme, useWindowDimensions } from 'react-native';
 
 import { type Colors, dark, light } from './colors';
-import { sizes } from './metrics';
+import { LARGE_TEXT, sizes } from './metrics';
 
 export const useIsDark = () => useColorScheme() === 'dark';
 
 export const useColors = (): Colors => (useIsDark() ? dark : light);
 
 export const useIsWide = () => useWindowDimensions().width >= sizes.wide;
+
+export const useHasLargeText = () =>
+  useWindowDimensions().fontScale > LARGE_TEXT;
 
 /** Builds a style sheet once for each scheme, and gives the hook that picks. */
 export function makeStyles<T extends StyleSheet.NamedStyles<T>>(

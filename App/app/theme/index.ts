@@ -1,3 +1,9 @@
 export type { Colors, Tone } from './colors';
-export { makeStyles, useColors, useIsDark, useIsWide } from './hooks';
-export { monospace, sizes, space, typeScale } from './metrics';
+export {
+  makeStyles,
+  useColors,
+  useHasLargeText,
+  useIsDark,
+  useIsWide,
+} from './hooks';
+export { LARGE_TEXT, monospace, sizes, space, typeScale } from './metrics';

@@ -14,6 +14,9 @@ export const sizes = {
   form: 640,
 };
 
+/** Above this font scale, what was side by side is stacked, and bars stop growing. */
+export const LARGE_TEXT = 1.3;
+
 export const typeScale = {
   largeTitle: { fontSize: 32, fontWeight: '700', letterSpacing: -0.5 },
   figure: { fontSize: 26, fontWeight: '700' },

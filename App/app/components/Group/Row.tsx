@@ -1,4 +1,4 @@
-import { Pressable, View } from 'react-native';
+import { Pressable, useWindowDimensions, View } from 'react-native';
 import type { ReactNode } from 'react';
 import { Switch } from 'react-native-paper';
 
@@ -59,7 +59,9 @@ export function Row({
     !content.pill &&
     !content.tone;
 
-  const bodyStyle = [styles.body, buttons.length > 1 && styles.roomy];
+  const { fontScale } = useWindowDimensions();
+  const flexBasis = (buttons.length > 1 ? 280 : 190) * fontScale;
+  const bodyStyle = [styles.body, { flexBasis }];
   const body = (
     <>
       {isCheckbox && (
@@ -146,7 +148,6 @@ const useStyles = makeStyles(colors => ({
   body: {
     flexGrow: 1,
     flexShrink: 1,
-    flexBasis: 190,
     minHeight: sizes.row,
     flexDirection: 'row',
     alignItems: 'center',
@@ -154,7 +155,6 @@ const useStyles = makeStyles(colors => ({
     paddingHorizontal: space.l,
     paddingVertical: space.s,
   },
-  roomy: { flexBasis: 280 },
   pressed: { backgroundColor: colors.pressed },
   chevron: { marginLeft: -space.xs, marginRight: -6 },
   controls: {

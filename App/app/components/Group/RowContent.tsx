@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import type { ReactNode } from 'react';
 
-import { space } from '@app/theme';
+import { space, useHasLargeText, useIsWide } from '@app/theme';
 
 import { type Ink, Text } from '../Text/Text';
 
@@ -42,45 +42,70 @@ export function RowContent({
 }: RowContentProps) {
   // Beside a bare label the value is an answer, in grey. Beside a record it is a figure.
   const isFigure = !dimmed && Boolean(strong || subtitle || subValue);
+  const isStacked = useHasLargeText();
+  const hasFigures = isShown(value) || isShown(subValue);
+  // A phone has no room for a pill beside both lines.
+  const isPillOnTitle =
+    !useIsWide() && !isStacked && !hasFigures && isShown(subtitle);
+  const align = isStacked ? undefined : 'right';
+  const second = isShown(subtitle) && (
+    <Text variant="caption" tone="muted">
+      {subtitle}
+    </Text>
+  );
   return (
     <View style={styles.content}>
-      <View style={styles.line}>
-        <View style={subtitle ? styles.record : styles.label}>
-          <Text mono={mono} tone={dimmed ? 'muted' : tone}>
-            {title}
-          </Text>
-          {isShown(subtitle) && (
-            <Text variant="caption" tone="muted">
-              {subtitle}
+      <View style={styles.lines}>
+        <View style={isStacked ? styles.lines : styles.line}>
+          <View
+            style={[
+              styles.lines,
+              !isStacked && (second ? styles.record : styles.label),
+            ]}
+          >
+            <Text mono={mono} tone={dimmed ? 'muted' : tone}>
+              {title}
             </Text>
+            {!isPillOnTitle && second}
+          </View>
+          {(hasFigures || isShown(pill)) && (
+            <View
+              style={
+                isStacked
+                  ? styles.below
+                  : [
+                      styles.end,
+                      second && styles.endOfRecord,
+                      isPillOnTitle && styles.pills,
+                    ]
+              }
+            >
+              {isShown(value) && (
+                <Text
+                  align={align}
+                  mono={monoValue}
+                  strong={strong}
+                  tone={valueTone ?? (isFigure ? 'text' : 'muted')}
+                  style={styles.figures}
+                >
+                  {value}
+                </Text>
+              )}
+              {isShown(subValue) && (
+                <Text
+                  variant="caption"
+                  tone="muted"
+                  align={align}
+                  style={styles.figures}
+                >
+                  {subValue}
+                </Text>
+              )}
+              {pill}
+            </View>
           )}
         </View>
-        {(isShown(value) || isShown(subValue) || isShown(pill)) && (
-          <View style={[styles.end, Boolean(subtitle) && styles.endOfRecord]}>
-            {isShown(value) && (
-              <Text
-                align="right"
-                mono={monoValue}
-                strong={strong}
-                tone={valueTone ?? (isFigure ? 'text' : 'muted')}
-                style={styles.figures}
-              >
-                {value}
-              </Text>
-            )}
-            {isShown(subValue) && (
-              <Text
-                variant="caption"
-                tone="muted"
-                align="right"
-                style={styles.figures}
-              >
-                {subValue}
-              </Text>
-            )}
-            {pill}
-          </View>
-        )}
+        {isPillOnTitle && second}
       </View>
       {children}
     </View>
@@ -89,10 +114,19 @@ export function RowContent({
 
 const styles = StyleSheet.create({
   content: { flex: 1, gap: 6 },
+  lines: { gap: 2 },
   line: { flexDirection: 'row', alignItems: 'center', gap: space.m },
-  record: { flex: 1, gap: 2 },
+  record: { flex: 1 },
   label: { flexGrow: 1, flexShrink: 1, minWidth: '30%' },
   end: { maxWidth: '66%', alignItems: 'flex-end', gap: 2 },
   endOfRecord: { maxWidth: '58%' },
+  pills: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end' },
+  below: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: space.s,
+    rowGap: 2,
+  },
   figures: { maxWidth: '100%' },
 });

@@ -2,9 +2,9 @@ import { useState } from 'react';
 
 import { type EmptyProps, EmptyState } from '../EmptyState/EmptyState';
 import { Frame } from '../Screen/Frame';
-import { Heading } from '../Screen/Heading';
 import { isUnsettled, Unsettled, usePullToRefresh } from '../Screen/loading';
 import type { PageProps } from '../Screen/Screen';
+import { useHeading } from '../Screen/useHeading';
 import { SearchField, type SearchProps } from '../SearchField/SearchField';
 
 import { InsetList, type ListProps } from './InsetList';
@@ -41,8 +41,9 @@ export function ListScreen<T>({
   // With no records at all, there is nothing to search or filter.
   const isBare =
     !hasContent && !isUnsettled(state) && !filtered && searched === undefined;
-  const heading = (
-    <Heading {...{ title, monoTitle, subtitle, pills, state, hasContent }} />
+  const { heading, frame } = useHeading(
+    { title, monoTitle, subtitle, pills, state, hasContent },
+    pinned,
   );
 
   function onSearch(text: string) {
@@ -51,24 +52,14 @@ export function ListScreen<T>({
   }
 
   return (
-    <Frame
-      {...{ title, left, actions, menu, footer }}
-      fixed={
-        pinned && (
-          <>
-            {heading}
-            {pinned}
-          </>
-        )
-      }
-    >
+    <Frame {...{ title, left, actions, menu, footer }} {...frame}>
       <InsetList
         {...list}
         filters={!(isBare && filtered === false) && filters}
         refreshControl={usePullToRefresh(state)}
         before={
           <>
-            {!pinned && heading}
+            {heading}
             {search && !isBare && (
               <SearchField {...search} onSearch={onSearch} />
             )}

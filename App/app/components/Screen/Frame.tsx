@@ -2,7 +2,9 @@ import { type ComponentProps, type ReactNode, use, useEffect } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { makeStyles, sizes, space } from '@app/theme';
+import { LARGE_TEXT, makeStyles, sizes, space } from '@app/theme';
+
+import { MaxTextScale } from '../Text/Text';
 
 import { PlacementContext } from './placement';
 import { TopBar } from './TopBar';
@@ -10,12 +12,20 @@ import { TopBar } from './TopBar';
 interface Props extends ComponentProps<typeof TopBar> {
   /** Stays between the bar and the scrolling body. */
   fixed?: ReactNode;
+  titleInBar?: boolean;
   footer?: ReactNode;
   children: ReactNode;
 }
 
 /** What every screen shares: safe areas, the bar, the footer, and room for the keyboard. */
-export function Frame({ title, fixed, footer, children, ...bar }: Props) {
+export function Frame({
+  title,
+  titleInBar,
+  fixed,
+  footer,
+  children,
+  ...bar
+}: Props) {
   const styles = useStyles();
   const page = usePageStyle();
   const insets = useSafeAreaInsets();
@@ -26,7 +36,9 @@ export function Frame({ title, fixed, footer, children, ...bar }: Props) {
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.frame}>
       <View style={[page, { marginTop: insets.top }]}>
-        <TopBar {...bar} title={isModal ? title : undefined} />
+        <MaxTextScale value={LARGE_TEXT}>
+          <TopBar {...bar} title={isModal || titleInBar ? title : undefined} />
+        </MaxTextScale>
         {fixed ? <View style={styles.fixed}>{fixed}</View> : null}
       </View>
       {children}
@@ -37,7 +49,9 @@ export function Frame({ title, fixed, footer, children, ...bar }: Props) {
             { paddingBottom: Math.max(insets.bottom, space.m) },
           ]}
         >
-          <View style={page}>{footer}</View>
+          <View style={page}>
+            <MaxTextScale value={LARGE_TEXT}>{footer}</MaxTextScale>
+          </View>
         </View>
       ) : null}
     </KeyboardAvoidingView>

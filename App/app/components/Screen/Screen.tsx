@@ -2,9 +2,10 @@ import { Children, type ReactNode } from 'react';
 
 import { Body } from './Body';
 import { Frame } from './Frame';
-import { Heading, type HeadingProps } from './Heading';
+import type { HeadingProps } from './Heading';
 import { isUnsettled, Unsettled, usePullToRefresh } from './loading';
 import type { BarProps } from './TopBar';
+import { useHeading } from './useHeading';
 
 export interface PageProps extends BarProps, HeadingProps {
   /** Stays in sight under the title, such as a scan field and its answer. */
@@ -26,21 +27,11 @@ export function Screen({
 }: PageProps) {
   const { title, state } = top;
   const hasContent = Children.toArray(children).length > 0;
-  const heading = <Heading {...top} hasContent={hasContent} />;
+  const { heading, frame } = useHeading({ ...top, hasContent }, pinned);
   return (
-    <Frame
-      {...{ title, left, actions, menu, footer }}
-      fixed={
-        pinned && (
-          <>
-            {heading}
-            {pinned}
-          </>
-        )
-      }
-    >
+    <Frame {...{ title, left, actions, menu, footer }} {...frame}>
       <Body refreshControl={usePullToRefresh(state)}>
-        {!pinned && heading}
+        {heading}
         {!hasContent && isUnsettled(state) ? (
           <Unsettled state={state} />
         ) : (

@@ -32,6 +32,9 @@ interface Props extends TextProps {
   align?: 'center' | 'right';
 }
 
+/** Caps the user's text size for all Text inside it. */
+export const MaxTextScale = createContext<number | undefined>(undefined);
+
 const IsNested = createContext(false);
 
 /** Text in the app's type scale. Inside another Text it inherits what it doesn't set. */
@@ -51,6 +54,7 @@ export function Text({
   return (
     <IsNested value>
       <NativeText
+        maxFontSizeMultiplier={use(MaxTextScale)}
         {...props}
         style={[
           scale && typeScale[scale],

@@ -1,7 +1,13 @@
-import { Pressable, useWindowDimensions, View } from 'react-native';
+import { Pressable, View } from 'react-native';
 import type { ReactNode } from 'react';
 
-import { makeStyles, sizes, space, useIsWide } from '@app/theme';
+import {
+  makeStyles,
+  sizes,
+  space,
+  useHasLargeText,
+  useIsWide,
+} from '@app/theme';
 
 import { Icon, type IconName } from '../Icon/Icon';
 import { type Ink, Text } from '../Text/Text';
@@ -17,7 +23,7 @@ interface Props {
 export function Tile({ icon, tone = 'accent', label, value, onPress }: Props) {
   const styles = useStyles();
   const isWide = useIsWide();
-  const hasLargeText = useWindowDimensions().fontScale > 1.3;
+  const hasLargeText = useHasLargeText();
   const { length } = String(value);
   // Two to a line on a phone and three when wide; a figure too long for that gets more room.
   const perLine = (isWide ? 3 : 2) - (hasLargeText || length > 15 ? 1 : 0);
