@@ -181,7 +181,7 @@ test('an advance is allocated, taken back, refunded and reversed', async ({
   await field(page, 'Reason').fill('Cheque bounced');
   await button(page, 'Reverse').click();
   await expect(text(page, 'Reversed ₹187.50')).toBeVisible();
-  expect(await books.balanceOf(firm.customer)).toBe('118.00');
+  expect(await books.balanceOf(firm.customer)).toBe('130.50');
 });
 
 test('offline, a payment is pending, and a refused one is mended', async ({

@@ -26,6 +26,9 @@ export const invoiceFilters = z.object({
   status: field.oneOf(INVOICE_STATUSES).optional(),
   overdue: field.flag.optional(),
   customerId: field.id.optional(),
+  number: field.optionalText(40).optional(),
+  issueDate: field.day.optional(),
+  dueDate: field.day.optional(),
   /** These two bound the issue date. */
   from: field.day.optional(),
   to: field.day.optional(),

@@ -1,5 +1,6 @@
 import { defineRoutes, field, listQuery } from '../core';
 
+import { MOST_STATEMENT_LINES } from './ledger';
 import {
   ledgerPageSchema,
   ledgerRange,
@@ -22,7 +23,9 @@ export const outstandingRoutes = defineRoutes({
     summary: 'List a party’s entries by date, with a running balance',
     permission: 'readBilling',
     query: ledgerRange.safeExtend({
-      ...listQuery.omit({ q: true }).shape,
+      // Unless a page is asked for, the lines reach the closing balance.
+      limit: listQuery.shape.limit.unwrap().default(MOST_STATEMENT_LINES),
+      cursor: listQuery.shape.cursor,
       latestFirst: field.flag.optional(),
     }),
     response: ledgerPageSchema,

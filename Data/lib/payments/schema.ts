@@ -43,6 +43,8 @@ export const paymentFilters = z.object({
   partyId: field.id.optional(),
   shipmentId: field.id.optional(),
   method: field.oneOf(PAYMENT_METHODS).optional(),
+  reference: field.optionalText(LIMITS.nameLength).optional(),
+  date: field.day.optional(),
   from: field.day.optional(),
   to: field.day.optional(),
   /** Has money free to allocate, so not a receipt that waits for its invoice. */

@@ -174,3 +174,11 @@ export function flagBillsOf(
     }),
   ];
 }
+
+/** Stands for the flags past the list's limit, so that a period can always close. */
+export const flagTheRest = (count: number, fingerprint: string) =>
+  flag('MORE', [fingerprint], {
+    title: `${count} more mismatches`,
+    detail:
+      'They come up as those above are mended. Accepting this accepts them all with one note',
+  });

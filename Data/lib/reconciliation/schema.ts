@@ -32,7 +32,7 @@ const flagSchema = flagText.extend({
   amount: z.string().nullable(),
 });
 
-/** Amounts are after refunds and reversals. */
+/** Amounts are after refunds and reversals, and leave out what earlier periods counted. */
 const periodTotals = z.object({
   paymentCount: z.int(),
   received: z.string(),
@@ -50,7 +50,7 @@ export const previewSchema = z.object({
   suggestions: z.array(suggestionSchema),
   flags: z.array(flagSchema),
   /** How many there are in all, since a very long list is cut short. */
-  counts: z.object({ payments: z.int(), documents: z.int(), flags: z.int() }),
+  counts: z.object({ payments: z.int(), documents: z.int() }),
 });
 
 export const matchesInput = z.object({
@@ -69,11 +69,8 @@ export const closingInput = z.object({
     .array(
       z.object({ id: field.text(200), note: field.text(LIMITS.noteLength) }),
     )
-    .max(
-      PREVIEW_LIMITS.flags,
-      `Accept at most ${PREVIEW_LIMITS.flags} at once, or close a shorter period`,
-    )
-    .default([]),
+    .max(PREVIEW_LIMITS.flags, `Accept at most ${PREVIEW_LIMITS.flags} at once`)
+    .nullish(),
 });
 
 export const reconciliationItemSchema = z.object({

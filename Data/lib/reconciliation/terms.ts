@@ -1,7 +1,7 @@
 export const MATCH_RULES = ['REFERENCE', 'AMOUNT', 'SUM', 'OLDEST'] as const;
 export type MatchRule = (typeof MATCH_RULES)[number];
 
-/** As listed. The last kind mostly goes away by itself, as suggestions are accepted. */
+/** As listed. UNALLOCATED mostly goes away by itself, as suggestions are accepted. */
 export const FLAG_KINDS = [
   'DUPLICATE',
   'WRONG_REFERENCE',
@@ -9,6 +9,7 @@ export const FLAG_KINDS = [
   'ADVANCE',
   'BILL_DIFFERS',
   'UNALLOCATED',
+  'MORE',
 ] as const;
 export type FlagKind = (typeof FLAG_KINDS)[number];
 
@@ -17,5 +18,6 @@ export const PREVIEW_LIMITS = {
   payments: 200,
   documents: 500,
   allocations: 5000,
-  flags: 2000,
+  /** Their notes must fit in one request. */
+  flags: 1000,
 } as const;

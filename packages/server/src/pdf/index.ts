@@ -5,11 +5,11 @@
  *
  * @example
  * const pdf = await renderDocument({
- *   letterhead: { name: org.name, lines: [org.address] },
+ *   letterhead: addressOf(org),
  *   title: 'Invoice',
  *   number: 'INV-1',
  *   mark: 'VOID',
- *   parties: [{ label: 'Bill to', name: party.name, lines: [party.address] }],
+ *   parties: [{ label: 'Bill to', ...addressOf(party) }],
  *   facts: [{ label: 'Due', value: '20 Jan 2027' }],
  *   table: {
  *     columns: [
@@ -25,5 +25,6 @@
  *
  * Tests read the result back with `pdfPages` from `./testing`.
  */
+export { addressOf } from './addresses';
 export type { BusinessDocument, Column, WaybillLabel } from './descriptions';
 export { renderDocument, renderLabel } from './render';

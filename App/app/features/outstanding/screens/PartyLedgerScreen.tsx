@@ -28,7 +28,7 @@ export function PartyLedgerScreen({
   const [range, setRange] = useState<DateRange>({ to });
   const { items, page, state, loadMore } = useList('getLedger', {
     id,
-    query: { ...range, latestFirst: true },
+    query: { ...range, latestFirst: true, limit: 50 },
   });
   const sharePdf = useShareFile('getStatementPdf');
   const shareCsv = useShareFile('exportLedger');

@@ -62,8 +62,7 @@ export function PaymentDetailScreen({
           onPress: () => navigation.navigate('RefundForm', { id }),
         },
         canBill &&
-          !reversedOn &&
-          payment.refunded !== amount && {
+          !reversedOn && {
             label: 'Reverse',
             destructive: true,
             onPress: askToReverse,

@@ -13,16 +13,11 @@ interface Props extends Pick<Period, 'notes' | 'addNotes'> {
   preview: ReconciliationPreview;
 }
 
-export function Mismatches({
-  preview: { flags, counts },
-  notes,
-  addNotes,
-}: Props) {
+export function Mismatches({ preview: { flags }, notes, addNotes }: Props) {
   const openRecord = useOpenRecord();
   const canBill = useCan('bill');
   const mendOf = useMend();
   const open = flags.filter(({ id }) => !notes[id]);
-  const unlisted = counts.flags - flags.length;
 
   async function accept(chosen: Flag[], title: string, message: string) {
     const note = await dialogs.prompt({
@@ -44,7 +39,7 @@ export function Mismatches({
             label: 'Accept',
             onPress: () => accept([flag], flag.title, flag.detail),
           },
-        ];
+        ].filter(action => action !== undefined);
     return actions.map(action => ({
       ...action,
       accessibilityLabel: `${action.label}: ${flag.title}`,
@@ -65,10 +60,6 @@ export function Mismatches({
               'They stay as they are, and all get the same note.',
             ),
         }
-      }
-      footer={
-        unlisted > 0 &&
-        `${unlisted} more are not listed. Mend these first, or close a shorter period.`
       }
     >
       <ShortList

@@ -25,10 +25,10 @@ export function useMend() {
     }
   }
 
-  return (flag: Flag): Action => {
+  return (flag: Flag): Action | undefined => {
     const id = flag.paymentId ?? flag.docId ?? '';
     const amount = flag.amount ?? NO_MONEY;
-    const mends: Record<FlagKind, Action> = {
+    const mends: Record<FlagKind, Action | undefined> = {
       DUPLICATE: {
         label: 'Reverse',
         onPress: () =>
@@ -74,6 +74,7 @@ export function useMend() {
         label: 'Open',
         onPress: () => navigation.push('BillDetail', { id }),
       },
+      MORE: undefined,
     };
     return mends[flag.kind];
   };

@@ -22,7 +22,7 @@ export function usePeriod() {
     const note = notes[id];
     return note ? { id, note } : [];
   });
-  const openFlagCount = (preview?.counts.flags ?? 0) - acceptedFlags.length;
+  const openFlagCount = (preview?.flags.length ?? 0) - acceptedFlags.length;
 
   async function close() {
     if (!preview) return;

@@ -41,7 +41,7 @@ const DOCUMENT_CHECKS: Check[] = [
       select ${document}, d.subtotal as stored,
         (select coalesce(sum(amount), 0) from "invoiceLines" l
           where l.org = d.org and l."invoiceId" = d.id) as computed
-      from documents d where d."docType" = 'INVOICE' and d.opening = 0`),
+      from documents d where d.serial is not null`),
   },
   {
     figure: 'the tax',

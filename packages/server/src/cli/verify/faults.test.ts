@@ -48,7 +48,7 @@ test.each([
   ],
   [
     `delete from "ledgerEntries" where amount = -5000`,
-    'Lotus Textiles: the outstanding balance is 130.00, but the records give 180.00',
+    'Lotus Textiles: the outstanding balance is 150.00, but the records give 200.00',
   ],
   [
     `delete from allocations where amount = 40000`,

@@ -19,7 +19,7 @@ export interface DocumentRow extends InOrganisation {
   number: string | null;
   /** The number after `foldForSearch`. This is what may not repeat. */
   searchNumber: string | null;
-  /** The invoice serial in the number. Null on drafts, opening invoices and bills. */
+  /** The invoice serial in the number. Null unless it was issued from a draft. */
   serial: number | null;
   status: InvoiceStatus | BillStatus;
   /** Brought in from the firm's old books. */
@@ -61,7 +61,17 @@ export interface InvoiceLineRow extends InOrganisation {
   live: Bit;
 }
 
+/** A typed number or a payment's reference, from one of its words onwards. */
+export interface SearchTailRow extends InOrganisation {
+  kind: DocType | 'PAYMENT';
+  tail: string;
+  recordId: string;
+  /** How many first characters it shares with the record's tail before it. */
+  shared: number;
+}
+
 export interface DocumentTables {
   documents: DocumentRow;
   invoiceLines: InvoiceLineRow;
+  searchTails: SearchTailRow;
 }

@@ -19,8 +19,6 @@ export interface PaymentRow extends InOrganisation {
   reference: string;
   /** The reference after `foldForSearch`. */
   searchReference: string;
-  /** Its longest run of digits, so that a search for 88412 finds "UTR 88412". */
-  referenceDigits: string | null;
   /** The shipment that it was collected for. */
   shipmentId: string | null;
   /** Held for that shipment's invoice, which isn't issued yet. */

@@ -62,6 +62,7 @@ export async function listVendorBills(
   const rows = await pageDocuments(store, 'VENDOR_BILL', {
     ...query,
     partyId: query.vendorId,
+    number: query.billNo,
   });
   const nameOf = await loadPartyNames(
     store,

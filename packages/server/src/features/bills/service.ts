@@ -1,22 +1,13 @@
-import { sql } from 'kysely';
-
 import {
   addDays,
   type Api,
   checkNotFuture,
   conflict,
-  foldForSearch,
   type RouteRequest,
 } from '@haulbook/data';
 
 import type { Store } from '../../db';
-import {
-  blankDocument,
-  getDocument,
-  postDocument,
-  postedColumns,
-  voidDocument,
-} from '../documents';
+import { enterDocument, getDocument, voidDocument } from '../documents';
 import { requireActiveParty } from '../parties';
 import { applyAdvances } from '../payments';
 
@@ -35,33 +26,14 @@ export async function createVendorBill(
   );
   checkNotFuture('date', date, store.today);
   if (manifestId) await store.get('manifests', manifestId, 'Manifest');
-  const repeat = await store
-    .from('documents')
-    .select('number')
-    .where('docType', '=', sql.lit('VENDOR_BILL'))
-    .where('status', '<>', sql.lit('VOID'))
-    .where('partyId', '=', vendorId)
-    .where('searchNumber', '=', foldForSearch(billNo))
-    .executeTakeFirst();
-  if (repeat) {
-    throw conflict(
-      'NUMBER_TAKEN',
-      `Bill ${repeat.number} from ${vendor.name} is already entered`,
-    );
-  }
-  const row = {
-    ...(await blankDocument(store, 'VENDOR_BILL', vendorId)),
-    ...postedColumns(store, 'VENDOR_BILL', {
-      number: billNo,
-      date,
-      dueDate: addDays(date, vendor.creditDays),
-      subtotal: amount,
-      total: amount,
-    }),
-    manifestId,
-  };
-  await store.insert('documents', row);
-  await postDocument(store, row);
+  const dueDate = addDays(date, vendor.creditDays);
+  const row = await enterDocument(
+    store,
+    'VENDOR_BILL',
+    vendor,
+    { number: billNo, date, dueDate, amount },
+    { manifestId },
+  );
   return getVendorBill(store, row.id);
 }
 
@@ -73,8 +45,9 @@ export async function updateVendorBill(
   if (row.status === 'VOID') {
     throw conflict('ALREADY_VOID', `${row.number} is void`);
   }
-  if (body.manifestId)
+  if (body.manifestId) {
     await store.get('manifests', body.manifestId, 'Manifest');
+  }
   await store.patch('documents', row, body);
   return getVendorBill(store, id);
 }

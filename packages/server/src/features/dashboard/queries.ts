@@ -9,7 +9,7 @@ import {
 
 import { exactSum, type Store } from '../../db';
 import { countInvoices } from '../invoices';
-import { outstandingTotals } from '../outstanding';
+import { totalOutstanding } from '../outstanding';
 import { filterPayments } from '../payments';
 import { countPickups } from '../pickups';
 import { countShipments, filterShipments, listShipments } from '../shipments';
@@ -36,8 +36,8 @@ async function moneyFigures(store: Store, lists: DashboardLists) {
   return {
     tiles: {
       invoicesOverdue: await countInvoices(store, lists.invoicesOverdue),
-      receivable: (await outstandingTotals(store, 'CUSTOMER')).balance,
-      payable: (await outstandingTotals(store, 'VENDOR')).balance,
+      receivable: await totalOutstanding(store, 'CUSTOMER'),
+      payable: await totalOutstanding(store, 'VENDOR'),
     },
     attention: {
       uninvoiced: toFigure(uninvoiced),

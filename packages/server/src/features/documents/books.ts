@@ -1,7 +1,13 @@
 import { chunk } from 'es-toolkit';
 import { sql } from 'kysely';
 
-import { firstOpenDay, type OpenDays } from '@haulbook/data';
+import {
+  conflict,
+  firstOpenDay,
+  formatDate,
+  type OpenDays,
+  todayIn,
+} from '@haulbook/data';
 
 import type { NewRow, Store } from '../../db';
 
@@ -10,22 +16,47 @@ export const openDays = ({ org, today }: Store): OpenDays => ({
   firstOpen: firstOpenDay(org.closedThrough, today),
 });
 
+/** Turning today back would reopen a closed day, or leave entries in the future. */
+export async function checkZoneChange(store: Store, timeZone: string) {
+  const { today, org } = store;
+  const there = todayIn(timeZone, store.now);
+  if (there >= today) return;
+  const hasLater = (table: 'ledgerEntries' | 'allocations') =>
+    store
+      .from(table)
+      .select('seq')
+      .where('date', '>', there)
+      .limit(1)
+      .executeTakeFirst();
+  if (
+    (org.closedThrough && org.closedThrough >= there) ||
+    (await hasLater('ledgerEntries')) ||
+    (await hasLater('allocations'))
+  ) {
+    throw conflict(
+      'DAY_WOULD_REPEAT',
+      `It is still ${formatDate(there)} in that time zone, and the books have moved past that day. Change it once it is ${formatDate(today)} there too`,
+    );
+  }
+}
+
 export const takeBookEntryNo = (store: Store, count = 1) =>
   store.takeSerial('nextBookEntryNo', count);
 
 type LedgerEntry = NewRow<'ledgerEntries'>;
 
+/** The entry for a new document or payment shares that record's `seq`. */
 export async function postToLedger(
   store: Store,
   entry: Pick<LedgerEntry, 'partyId' | 'date' | 'kind' | 'amount'> &
-    Partial<Pick<LedgerEntry, 'docId' | 'paymentId' | 'note'>>,
+    Partial<Pick<LedgerEntry, 'seq' | 'docId' | 'paymentId' | 'note'>>,
 ) {
   await store.insert('ledgerEntries', {
     docId: null,
     paymentId: null,
     note: '',
     ...entry,
-    seq: await takeBookEntryNo(store),
+    seq: entry.seq ?? (await takeBookEntryNo(store)),
   });
 }
 

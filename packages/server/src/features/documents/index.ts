@@ -1,4 +1,12 @@
-export { openDays, postToLedger, saveColumns, takeBookEntryNo } from './books';
+export { inBatches } from './batches';
+export {
+  checkZoneChange,
+  openDays,
+  postToLedger,
+  saveColumns,
+  takeBookEntryNo,
+} from './books';
+export { checkNumberIsFree, numbersInUse } from './numbers';
 export {
   describeOpenDocuments,
   filterDocuments,
@@ -6,12 +14,14 @@ export {
   pageDocuments,
   toAllocatable,
 } from './queries';
-export { filterColumn, pageMatches, startsWith } from './search';
+export { filterColumn, isShortRange, pageMatches, startsWith } from './search';
 export {
   blankDocument,
+  enterDocument,
   getDocument,
   postDocument,
   postedColumns,
   type StoredDocument,
   voidDocument,
 } from './service';
+export { saveTails, tailMatch } from './tails';

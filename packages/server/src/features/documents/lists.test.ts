@@ -56,9 +56,15 @@ it('filters and searches invoices', async () => {
     [{ q: 'inv-1' }, ['INV-1', 'INV-10']],
     [{ q: '1' }, ['INV-1', '1_%', 'INV-10']],
     [{ q: 'CAFE emile' }, ['1_%', 'INV-10']],
-    [{ q: 'inv', overdue: true }, ['INV-1', 'INV-2']],
+    [{ q: 'inv', overdue: true }, ['INV-2', 'INV-1']],
     [{ q: '1_' }, ['1_%']],
     [{ q: '%' }, []],
+    [{ q: 'inv', status: 'ISSUED' }, ['INV-10', 'INV-2', 'INV-1']],
+    [{ q: '1', from: '2027-01-01' }, ['INV-1', '1_%', 'INV-10']],
+    [{ q: 'inv', from: '2020-01-01', to: '2027-01-01' }, ['INV-2']],
+    [{ number: 'inv-1' }, ['INV-1']],
+    [{ issueDate: '2027-01-01' }, ['INV-2']],
+    [{ dueDate: '2027-01-05' }, ['INV-1']],
   ]) {
     await expectListed(admin.listInvoices, 'number', query, numbers);
   }
@@ -87,6 +93,11 @@ it('filters and searches payments', async () => {
     [{ q: 'utr' }, [1]],
     [{ q: '88' }, [3, 1]],
     [{ q: 'north' }, [3]],
+    [{ q: '88', unallocated: true }, [3, 1]],
+    [{ q: '88', direction: 'OUT' }, [3]],
+    [{ date: '2027-01-02' }, [1]],
+    [{ method: 'CHEQUE' }, [2]],
+    [{ reference: '88' }, [3]],
     [{ q: waybill.toLowerCase() }, [4]],
   ]) {
     await expectListed(
@@ -95,5 +106,38 @@ it('filters and searches payments', async () => {
       query,
       amounts.map(amount => `${amount}.00`),
     );
+  }
+});
+
+it('finds a payment or a bill, once, by any word of what was typed', async () => {
+  const reference = 'NEFT INV-47 INV-48 UTR0088412 for the December loads';
+  await firm.receive('1', { reference });
+  await firm.receive('2', { reference: 'ﷺ'.repeat(120) });
+  await firm.bill('NC/26-27/004417', '1');
+
+  for (const q of [
+    'neft',
+    '88412',
+    '0088',
+    'inv',
+    'inv-47',
+    '47',
+    '-48 utr',
+    reference,
+  ]) {
+    await expectListed(admin.listPayments, 'reference', { q }, [reference]);
+  }
+  for (const q of ['inv-49', 'NEFT INV-47 INV-48 UTR0088412 for the January']) {
+    await expectListed(admin.listPayments, 'reference', { q }, []);
+  }
+  for (const query of [
+    { q: 'nc' },
+    { q: '4417' },
+    { q: '2' },
+    { billNo: 'nc/26-27/004417' },
+  ]) {
+    await expectListed(admin.listVendorBills, 'billNo', query, [
+      'NC/26-27/004417',
+    ]);
   }
 });

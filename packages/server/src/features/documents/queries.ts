@@ -1,4 +1,4 @@
-import { sql } from 'kysely';
+import { sql, type SqlBool } from 'kysely';
 
 import {
   type Allocatable,
@@ -12,11 +12,18 @@ import {
   type RouteRequest,
 } from '@haulbook/data';
 
-import { type DocumentRow, page, type Store } from '../../db';
+import { contains, type DocumentRow, page, type Store } from '../../db';
 import { loadPartyNames, partiesNamed } from '../parties';
 
-import { filterColumn, pageMatches, startsWith } from './search';
+import {
+  filterColumn,
+  isShortRange,
+  type Match,
+  pageMatches,
+  startsWith,
+} from './search';
 import type { StoredDocument } from './service';
+import { tailMatch } from './tails';
 
 interface DocumentFilters {
   status?: DocumentRow['status'];
@@ -25,7 +32,9 @@ interface DocumentFilters {
   manifestId?: string;
   from?: Day;
   to?: Day;
-  q?: string;
+  number?: string;
+  date?: Day;
+  dueDate?: Day;
 }
 
 const OLDEST_FIRST = { dueDate: 'text', date: 'text', seq: 'number' } as const;
@@ -33,24 +42,30 @@ const OLDEST_FIRST = { dueDate: 'text', date: 'text', seq: 'number' } as const;
 export const openDocuments = (store: Store) =>
   store.from('documents').where('documents.open', '>', sql.lit(0));
 
+const BY_SEQ = { keys: { seq: 'number' }, direction: 'desc' } as const;
+
 /** The narrowest filter given. Most documents end up paid, so that status is wide. */
 function leadingFilter(filters: DocumentFilters) {
-  const { q, manifestId, partyId, overdue, status, from, to } = filters;
-  if (q) return 'q';
+  const { number, manifestId, partyId, overdue, status, date, from, to } =
+    filters;
+  if (number) return 'searchNumber';
   if (manifestId) return 'manifestId';
   if (partyId) return 'partyId';
   if (overdue) return 'dueDate';
+  if (date) return 'date';
   if (status && status !== 'PAID') return 'status';
-  return from || to ? 'date' : 'status';
+  return from || to ? 'date' : undefined;
 }
 
+/** Only the `leader` may use its index, and none does if that is "search". */
 export function filterDocuments(
   store: Store,
   docType: DocType,
   filters: DocumentFilters,
+  leader: string = leadingFilter(filters) ?? 'status',
 ) {
-  const { status, overdue, partyId, manifestId, from, to } = filters;
-  const leader = leadingFilter(filters);
+  const { status, overdue, partyId, manifestId, date, dueDate, from, to } =
+    filters;
   const column = (name: string) => filterColumn(name, name === leader);
   let rows = overdue
     ? openDocuments(store).where(column('dueDate'), '<', store.today)
@@ -60,56 +75,76 @@ export function filterDocuments(
       eb('open', '=', 0).or('dueDate', '>=', store.today),
     );
   }
-  if (status) rows = rows.where(column('status'), '=', status);
-  if (partyId) rows = rows.where(column('partyId'), '=', partyId);
-  if (manifestId) rows = rows.where(column('manifestId'), '=', manifestId);
+  const searchNumber = filters.number && foldForSearch(filters.number);
+  const equal = { status, partyId, manifestId, date, dueDate, searchNumber };
+  for (const [name, value] of Object.entries(equal)) {
+    if (value) rows = rows.where(column(name), '=', value);
+  }
   if (from) rows = rows.where(column('date'), '>=', from);
   if (to) rows = rows.where(column('date'), '<=', to);
   return rows.where('docType', '=', docType);
 }
 
 /** Latest first, except that overdue ones start with the longest overdue. */
+function orderOf(
+  filters: DocumentFilters,
+): Pick<Match<unknown>, 'keys' | 'direction'> {
+  if (filters.overdue) return { keys: OLDEST_FIRST, direction: 'asc' };
+  return leadingFilter(filters) === 'date'
+    ? { keys: { date: 'text', seq: 'number' }, direction: 'desc' }
+    : BY_SEQ;
+}
+
 export function pageDocuments(
   store: Store,
   docType: DocType,
   query: DocumentFilters & ListQuery,
 ) {
-  const rows = filterDocuments(store, docType, query).selectAll();
+  const filtered = filterDocuments(store, docType, query).selectAll();
+  const order = orderOf(query);
   const text = foldForSearch(query.q ?? '');
-  if (!text) {
-    if (query.overdue) return page(rows, OLDEST_FIRST, 'asc', query);
-    return leadingFilter(query) === 'date'
-      ? page(rows, { date: 'text', seq: 'number' }, 'desc', query)
-      : page(rows, { seq: 'number' }, 'desc', query);
-  }
+  if (!text) return page(filtered, order.keys, order.direction, query);
+
+  const rows = filterDocuments(store, docType, query, 'search').selectAll(
+    'documents',
+  );
   // No invoice has the serial 0.
   const serial = /^\d{1,12}$/.test(text) ? Number(text) : 0;
-  return pageMatches(
-    rows,
-    [
-      {
-        condition: sql`"searchNumber" = ${text}`,
-        keys: { seq: 'number' },
-        direction: 'desc',
-      },
-      {
-        condition: sql`serial = ${serial}`,
-        keys: { seq: 'number' },
-        direction: 'desc',
-      },
-      {
-        condition: sql`"partyId" in ${partiesNamed(store, text)}`,
-        keys: { partyId: 'text', seq: 'number' },
-        direction: 'desc',
-      },
-      {
-        condition: startsWith('searchNumber', text),
-        keys: { searchNumber: 'text', seq: 'number' },
-        direction: 'asc',
-      },
-    ],
-    query,
-  );
+  const exact: Match<DocumentRow>[] = [
+    { rows, condition: sql`"searchNumber" = ${text}`, ...BY_SEQ },
+    { rows, condition: sql`serial = ${serial}`, ...BY_SEQ },
+  ];
+  const ofParty = sql<SqlBool>`"partyId" in ${partiesNamed(store, text)}`;
+  const leader = leadingFilter(query);
+  const isNarrow =
+    leader === 'date' && !query.date
+      ? isShortRange(query, store.today)
+      : leader;
+  // A search may match most of the books, so a narrow filter is read in its place.
+  const loose: Match<DocumentRow>[] = isNarrow
+    ? [
+        {
+          rows: filtered,
+          condition: sql`(${ofParty} or ${contains('searchNumber', text)})`,
+          ...order,
+        },
+      ]
+    : [
+        {
+          rows,
+          condition: ofParty,
+          keys: { partyId: 'text', seq: 'number' },
+          direction: 'desc',
+        },
+        {
+          rows,
+          condition: startsWith('searchNumber', text),
+          keys: { searchNumber: 'text', seq: 'number' },
+          direction: 'asc',
+        },
+        tailMatch(rows, docType, 'searchNumber', text),
+      ];
+  return pageMatches([...exact, ...loose], query);
 }
 
 /** Only a draft lacks a number and dates, and a draft is never open. */

@@ -6,16 +6,28 @@ import {
 } from 'kysely';
 import { z } from 'zod';
 
-import type { ListQuery, Page } from '@haulbook/data';
+import {
+  type Day,
+  daysBetween,
+  type ListQuery,
+  type Page,
+} from '@haulbook/data';
 
-import { decodeCursor, encodeCursor, page } from '../../db';
+import { decodeCursor, encodeCursor, page, type Tables } from '../../db';
 
 /** One way to match a search. Its keys are those of the index that serves it. */
-interface Match<DB, Table extends keyof DB> {
+export interface Match<Row> {
+  rows: SelectQueryBuilder<Tables, 'documents' | 'payments', Row>;
   condition: Expression<SqlBool>;
-  keys: Parameters<typeof page<DB, Table, unknown>>[1];
+  keys: Record<string, 'text' | 'number'>;
   direction: 'asc' | 'desc';
 }
+
+/** Reading up to a quarter's records is quicker than a broad search of all time. */
+export const isShortRange = (
+  { from, to }: { from?: Day; to?: Day },
+  today: Day,
+) => from !== undefined && daysBetween(from, to ?? today) <= 92;
 
 /**
  * A text column for a filter. With no statistics, SQLite can't tell which of
@@ -32,16 +44,18 @@ export const startsWith = (column: string, text: string) =>
  * Pages through the rows of each match in turn, best first and each row once.
  * Joining the conditions with OR would read the whole table instead.
  */
-export async function pageMatches<DB, Table extends keyof DB, Row>(
-  rows: SelectQueryBuilder<DB, Table, Row>,
-  matches: Match<DB, Table>[],
+export async function pageMatches<Row>(
+  matches: Match<Row>[],
   { limit, cursor }: Pick<ListQuery, 'limit' | 'cursor'>,
 ): Promise<Page<Row>> {
   const [first, firstCursor] = cursor
     ? decodeCursor(cursor, z.tuple([z.int().min(0), z.string().nullable()]))
     : [0, null];
   const items: Row[] = [];
-  for (const [index, { condition, keys, direction }] of matches.entries()) {
+  for (const [
+    index,
+    { rows, condition, keys, direction },
+  ] of matches.entries()) {
     if (index < first) continue;
     const notListedYet = matches
       .slice(0, index)

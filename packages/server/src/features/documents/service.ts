@@ -14,6 +14,8 @@ import {
 import { type DocumentRow, newId, type NewRow, type Store } from '../../db';
 
 import { openDays, postToLedger, takeBookEntryNo } from './books';
+import { checkNumberIsFree } from './numbers';
+import { saveTails } from './tails';
 
 export type StoredDocument = NewRow<'documents'>;
 
@@ -90,12 +92,40 @@ export const postDocument = (
   row: StoredDocument & { postedOn: Day },
 ) =>
   postToLedger(store, {
+    seq: row.seq,
     partyId: row.partyId,
     date: row.postedOn,
     kind: 'DOCUMENT',
     docId: row.id,
     amount: row.total,
   });
+
+/** Puts a debt in the books that was never a draft, and so has no lines or tax. */
+export async function enterDocument(
+  store: Store,
+  docType: DocType,
+  party: { id: string; name: string },
+  {
+    amount,
+    ...terms
+  }: Pick<Terms, 'number' | 'date' | 'dueDate'> & { amount: Money },
+  more?: Partial<Pick<StoredDocument, 'manifestId' | 'opening' | 'frozen'>>,
+) {
+  await checkNumberIsFree(store, docType, party, terms.number);
+  const row = {
+    ...(await blankDocument(store, docType, party.id)),
+    ...postedColumns(store, docType, {
+      ...terms,
+      subtotal: amount,
+      total: amount,
+    }),
+    ...more,
+  };
+  await store.insert('documents', row);
+  await postDocument(store, row);
+  await saveTails(store, docType, row.id, row.searchNumber);
+  return row;
+}
 
 export async function voidDocument(
   store: Store,

@@ -64,6 +64,7 @@ test('a long export holds every row once, with a running balance', async () => {
   for (let row = 0; row < 410; row++) await owe('1');
 
   expect(new Set(linesOf(await admin.exportInvoices())).size).toBe(412);
+  expect((await admin.getLedger(customer)).items.at(-1).balance).toBe('415.00');
   const ledger = linesOf(
     await admin.exportLedger({
       id: customer.id,

@@ -19,8 +19,8 @@ import {
 } from '../documents';
 import { requireParty } from '../parties';
 
-import { linesOf } from './lines';
-import { getInvoice } from './queries';
+import { inBookingOrder, linesOf, loadLineMaker } from './lines';
+import { describeInvoice, getInvoice } from './queries';
 
 export async function getDraft(store: Store, id: string) {
   const row = await getDocument(store, 'INVOICE', id);
@@ -76,18 +76,19 @@ async function checkEligible(
 
 /** Checks a draft as it is about to be saved, with all the shipments it will hold. */
 async function checkDraft(store: Store, draft: StoredDocument, ids: string[]) {
-  const { creditDays } = await requireParty(
+  const customer = await requireParty(
     store,
     draft.partyId,
     'CUSTOMER',
     'customerId',
   );
   const dates = { issueDate: draft.date, dueDate: draft.dueDate };
-  invoiceDates(dates, creditDays, openDays(store));
+  invoiceDates(dates, customer.creditDays, openDays(store));
   const shipments = await store.getAll('shipments', ids, 'Shipment');
   for (const shipment of shipments) await checkEligible(store, draft, shipment);
   const freights = shipments.map(row => fromHundredths(row.freight));
   checkInvoiceTotal(invoiceTotals(freights, store.org.taxRatePct).total);
+  return { customer, shipments };
 }
 
 export async function createInvoice(
@@ -99,10 +100,15 @@ export async function createInvoice(
     date: body.issueDate ?? null,
     dueDate: body.dueDate ?? null,
   };
-  await checkDraft(store, draft, body.shipmentIds);
+  const { customer, shipments } = await checkDraft(
+    store,
+    draft,
+    body.shipmentIds,
+  );
   await store.insert('documents', draft);
   await holdShipments(store, draft.id, body.shipmentIds);
-  return getInvoice(store, draft.id);
+  const lines = inBookingOrder(shipments).map(await loadLineMaker(store));
+  return describeInvoice(store, draft, lines, customer.name);
 }
 
 export async function updateInvoice(

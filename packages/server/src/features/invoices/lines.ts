@@ -4,7 +4,10 @@ import type { InvoiceLineRow, ShipmentRow, Store } from '../../db';
 import { loadBranches } from '../branches';
 import type { StoredDocument } from '../documents';
 
-type Line = Omit<InvoiceLineRow, 'org' | 'invoiceId' | 'position' | 'live'>;
+export type Line = Omit<
+  InvoiceLineRow,
+  'org' | 'invoiceId' | 'position' | 'live'
+>;
 
 export const LINE_COLUMNS = [
   'id',

@@ -3,25 +3,7 @@ import { sql } from 'kysely';
 import { conflict, foldForSearch, seriesWillReach } from '@haulbook/data';
 
 import type { Store } from '../../db';
-import { startsWith } from '../documents';
-
-/** A void opening invoice gives its number up, so that it can be entered again. */
-const numbersInUse = (store: Store) =>
-  store
-    .from('documents')
-    .select('number')
-    .$narrowType<{ number: string }>()
-    .where('docType', '=', 'INVOICE')
-    .where(eb => eb('opening', '=', 0).or('status', '<>', 'VOID'));
-
-export async function checkNumberIsFree(store: Store, number: string) {
-  const taken = await numbersInUse(store)
-    .where('searchNumber', '=', foldForSearch(number))
-    .executeTakeFirst();
-  if (taken) {
-    throw conflict('NUMBER_TAKEN', `Invoice ${taken.number} already exists`);
-  }
-}
+import { numbersInUse, startsWith } from '../documents';
 
 /** Refuses a prefix and next number that would ever repeat an invoice's number. */
 export async function checkInvoiceNumbering(
@@ -31,7 +13,7 @@ export async function checkInvoiceNumbering(
 ) {
   const next = foldForSearch(`${invoicePrefix}${nextInvoiceNo}`);
   const length = [...next].length;
-  const later = await numbersInUse(store)
+  const later = await numbersInUse(store, 'INVOICE')
     .where(startsWith('searchNumber', foldForSearch(invoicePrefix)))
     .where(eb =>
       eb(sql`length("searchNumber")`, '>', length).or(

@@ -8,7 +8,7 @@ import {
 
 import type { Store } from '../../db';
 import type { FileAnswer } from '../../http';
-import { type BusinessDocument, renderDocument } from '../../pdf';
+import { addressOf, type BusinessDocument, renderDocument } from '../../pdf';
 
 import {
   frozenLetterheads,
@@ -17,7 +17,24 @@ import {
 } from './letterheads';
 import { getInvoice } from './queries';
 
-const taxIdLine = (taxId: string | null) => taxId && `Tax ID: ${taxId}`;
+const KINDS = {
+  shipments: { title: 'Invoice', empty: 'No shipments' },
+  opening: {
+    title: 'Opening invoice',
+    empty: 'Brought forward from earlier books',
+  },
+  refund: {
+    title: 'Debit note',
+    empty: 'Refunded to you from a payment that was later reversed',
+  },
+};
+
+function kindOf({ opening, status, lines }: InvoiceDetail) {
+  if (opening) return KINDS.opening;
+  return status === 'DRAFT' || lines.length > 0
+    ? KINDS.shipments
+    : KINDS.refund;
+}
 
 /** It leaves payments out, so that an invoice prints the same for ever. */
 function layOut(
@@ -25,7 +42,9 @@ function layOut(
   { firm, customer, country }: Letterheads,
   currency: string,
 ): BusinessDocument {
-  const { status, issueDate, dueDate, lines, opening } = invoice;
+  const { status, issueDate, dueDate, lines } = invoice;
+  const kind = kindOf(invoice);
+  const isForShipments = kind === KINDS.shipments;
   const region = { country, currency };
   const taxRate = formatNumber(invoice.taxRatePct, country);
   const beforeTotal = [
@@ -33,20 +52,11 @@ function layOut(
     { label: `Tax at ${taxRate}%`, value: formatMoney(invoice.tax, region) },
   ];
   return {
-    letterhead: {
-      name: firm.name,
-      lines: [firm.address, taxIdLine(firm.taxId)],
-    },
-    title: opening ? 'Opening invoice' : 'Invoice',
+    letterhead: addressOf(firm),
+    title: kind.title,
     number: invoice.number,
     mark: status === 'DRAFT' || status === 'VOID' ? status : null,
-    parties: [
-      {
-        label: 'Bill to',
-        name: customer.name,
-        lines: [customer.address, customer.city, taxIdLine(customer.taxId)],
-      },
-    ],
+    parties: [{ label: 'Bill to', ...addressOf(customer) }],
     facts: [
       {
         label: 'Issue date',
@@ -56,7 +66,10 @@ function layOut(
         label: 'Due date',
         value: dueDate ? formatDate(dueDate) : 'Set on issue',
       },
-      { label: 'Shipments', value: opening ? null : String(lines.length) },
+      {
+        label: 'Shipments',
+        value: isForShipments ? String(lines.length) : null,
+      },
       { label: 'Currency', value: currency },
     ],
     table: {
@@ -76,10 +89,10 @@ function layOut(
         formatWeight(line.chargeableWeightKg, region),
         formatNumber(line.amount, country),
       ]),
-      empty: opening ? 'Brought forward from earlier books' : 'No shipments',
+      empty: kind.empty,
     },
     totals: [
-      ...(opening ? [] : beforeTotal),
+      ...(isForShipments ? beforeTotal : []),
       {
         label: 'Total',
         value: formatMoney(invoice.total, region),

@@ -21,7 +21,7 @@ import { loadPartyNames } from '../parties';
 import { settlementOf } from '../payments';
 
 import { frozenLetterheads } from './letterheads';
-import { inBookingOrder, linesOf, toInvoiceLine } from './lines';
+import { inBookingOrder, type Line, linesOf, toInvoiceLine } from './lines';
 
 function toInvoice(
   { org }: Store,
@@ -64,18 +64,22 @@ function toInvoice(
   };
 }
 
-export async function getInvoice(
+/** For a write that already holds the row and its lines. */
+export const describeInvoice = async (
   store: Store,
-  id: string,
-): Promise<InvoiceDetail> {
+  row: StoredDocument,
+  lines: Line[],
+  customerName: string,
+): Promise<InvoiceDetail> => ({
+  ...toInvoice(store, row, lines, customerName),
+  lines: lines.map(toInvoiceLine),
+  ...(await settlementOf(store, row)),
+});
+
+export async function getInvoice(store: Store, id: string) {
   const row = await getDocument(store, 'INVOICE', id);
-  const customer = await store.get('parties', row.partyId, 'Customer');
-  const lines = await linesOf(store, row);
-  return {
-    ...toInvoice(store, row, lines, customer.name),
-    lines: lines.map(toInvoiceLine),
-    ...(await settlementOf(store, row)),
-  };
+  const { name } = await store.get('parties', row.partyId, 'Customer');
+  return describeInvoice(store, row, await linesOf(store, row), name);
 }
 
 async function loadLineAmounts(store: Store, rows: StoredDocument[]) {
@@ -109,29 +113,44 @@ async function loadLineAmounts(store: Store, rows: StoredDocument[]) {
   );
 }
 
+async function loadItemMaker(store: Store, rows: StoredDocument[]) {
+  const lines = await loadLineAmounts(store, rows);
+  const nameOf = await loadPartyNames(
+    store,
+    rows.map(row => row.partyId),
+  );
+  return (row: StoredDocument) =>
+    toInvoice(store, row, lines[row.id] ?? [], nameOf(row.partyId));
+}
+
+/** As a list shows it, which is all that the audit trail needs. */
+export async function getInvoiceItem(store: Store, id: string) {
+  const row = await getDocument(store, 'INVOICE', id);
+  return (await loadItemMaker(store, [row]))(row);
+}
+
+const asDocumentFilters = <Filters extends InvoiceFilters>(
+  filters: Filters,
+) => ({
+  ...filters,
+  partyId: filters.customerId,
+  date: filters.issueDate,
+});
+
 export async function listInvoices(
   store: Store,
   query: InvoiceFilters & ListQuery,
 ) {
-  const rows = await pageDocuments(store, 'INVOICE', {
-    ...query,
-    partyId: query.customerId,
-  });
-  const lines = await loadLineAmounts(store, rows.items);
-  const nameOf = await loadPartyNames(
-    store,
-    rows.items.map(row => row.partyId),
-  );
-  return mapPage(rows, row =>
-    toInvoice(store, row, lines[row.id] ?? [], nameOf(row.partyId)),
-  );
+  const rows = await pageDocuments(store, 'INVOICE', asDocumentFilters(query));
+  return mapPage(rows, await loadItemMaker(store, rows.items));
 }
 
 export async function countInvoices(store: Store, filters: InvoiceFilters) {
-  const { count } = await filterDocuments(store, 'INVOICE', {
-    ...filters,
-    partyId: filters.customerId,
-  })
+  const { count } = await filterDocuments(
+    store,
+    'INVOICE',
+    asDocumentFilters(filters),
+  )
     .select(({ fn }) => fn.countAll().as('count'))
     .executeTakeFirstOrThrow();
   return Number(count);

@@ -10,7 +10,7 @@ import {
   updateInvoice,
 } from './drafts';
 import { getInvoicePdf } from './pdf';
-import { getInvoice, listInvoices } from './queries';
+import { getInvoice, getInvoiceItem, listInvoices } from './queries';
 import {
   applyAdvanceToInvoice,
   createOpeningInvoice,
@@ -36,7 +36,7 @@ export const invoiceEndpoints = implement(
     applyAdvanceToInvoice,
   },
   auditSubject({
-    read: getInvoice,
+    read: getInvoiceItem,
     label: invoice => invoice.number ?? `Draft for ${invoice.customerName}`,
     fields: [
       'number',

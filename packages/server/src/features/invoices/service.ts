@@ -12,12 +12,12 @@ import {
 
 import type { Store } from '../../db';
 import {
-  blankDocument,
+  checkNumberIsFree,
+  enterDocument,
   getDocument,
   openDays,
   postDocument,
   postedColumns,
-  takeBookEntryNo,
   voidDocument,
 } from '../documents';
 import { requireParty } from '../parties';
@@ -30,8 +30,7 @@ import {
 import { freeShipments, getDraft } from './drafts';
 import { letterheads } from './letterheads';
 import { linesOf } from './lines';
-import { checkNumberIsFree } from './numbering';
-import { getInvoice } from './queries';
+import { describeInvoice, getInvoice } from './queries';
 
 export async function issueInvoice(store: Store, { id }: { id: string }) {
   const draft = await getDraft(store, id);
@@ -49,13 +48,14 @@ export async function issueInvoice(store: Store, { id }: { id: string }) {
   const amounts = lines.map(line => fromHundredths(line.amount));
   const totals = invoiceTotals(amounts, taxRatePct);
   checkInvoiceTotal(totals.total);
-  const serial = await store.takeSerial('nextInvoiceNo');
+  const { nextInvoiceNo: serial, nextBookEntryNo: seq } = store.org;
+  await store.patchOrg({ nextInvoiceNo: serial + 1, nextBookEntryNo: seq + 1 });
   const number = `${invoicePrefix}${serial}`;
-  await checkNumberIsFree(store, number);
+  await checkNumberIsFree(store, 'INVOICE', customer, number);
 
   const changes = {
     ...postedColumns(store, 'INVOICE', { number, date, dueDate, ...totals }),
-    seq: await takeBookEntryNo(store),
+    seq,
     serial,
     taxRatePct,
     frozen: JSON.stringify(letterheads(store, customer)),
@@ -73,7 +73,7 @@ export async function issueInvoice(store: Store, { id }: { id: string }) {
   const invoice = { ...draft, ...changes };
   await postDocument(store, invoice);
   await applyHeldReceipts(store, invoice);
-  return getInvoice(store, id);
+  return describeInvoice(store, invoice, lines, customer.name);
 }
 
 export async function createOpeningInvoice(
@@ -92,27 +92,19 @@ export async function createOpeningInvoice(
     customer.creditDays,
     store.today,
   );
-  await checkNumberIsFree(store, number);
   if (seriesWillReach(number, store.org)) {
     throw conflict(
       'NUMBER_WOULD_REPEAT',
       `A new invoice would also get ${number}. In Settings, first set the next invoice number past your old ones, or change the prefix`,
     );
   }
-  const row = {
-    ...(await blankDocument(store, 'INVOICE', customerId)),
-    ...postedColumns(store, 'INVOICE', {
-      number,
-      date,
-      dueDate,
-      subtotal: amount,
-      total: amount,
-    }),
-    opening: 1 as const,
-    frozen: JSON.stringify(letterheads(store, customer)),
-  };
-  await store.insert('documents', row);
-  await postDocument(store, row);
+  const row = await enterDocument(
+    store,
+    'INVOICE',
+    customer,
+    { number, date, dueDate, amount },
+    { opening: 1, frozen: JSON.stringify(letterheads(store, customer)) },
+  );
   return getInvoice(store, row.id);
 }
 

@@ -1,6 +1,7 @@
 import { type Api, conflict, type RouteRequest } from '@haulbook/data';
 
 import type { Store } from '../../db';
+import { checkZoneChange } from '../documents';
 import { checkInvoiceNumbering } from '../invoices';
 
 import { toOrganisation } from './queries';
@@ -35,6 +36,7 @@ export async function updateOrganisation(
   ) {
     await checkInvoiceNumbering(store, invoicePrefix, nextInvoiceNo);
   }
+  if (body.timeZone) await checkZoneChange(store, body.timeZone);
   await store.patchOrg(body);
   return toOrganisation(org);
 }

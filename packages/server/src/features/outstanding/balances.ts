@@ -5,12 +5,14 @@ import {
   type AgeingBucket,
   type Day,
   dueDatesByBucket,
+  fromHundredths,
   type OutstandingFilters,
   type PartyKind,
   PAYMENT_SIDES,
 } from '@haulbook/data';
 
 import { exactSum, hasEveryWord, type Store } from '../../db';
+import { openDocuments } from '../documents';
 
 export const FIGURES = [...AGEING_BUCKETS, 'unallocated', 'balance'] as const;
 export type Figure = (typeof FIGURES)[number];
@@ -19,23 +21,32 @@ const noDueDate = sql<Day | null>`cast(null as text)`.as('dueDate');
 const negated = (column: string) =>
   sql<number>`-${sql.ref(column)}`.as('amount');
 
-/**
- * Signed amounts that add up to each party's balance at the end of a day: what
- * is open now, less all that was dated later. Those with no due date are
- * unallocated money. For today nothing is later, so only open work is read.
- */
-function amountsAsOf(store: Store, kind: PartyKind, asOf: Day) {
+/** What is open now, as signed amounts. Those with no due date are unallocated money. */
+function amountsNow(store: Store, kind: PartyKind) {
   const direction = kind === 'CUSTOMER' ? 'IN' : 'OUT';
-  const openNow = store
-    .from('documents')
-    .select(['partyId', 'dueDate', 'open as amount'])
-    .where('docType', '=', PAYMENT_SIDES[direction].docType)
-    .where('open', '>', sql.lit(0));
-  const unallocatedNow = store
+  const unallocated = store
     .from('payments')
     .select(['partyId', noDueDate, negated('unallocated')])
     .where('direction', '=', direction)
     .where('unallocated', '>', sql.lit(0));
+  return openDocuments(store)
+    .select(['partyId', 'dueDate', 'open as amount'])
+    .where('docType', '=', PAYMENT_SIDES[direction].docType)
+    .unionAll(unallocated);
+}
+
+/** The sum of today's Outstanding, without working out each party's ageing. */
+export async function totalOutstanding(store: Store, kind: PartyKind) {
+  const { sum } = await store.db
+    .selectFrom(amountsNow(store, kind).as('amounts'))
+    .select(exactSum('amount').as('sum'))
+    .executeTakeFirstOrThrow();
+  return fromHundredths(sum);
+}
+
+/** What is open now, less all that was dated after that day. Nothing is dated after today. */
+function amountsAsOf(store: Store, kind: PartyKind, asOf: Day) {
+  if (asOf >= store.today) return amountsNow(store, kind);
   const laterEntries = store
     .from('ledgerEntries')
     .leftJoin('documents', join =>
@@ -61,8 +72,7 @@ function amountsAsOf(store: Store, kind: PartyKind, asOf: Day) {
     .select('documents.partyId')
     .$narrowType<{ partyId: string }>();
 
-  return openNow
-    .unionAll(unallocatedNow)
+  return amountsNow(store, kind)
     .unionAll(laterEntries)
     .unionAll(
       laterAllocations.select(['documents.dueDate', 'allocations.amount']),

@@ -1,2 +1,3 @@
+export { totalOutstanding } from './balances';
 export { ledgerTotals, loadEntries, runningFrom } from './ledger';
-export { listOutstanding, outstandingTotals } from './queries';
+export { listOutstanding } from './queries';

@@ -11,6 +11,7 @@ import {
   type Money,
   type PartyKind,
   subtractMoney,
+  sumMoney,
 } from '@haulbook/data';
 
 import { exactSum, page, type Store } from '../../db';
@@ -110,14 +111,20 @@ export async function getLedger(
 ): Promise<LedgerPage> {
   const { name, kind } = await store.get('parties', id, 'Party');
   const { items: entries, nextCursor } = await loadEntries(store, id, query);
+  const totals = await ledgerTotals(store, id, query);
   if (query.latestFirst) entries.reverse();
   const [oldest] = entries;
-  const items = oldest
-    ? entries.map(runningFrom(await balanceBefore(store, oldest), kind))
-    : [];
+  let start = totals.openingBalance;
+  if (query.cursor && oldest) {
+    start = await balanceBefore(store, oldest);
+  } else if (query.latestFirst) {
+    const amounts = entries.map(({ amount }) => fromHundredths(amount));
+    start = subtractMoney(totals.closingBalance, sumMoney(amounts));
+  }
+  const items = entries.map(runningFrom(start, kind));
   return {
     party: { id, name, kind },
-    ...(await ledgerTotals(store, id, query)),
+    ...totals,
     items: query.latestFirst ? items.reverse() : items,
     nextCursor,
   };

@@ -2,12 +2,10 @@ import { z } from 'zod';
 
 import {
   type Ageing,
-  type Day,
   fromHundredths,
   type ListQuery,
   type OutstandingFilters,
   type OutstandingItem,
-  type PartyKind,
 } from '@haulbook/data';
 
 import { decodeCursor, encodeCursor, type Store } from '../../db';
@@ -41,12 +39,6 @@ type Position = z.output<typeof positionSchema>;
 const largestFirst = (a: Position, b: Position) =>
   Number(BigInt(b.balance) - BigInt(a.balance)) ||
   Number(a.partyId > b.partyId) - Number(a.partyId < b.partyId);
-
-export const outstandingTotals = async (
-  store: Store,
-  kind: PartyKind,
-  asOf?: Day,
-) => totalsOf(await loadBalances(store, { kind, asOf }));
 
 /** The totals need every party's figures, so the page is cut from those. */
 export async function listOutstanding(

@@ -14,12 +14,10 @@ import {
 
 import type { Store } from '../../db';
 import type { FileAnswer } from '../../http';
-import { type BusinessDocument, renderDocument } from '../../pdf';
+import { addressOf, type BusinessDocument, renderDocument } from '../../pdf';
 
 import { getLedger } from './ledger';
 import { listOutstanding } from './queries';
-
-const taxLine = (taxId: string | null) => taxId && `Tax ID: ${taxId}`;
 
 export async function printStatement(
   store: Store,
@@ -50,14 +48,10 @@ export async function printStatement(
   const isCustomer = party.kind === 'CUSTOMER';
   const start = from ?? ledger.items[0]?.date ?? to;
   const statement: BusinessDocument = {
-    letterhead: { name: org.name, lines: [org.address, taxLine(org.taxId)] },
+    letterhead: addressOf(org),
     title: 'Statement',
     parties: [
-      {
-        label: isCustomer ? 'Customer' : 'Vendor',
-        name: party.name,
-        lines: [party.address, party.city, taxLine(party.taxId)],
-      },
+      { label: isCustomer ? 'Customer' : 'Vendor', ...addressOf(party) },
       {
         label: 'Period',
         name: `${formatDate(start)} to ${formatDate(to)}`,

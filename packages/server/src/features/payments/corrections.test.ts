@@ -47,7 +47,7 @@ it('reopens what a reversed payment paid', async () => {
   ).toBe('VOID');
 });
 
-it('refunds no more than is unallocated, and reverses only the rest', async () => {
+it('refunds no more than is unallocated, and is owed a refund from a bounced cheque', async () => {
   await firm.invoice(['100']);
   const { id } = await firm.receive('200', { autoAllocate: true });
   const refund = amount =>
@@ -66,7 +66,30 @@ it('refunds no more than is unallocated, and reverses only the rest', async () =
     { kind: 'TAKE_BACK', amount: '118.00', note: 'INV-1' },
     { kind: 'REVERSAL', amount: '170.00', note: reason },
   ]);
-  expect(await firm.balanceOf(firm.customer)).toBe('118.00');
+  expect(await firm.balanceOf(firm.customer)).toBe('148.00');
+
+  const { allocations } = await firm.receive('148', { autoAllocate: true });
+  expect(allocations).toMatchObject([
+    { number: 'INV-1', amount: '118.00' },
+    { number: expect.stringMatching(/^Refund \d+ owed$/), amount: '30.00' },
+  ]);
+  expect((await admin.listOutstanding()).items).toEqual([]);
+  expect((await firm.invoice(['1'])).number).toBe('INV-2');
+});
+
+it('owes a vendor its refund of a payment that bounced, unless that is voided', async () => {
+  const { vendor } = firm;
+  const { id } = await firm.receive('50', {
+    direction: 'OUT',
+    partyId: vendor.id,
+  });
+  await admin.refundPayment({ id, body: { amount: '50', reason: 'Unused' } });
+  await admin.reversePayment({ id, body: { reason } });
+  expect(await firm.balanceOf(vendor)).toBe('50.00');
+
+  const [bill] = (await admin.listVendorBills()).items;
+  await admin.voidVendorBill({ id: bill.id, body: { reason: 'Never paid' } });
+  expect(await firm.balanceOf(vendor)).toBe('0.00');
 });
 
 it('takes back one document’s allocation, once', async () => {

@@ -4,12 +4,13 @@ import {
   formatMoney,
   fromHundredths,
   invalid,
+  PAYMENT_SIDES,
   type RouteRequest,
   toHundredths,
 } from '@haulbook/data';
 
 import { type Store, toBit } from '../../db';
-import { postToLedger } from '../documents';
+import { enterDocument, inBatches, postToLedger } from '../documents';
 
 import { saveMovements, type StoredPayment } from './movements';
 import { allocationsOf, getPayment, netAllocations } from './queries';
@@ -21,10 +22,12 @@ async function takeBack(store: Store, payment: StoredPayment, docId?: string) {
     await allocationsOf(store, [payment.id]),
     row => row.docId,
   ).filter(row => !docId || row.docId === docId);
-  const documents = await store.getAll(
-    'documents',
-    standing.map(row => row.docId),
-    'Invoice or bill',
+  const documents = await inBatches(standing, batch =>
+    store.getAll(
+      'documents',
+      batch.map(row => row.docId),
+      'Invoice or bill',
+    ),
   );
   await saveMovements(
     store,
@@ -84,16 +87,30 @@ export async function refundPayment(
   return getPayment(store, id);
 }
 
-/** What was refunded has left the books already, so only the rest is reversed. */
+/**
+ * Money refunded from a payment that never arrived is owed back. As a document
+ * it can be aged and paid, or voided if the refund was a mistake too.
+ */
+async function claimRefund(store: Store, payment: StoredPayment) {
+  await enterDocument(
+    store,
+    PAYMENT_SIDES[payment.direction].docType,
+    await store.get('parties', payment.partyId, 'Party'),
+    {
+      // It doesn't end in a digit, so no series of invoices can reach it.
+      number: `Refund ${store.org.nextBookEntryNo} owed`,
+      date: store.today,
+      dueDate: store.today,
+      amount: fromHundredths(payment.refunded),
+    },
+  );
+}
+
 export async function reversePayment(
   store: Store,
   { id, body: { reason } }: RouteRequest<Api['reversePayment']>,
 ) {
   const payment = await getLivePayment(store, id);
-  const amount = payment.amount - payment.refunded;
-  if (amount === 0) {
-    throw conflict('PAYMENT_REFUNDED', 'All of this payment has been refunded');
-  }
   await takeBack(store, payment);
   await store.patch('payments', payment, {
     unallocated: 0,
@@ -107,8 +124,9 @@ export async function reversePayment(
     date: store.today,
     kind: 'REVERSAL',
     paymentId: id,
-    amount,
+    amount: payment.amount - payment.refunded,
     note: reason,
   });
+  if (payment.refunded > 0) await claimRefund(store, payment);
   return getPayment(store, id);
 }

@@ -1,7 +1,9 @@
+import { sql } from 'kysely';
+
 import { keepsItsReceipts } from '@haulbook/data';
 
 import type { Store } from '../../db';
-import type { StoredDocument } from '../documents';
+import { inBatches, type StoredDocument } from '../documents';
 
 import { payFrom } from './movements';
 
@@ -11,6 +13,14 @@ async function receiptsFor(store: Store, { id, partyId }: StoredDocument) {
     .from('shipments')
     .select(['id', 'status'])
     .where('invoiceId', '=', id)
+    .where(({ exists }) =>
+      exists(
+        store
+          .from('payments')
+          .select('seq')
+          .where('shipmentId', '=', sql.ref<string>('shipments.id')),
+      ),
+    )
     .execute();
   const shipmentIds = shipments
     .filter(({ status }) => keepsItsReceipts(status))
@@ -31,16 +41,17 @@ async function setWaiting(
   receipts: { id: string }[],
   waiting: 0 | 1,
 ) {
-  if (receipts.length === 0) return;
-  await store
-    .update('payments')
-    .set({ waiting })
-    .where(
-      'id',
-      'in',
-      receipts.map(({ id }) => id),
-    )
-    .execute();
+  await inBatches(receipts, batch =>
+    store
+      .update('payments')
+      .set({ waiting })
+      .where(
+        'id',
+        'in',
+        batch.map(({ id }) => id),
+      )
+      .execute(),
+  );
 }
 
 /** On issue. What the invoice can't take becomes an ordinary advance. */

@@ -7,5 +7,5 @@ export {
   releaseHeldReceipts,
 } from './held-receipts';
 export { filterPayments, listPayments } from './list';
-export { describePayments, getPayment, settlementOf } from './queries';
+export { describePayments, settlementOf } from './queries';
 export { allocatePayment } from './service';

@@ -9,6 +9,7 @@ import {
 
 import type { Hundredths, NewRow, Store } from '../../db';
 import {
+  inBatches,
   openDays,
   saveColumns,
   type StoredDocument,
@@ -29,23 +30,25 @@ async function lastTakeBacks(
   side: 'paymentId' | 'docId',
   rows: { id: string }[],
 ) {
-  const days = await store
-    .from('allocations')
-    .select(({ fn }) => [`${side} as id`, fn.max('date').as('date')])
-    .where(
-      side,
-      'in',
-      rows.map(row => row.id),
-    )
-    .where('amount', '<', 0)
-    .groupBy(side)
-    .execute();
+  const days = await inBatches(rows, batch =>
+    store
+      .from('allocations')
+      .select(({ fn }) => [`${side} as id`, fn.max('date').as('date')])
+      .where(
+        side,
+        'in',
+        batch.map(row => row.id),
+      )
+      .where('amount', '<', 0)
+      .groupBy(side)
+      .execute(),
+  );
   return new Map<string, Day>(days.map(({ id, date }) => [id, date]));
 }
 
 /**
  * The one place where allocations are written, together with both sides' stored
- * balances, in a fixed number of queries. It changes the rows that it is given.
+ * balances, in a few queries for thousands of rows. It changes the rows that it is given.
  */
 export async function saveMovements(store: Store, movements: Movement[]) {
   if (movements.length === 0) return;

@@ -60,22 +60,18 @@ export const allocationsOf = (store: Store, paymentIds: string[]) =>
     .orderBy('allocations.seq')
     .execute();
 
-export async function describePayments(
+type Allocations = Awaited<ReturnType<typeof allocationsOf>>;
+
+async function toPayments(
   store: Store,
   rows: StoredPayment[],
+  theirAllocations: Allocations,
 ): Promise<Payment[]> {
-  if (rows.length === 0) return [];
   const nameOf = await loadPartyNames(
     store,
     rows.map(row => row.partyId),
   );
-  const allocations = groupBy(
-    await allocationsOf(
-      store,
-      rows.map(row => row.id),
-    ),
-    row => row.paymentId,
-  );
+  const allocations = groupBy(theirAllocations, row => row.paymentId);
   const shipments = await store.getAll(
     'shipments',
     rows.flatMap(row => row.shipmentId ?? []),
@@ -111,13 +107,25 @@ export async function describePayments(
   }));
 }
 
-async function historyOf(store: Store, id: string) {
-  const allocations = await allocationsOf(store, [id]);
-  const entries = await store
-    .from('ledgerEntries')
-    .select(['seq', 'kind', 'date', 'amount', 'note'])
-    .where('paymentId', '=', id)
-    .execute();
+export async function describePayments(store: Store, rows: StoredPayment[]) {
+  if (rows.length === 0) return [];
+  const ids = rows.map(row => row.id);
+  return toPayments(store, rows, await allocationsOf(store, ids));
+}
+
+async function historyOf(
+  store: Store,
+  payment: StoredPayment,
+  allocations: Allocations,
+) {
+  const entries =
+    payment.refunded > 0 || payment.reversedOn
+      ? await store
+          .from('ledgerEntries')
+          .select(['seq', 'kind', 'date', 'amount', 'note'])
+          .where('paymentId', '=', payment.id)
+          .execute()
+      : [];
   return [
     ...allocations.map(row => ({
       ...row,
@@ -137,29 +145,33 @@ async function historyOf(store: Store, id: string) {
     }));
 }
 
-export async function getPayment(
+/** For a write that already holds the row. */
+export async function describePayment(
   store: Store,
-  id: string,
+  row: StoredPayment,
 ): Promise<PaymentDetail> {
-  const row = await store.get('payments', id, 'Payment');
-  const [payment] = await describePayments(store, [row]);
-  const user = await store.db
-    .selectFrom('users')
-    .select('name')
-    .where('id', '=', row.userId)
-    .executeTakeFirstOrThrow();
+  const allocations = await allocationsOf(store, [row.id]);
+  const [payment] = await toPayments(store, [row], allocations);
+  const user =
+    row.userId === store.user.id
+      ? store.user
+      : await store.db
+          .selectFrom('users')
+          .select('name')
+          .where('id', '=', row.userId)
+          .executeTakeFirstOrThrow();
   return {
     ...(payment as Payment),
     recordedBy: user.name,
-    history: await historyOf(store, id),
+    history: await historyOf(store, row, allocations),
   };
 }
 
-export async function settlementOf(
-  store: Store,
-  document: StoredDocument,
-): Promise<Settlement> {
-  const allocations = await store
+export const getPayment = async (store: Store, id: string) =>
+  describePayment(store, await store.get('payments', id, 'Payment'));
+
+const allocationsTo = (store: Store, docId: string) =>
+  store
     .from('allocations')
     .innerJoin('payments', join =>
       join
@@ -173,9 +185,16 @@ export async function settlementOf(
       'reference',
       'allocations.amount',
     ])
-    .where('docId', '=', document.id)
+    .where('docId', '=', docId)
     .orderBy('allocations.seq')
     .execute();
+
+export async function settlementOf(
+  store: Store,
+  document: StoredDocument,
+): Promise<Settlement> {
+  const allocations =
+    document.paid > 0 ? await allocationsTo(store, document.id) : [];
   const { advance } = await advancesOf(store, document)
     .select(exactSum('unallocated').as('advance'))
     .executeTakeFirstOrThrow();

@@ -1,5 +1,3 @@
-import { maxBy } from 'es-toolkit';
-
 import {
   type Api,
   checkOpenDay,
@@ -13,13 +11,18 @@ import {
 } from '@haulbook/data';
 
 import { newId, type Store, toBit } from '../../db';
-import { openDays, postToLedger, takeBookEntryNo } from '../documents';
+import {
+  openDays,
+  postToLedger,
+  saveTails,
+  takeBookEntryNo,
+} from '../documents';
 import { requireParty } from '../parties';
 
 import { allocate } from './allocating';
 import { checkCollection } from './collections';
 import { payFrom, type StoredPayment } from './movements';
-import { getPayment } from './queries';
+import { describePayment } from './queries';
 
 export async function createPayment(
   store: Store,
@@ -51,8 +54,6 @@ export async function createPayment(
     method,
     reference,
     searchReference,
-    referenceDigits:
-      maxBy(searchReference.match(/\d+/g) ?? [], run => run.length) ?? null,
     shipmentId,
     waiting: toBit(shipmentId !== null && !invoice),
     allocated: 0,
@@ -65,7 +66,9 @@ export async function createPayment(
     createdAt: store.now,
   };
   await store.insert('payments', payment);
+  await saveTails(store, 'PAYMENT', payment.id, searchReference);
   await postToLedger(store, {
+    seq: payment.seq,
     partyId,
     date,
     kind: 'PAYMENT',
@@ -74,7 +77,7 @@ export async function createPayment(
   });
   if (invoice) await payFrom(store, invoice, [payment]);
   if (!shipmentId) await allocate(store, payment, body);
-  return getPayment(store, payment.id);
+  return describePayment(store, payment);
 }
 
 /** A reversed payment is final. */
@@ -95,5 +98,5 @@ export async function allocatePayment(
     throw invalid('allocations', 'Choose what to allocate it to');
   }
   await allocate(store, payment, body);
-  return getPayment(store, id);
+  return describePayment(store, payment);
 }

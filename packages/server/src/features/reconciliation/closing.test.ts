@@ -1,3 +1,5 @@
+import { PREVIEW_LIMITS } from '@haulbook/data';
+
 import { serverForTests } from '../../testing';
 import { newBooks } from '../../testing/books';
 
@@ -87,6 +89,81 @@ test('a corrected payment is in the next period', async () => {
   expect((await close('2027-01-06')).periodStart).toBe('2027-01-01');
   expect((await admin.getPayment({ id })).reconciled).toBe(true);
 });
+
+test('each period counts a corrected payment’s money once', async () => {
+  const { admin, owe, receive, close } = await newBooks(server);
+  const { id: docId } = await owe('500');
+  const { id } = await receive('200', { autoAllocate: true });
+  const receivedBy = async day => (await close(day)).totals.received;
+  expect(await receivedBy('2026-12-31')).toBe('200.00');
+  await admin.unallocatePayment({ id, body: { docId } });
+  expect(await receivedBy('2027-01-01')).toBe('0.00');
+  await admin.reversePayment({ id, body: { reason: 'Bounced' } });
+  expect(await receivedBy('2027-01-06')).toBe('-200.00');
+});
+
+test('a reconciled advance is checked when it is allocated', async () => {
+  const { admin, owe, receive, preview, close } = await newBooks(server);
+  const { id } = await receive('990', { reference: 'For OLD-2' });
+  await close();
+  await owe('1000', { date: '2027-01-02' });
+  await owe('1000', { date: '2027-01-03' });
+  await admin.allocatePayment({ id, body: { autoAllocate: true } });
+
+  expect(titlesOf(await preview('2027-01-01'))).toEqual([]);
+  expect(titlesOf(await preview('2027-01-02'))).toEqual([
+    'Reference names another invoice',
+    'Invoice paid a little short',
+  ]);
+  expect((await close('2027-01-02')).totals.received).toBe('0.00');
+  expect(titlesOf(await preview('2027-01-06'))).toEqual([]);
+});
+
+test('a day with more flags than a preview lists can close', async () => {
+  const { admin, receive, preview } = await newBooks(server);
+  // Each is an advance, and each but the first a possible duplicate.
+  const count = PREVIEW_LIMITS.flags / 2 + 1;
+  await Promise.all(Array.from({ length: count }, () => receive('5')));
+  const closeWith = flags =>
+    admin.raw.createReconciliation({
+      body: {
+        periodEnd,
+        acceptedFlags: flags.map(({ id, kind }) => ({ id, note: kind })),
+      },
+    });
+  const { flags } = await preview();
+  expect(flags).toHaveLength(PREVIEW_LIMITS.flags);
+  expect(flags.at(-1).title).toBe('2 more mismatches');
+
+  await receive('6');
+  expect((await closeWith(flags)).status).toBe(409);
+  const { acceptedFlags } = (await closeWith((await preview()).flags)).body;
+  expect(acceptedFlags.filter(({ note }) => note === 'MORE')).toHaveLength(3);
+  expect((await preview()).flags).toEqual([]);
+}, 60_000);
+
+test.each([
+  ['a closed day', books => books.close('2027-01-05')],
+  ['today’s entries', books => books.receive('5', { date: '2027-01-06' })],
+])(
+  'a change of time zone can’t turn the day back past %s',
+  async (_, write) => {
+    const books = await newBooks(server);
+    const moveTo = async timeZone =>
+      (
+        await books.admin.raw.updateOrganisation({
+          id: books.org.id,
+          body: { timeZone },
+        })
+      ).status;
+    expect(await moveTo('America/Los_Angeles')).toBe(200);
+    expect(await moveTo('Asia/Kolkata')).toBe(200);
+    await write(books);
+    expect(await moveTo('America/Los_Angeles')).toBe(409);
+    server.setNow('2027-01-06T09:00:00Z');
+    expect(await moveTo('America/Los_Angeles')).toBe(200);
+  },
+);
 
 test('a period ends today at the latest, and never before the last', async () => {
   const { admin, receive, close } = await newBooks(server);

@@ -5,14 +5,15 @@ import {
   countOf,
   formatDate,
   isClosable,
+  type PartyKind,
   type RouteRequest,
 } from '@haulbook/data';
 
 import { newId, type Store } from '../../db';
-import { outstandingTotals } from '../outstanding';
+import { listOutstanding } from '../outstanding';
 
-import { reviewPeriod } from './flags';
-import { getReconciliation, latestClosedId } from './history';
+import { listFlags, reviewPeriod } from './flags';
+import { getReconciliation, latestClosed } from './history';
 import { paymentsOfPeriod, totalPeriod } from './payment-facts';
 
 export async function createReconciliation(
@@ -34,9 +35,10 @@ export async function createReconciliation(
   }
 
   // A note for a flag that has since been fixed is simply not needed.
-  const notes = new Map(body.acceptedFlags.map(({ id, note }) => [id, note]));
+  const notes = new Map(body.acceptedFlags?.map(({ id, note }) => [id, note]));
   const { flags } = await reviewPeriod(store, periodEnd);
-  const open = flags.filter(flag => !notes.has(flag.id));
+  const listed = listFlags(flags);
+  const open = listed.filter(flag => !notes.has(flag.id));
   if (open[0]) {
     throw conflict(
       'FLAGS_OPEN',
@@ -45,8 +47,11 @@ export async function createReconciliation(
   }
 
   const id = newId();
-  const receivable = await outstandingTotals(store, 'CUSTOMER', periodEnd);
-  const payable = await outstandingTotals(store, 'VENDOR', periodEnd);
+  const outstanding = (kind: PartyKind) =>
+    listOutstanding(store, { kind, asOf: periodEnd, limit: 1 });
+  const receivable = (await outstanding('CUSTOMER')).totals.balance;
+  const payable = (await outstanding('VENDOR')).totals.balance;
+  const noteOnTheRest = notes.get(listed.at(-1)?.id ?? '');
   await store.insert('reconciliations', {
     id,
     seq: await store.takeSerial('nextBookEntryNo'),
@@ -58,19 +63,19 @@ export async function createReconciliation(
     reopenedAt: null,
     totals: JSON.stringify({
       ...totals,
-      receivable: receivable.balance,
-      payable: payable.balance,
+      receivable,
+      payable,
     }),
   });
   await store.insert(
     'acceptedFlags',
-    flags.map(({ id: flagId, kind, title, detail }) => ({
+    flags.map(flag => ({
       reconciliationId: id,
-      flagId,
-      kind,
-      title,
-      detail,
-      note: notes.get(flagId) ?? '',
+      flagId: flag.id,
+      kind: flag.kind,
+      title: flag.title,
+      detail: flag.detail,
+      note: notes.get(flag.id) ?? noteOnTheRest ?? '',
     })),
   );
   await store
@@ -91,7 +96,7 @@ export async function reopenReconciliation(
   if (row.reopenedAt) {
     throw conflict('PERIOD_REOPENED', 'This period is already reopened');
   }
-  if (id !== (await latestClosedId(store))) {
+  if (id !== (await latestClosed(store))?.id) {
     throw conflict('NOT_LAST_PERIOD', 'Reopen the later periods first');
   }
   await store.patch('reconciliations', row, {

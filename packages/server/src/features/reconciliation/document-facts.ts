@@ -11,9 +11,9 @@ import {
 } from '@haulbook/data';
 
 import type { DocumentRow, Store } from '../../db';
+import { inBatches, openDocuments } from '../documents';
 
-import { inBatches } from './batches';
-import { paymentsOfPeriod } from './payment-facts';
+import { reviewedIds } from './payment-facts';
 
 const COLUMNS = [
   'documents.id',
@@ -42,21 +42,19 @@ const toFacts = (row: FactColumns): DocumentFacts => ({
 });
 
 export async function loadOpenDocuments(store: Store) {
-  const rows = await store
-    .from('documents')
+  const rows = await openDocuments(store)
     .select(COLUMNS)
     .where('docType', 'in', DOC_TYPES)
-    .where('open', '>', sql.lit(0))
     .execute();
   return rows.map(toFacts);
 }
 
-/** The documents that each of a period's payments pays, by the payment's id. */
+/** The documents that each payment under review pays, by the payment's id. */
 export async function loadPaidDocuments(store: Store, periodEnd: Day) {
   const standing = store
     .from('allocations')
     .select(['paymentId', 'docId'])
-    .where('paymentId', 'in', paymentsOfPeriod(store, periodEnd).select('id'))
+    .where('paymentId', 'in', reviewedIds(store, periodEnd))
     .groupBy(['paymentId', 'docId'])
     .having(({ fn }) => fn.sum('allocations.amount'), '>', sql.lit(0));
   // A left join keeps SQLite from starting at the documents and reading them all.
@@ -80,23 +78,17 @@ export async function loadPaidDocuments(store: Store, periodEnd: Day) {
 
 /** The documents that have these numbers, by the number in its folded form. */
 export async function loadNumbered(store: Store, numbers: string[]) {
-  const documents = store.from('documents').select(COLUMNS);
-  // Each repeats the condition of its index of numbers.
-  const kinds = [
-    documents.where('docType', '=', sql.lit('INVOICE')),
-    documents
-      .where('docType', '=', sql.lit('VENDOR_BILL'))
-      .where('status', '<>', sql.lit('VOID')),
-  ];
-  const found = [];
-  for (const kind of kinds) {
-    found.push(
-      await inBatches(numbers, batch =>
-        kind.where('searchNumber', 'in', batch).execute(),
-      ),
-    );
-  }
-  const byNumber = groupBy(found.flat().map(toFacts), ({ number }) =>
+  const rows = await inBatches(numbers, batch =>
+    store
+      .from('documents')
+      .select(COLUMNS)
+      .where('docType', 'in', DOC_TYPES)
+      .where('searchNumber', 'in', batch)
+      // A void bill gives up its number.
+      .where(eb => eb('docType', '=', 'INVOICE').or('status', '<>', 'VOID'))
+      .execute(),
+  );
+  const byNumber = groupBy(rows.map(toFacts), ({ number }) =>
     foldForSearch(number),
   );
   return new Map(Object.entries(byNumber));

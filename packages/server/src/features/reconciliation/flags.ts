@@ -6,41 +6,42 @@ import {
   flagDuplicates,
   flagLeftOver,
   flagShortPaid,
+  flagTheRest,
   flagWrongReference,
   oldestPaymentFirst,
+  PREVIEW_LIMITS,
   strayNumbers,
 } from '@haulbook/data';
 
 import type { Store } from '../../db';
+import { digest } from '../../http';
+import { inBatches } from '../documents';
 
-import { inBatches } from './batches';
 import {
   loadMisbilled,
   loadNumbered,
   loadOpenDocuments,
   loadPaidDocuments,
 } from './document-facts';
-import {
-  loadLookalikes,
-  loadPeriodPayments,
-  loadUnallocated,
-} from './payment-facts';
+import { loadLookalikes, loadReviewed, loadUnallocated } from './payment-facts';
 
 async function flagPayments(store: Store, periodEnd: Day) {
   const { org } = store;
   const paidBy = await loadPaidDocuments(store, periodEnd);
-  const payments = (await loadPeriodPayments(store, periodEnd))
+  const payments = (await loadReviewed(store, periodEnd))
     .sort(oldestPaymentFirst)
     .map(payment => ({ ...payment, paid: paidBy[payment.id] ?? [] }))
     .map(payment => ({ ...payment, stray: strayNumbers(payment) }));
-  const [oldest] = payments;
-  if (!oldest) return [];
-  const lookalikes = await loadLookalikes(store, oldest.date, periodEnd);
+  const unreconciled = payments.filter(({ reconciled }) => !reconciled);
+  const [oldest] = unreconciled;
+  const lookalikes = oldest
+    ? await loadLookalikes(store, oldest.date, periodEnd)
+    : [];
   const numbered = await loadNumbered(store, [
     ...new Set(payments.flatMap(({ stray }) => stray)),
   ]);
   return [
-    ...flagDuplicates([...lookalikes, ...payments], org),
+    ...flagDuplicates([...lookalikes, ...unreconciled], org),
     ...payments.flatMap(payment => [
       ...flagWrongReference(
         payment,
@@ -72,6 +73,14 @@ async function withoutAccepted(store: Store, flags: Flag[]) {
   );
   for (const { flagId } of accepted) open.delete(flagId);
   return [...open.values()];
+}
+
+/** The flags as a person is shown them. In too long a list, the last stands for the rest. */
+export function listFlags(flags: Flag[]) {
+  if (flags.length <= PREVIEW_LIMITS.flags) return flags;
+  const shown = flags.slice(0, PREVIEW_LIMITS.flags - 1);
+  const rest = flags.slice(shown.length).map(({ id }) => id);
+  return [...shown, flagTheRest(rest.length, digest(rest.sort().join()))];
 }
 
 /** What is open on both sides, and the flags that keep the period from closing. */

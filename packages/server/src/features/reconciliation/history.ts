@@ -20,18 +20,19 @@ const withNames = (store: Store) =>
 
 type NamedRow = InferResult<ReturnType<typeof withNames>>[number];
 
-export async function latestClosedId(store: Store) {
-  const row = await store
+export const latestClosed = (store: Store) =>
+  store
     .from('reconciliations')
-    .select('id')
+    .select(['id', 'seq', 'periodEnd'])
     .where('reopenedAt', 'is', null)
     .orderBy('seq', 'desc')
     .limit(1)
     .executeTakeFirst();
-  return row?.id;
-}
 
-const toItem = (row: NamedRow, latestId?: string): ReconciliationItem => ({
+const toItem = (
+  row: NamedRow,
+  latest?: { id: string },
+): ReconciliationItem => ({
   id: row.id,
   periodStart: firstOpenDay(row.previousEnd, row.periodEnd),
   periodEnd: row.periodEnd,
@@ -39,15 +40,15 @@ const toItem = (row: NamedRow, latestId?: string): ReconciliationItem => ({
   closedBy: row.closerName,
   reopenedAt: row.reopenedAt,
   reopenedBy: row.reopenerName,
-  latest: row.id === latestId,
+  latest: row.id === latest?.id,
   totals: JSON.parse(row.totals),
 });
 
 export async function listReconciliations(store: Store, query: ListQuery) {
-  const latestId = await latestClosedId(store);
+  const latest = await latestClosed(store);
   return mapPage(
     await page(withNames(store), { seq: 'number' }, 'desc', query),
-    row => toItem(row, latestId),
+    row => toItem(row, latest),
   );
 }
 
@@ -60,7 +61,7 @@ export async function getReconciliation(
     .executeTakeFirst();
   if (!row) throw notFound('Period');
   return {
-    ...toItem(row, await latestClosedId(store)),
+    ...toItem(row, await latestClosed(store)),
     acceptedFlags: await store
       .from('acceptedFlags')
       .select(['flagId as id', 'kind', 'title', 'detail', 'note'])

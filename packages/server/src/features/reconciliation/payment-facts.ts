@@ -9,6 +9,8 @@ import {
 
 import { exactSum, type Store } from '../../db';
 
+import { latestClosed } from './history';
+
 /** How far before a period to look for a payment that one of its own repeats. */
 const DUPLICATE_DAYS = 180;
 
@@ -17,6 +19,18 @@ export const paymentsOfPeriod = (store: Store, periodEnd: Day) =>
     .from('payments')
     .where('payments.reconciliationId', 'is', null)
     .where('payments.date', '<=', periodEnd);
+
+/** The period's payments, and reconciled advances that were allocated within it. */
+export const reviewedIds = (store: Store, periodEnd: Day) =>
+  paymentsOfPeriod(store, periodEnd)
+    .select('id')
+    .unionAll(
+      store
+        .from('allocations')
+        .select('paymentId as id')
+        .where('date', '>=', store.org.closedThrough ?? addDays(periodEnd, 1))
+        .where('date', '<=', periodEnd),
+    );
 
 /** Leaves out those whose money has all gone back, as there is nothing to check. */
 async function loadPayments(payments: ReturnType<typeof paymentsOfPeriod>) {
@@ -42,8 +56,12 @@ async function loadPayments(payments: ReturnType<typeof paymentsOfPeriod>) {
   }));
 }
 
-export const loadPeriodPayments = (store: Store, periodEnd: Day) =>
-  loadPayments(paymentsOfPeriod(store, periodEnd));
+export const loadReviewed = (store: Store, periodEnd: Day) =>
+  loadPayments(
+    store
+      .from('payments')
+      .where('payments.id', 'in', reviewedIds(store, periodEnd)),
+  );
 
 /** Reconciled payments of the same party and amount as one of the period's. */
 export const loadLookalikes = (store: Store, start: Day, periodEnd: Day) =>
@@ -74,10 +92,19 @@ export async function loadUnallocated(store: Store, periodEnd: Day) {
 }
 
 export async function totalPeriod(store: Store, periodEnd: Day) {
+  const { seq = 0, periodEnd: lastEnd = '' } =
+    (await latestClosed(store)) ?? {};
+  // One that is back after a correction adds only what changed since the last close.
+  const uncounted = sql`
+    case when payments.seq < ${seq} and payments.date <= ${lastEnd}
+      then (
+        select -sum(later.amount) from "ledgerEntries" later
+        where later.org = payments.org and later."paymentId" = payments.id
+          and later.seq > ${seq})
+      else allocated + unallocated
+    end`;
   const kept = (direction: string) =>
-    exactSum(
-      sql`case when direction = ${direction} then allocated + unallocated end`,
-    );
+    exactSum(sql`case when direction = ${direction} then ${uncounted} end`);
   const sums = await paymentsOfPeriod(store, periodEnd)
     .select(({ fn }) => [
       fn.countAll().as('count'),

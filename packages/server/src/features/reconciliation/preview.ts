@@ -11,7 +11,7 @@ import type { Store } from '../../db';
 import { describeOpenDocuments } from '../documents';
 import { describePayments } from '../payments';
 
-import { reviewPeriod } from './flags';
+import { listFlags, reviewPeriod } from './flags';
 import { totalPeriod } from './payment-facts';
 
 const idsOf = (records: { id: string }[]) => records.map(({ id }) => id);
@@ -49,11 +49,10 @@ export async function previewReconciliation(
       await store.getAll('documents', idsOf(shownDocuments), 'Document'),
     ),
     suggestions: suggestMatches(shownPayments, documents),
-    flags: flags.slice(0, PREVIEW_LIMITS.flags),
+    flags: listFlags(flags),
     counts: {
       payments: payments.length,
       documents: documents.length,
-      flags: flags.length,
     },
   };
 }

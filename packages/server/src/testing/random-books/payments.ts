@@ -129,12 +129,27 @@ export const paymentSteps = {
     const payment = dice.pick(model.payments);
     if (!payment) return;
     const request = { id: payment.id, body: REASON };
-    if (await call('reversePayment', request, model.kept(payment) > 0)) {
+    if (await call('reversePayment', request, payment.reversed > model.today)) {
       for (const document of model.documents) model.takeBack(payment, document);
       Object.assign(payment, {
         reversed: model.today,
         waiting: false,
         period: null,
+      });
+      const cents = sum(payment.refunds, refund => refund.cents);
+      if (cents === 0) return;
+      const { party } = payment;
+      const { items } = await call('getLedger', { id: party.id });
+      const { docId: id, reference: number } = items.at(-1);
+      const { today } = model;
+      model.addDocument({
+        id,
+        number,
+        party,
+        cents,
+        date: today,
+        due: today,
+        shipments: [],
       });
     }
   },

@@ -42,15 +42,18 @@ export const periodSteps = {
     );
     if (!closed) return;
     const receipts = held.filter(({ party }) => party.kind === 'CUSTOMER');
+    const counted = one =>
+      model.periods.findLast(({ kept }) => kept.has(one))?.kept.get(one) ?? 0;
     expect(closed.totals).toMatchObject({
       paymentCount: held.length,
-      received: moneyOf(sum(receipts, one => model.kept(one))),
+      received: moneyOf(sum(receipts, one => model.kept(one) - counted(one))),
       receivable: model.ageing(customers, end).balance,
     });
     const again = await call('previewReconciliation', { query: { periodEnd } });
     expect(again.flags).toEqual([]);
 
-    const period = { id: closed.id, end };
+    const kept = new Map(held.map(one => [one, model.kept(one)]));
+    const period = { id: closed.id, end, kept };
     model.periods.push(period);
     for (const payment of held) payment.period = period;
   },

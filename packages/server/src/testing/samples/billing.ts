@@ -114,7 +114,7 @@ export const BILLING_SAMPLES = {
   reversePayment: on(advance, reason),
 
   listOutstanding: ofCustomer('partyId'),
-  getLedger: on(customer),
+  getLedger: on(customer, () => ({ query: { latestFirst: true, limit: 50 } })),
   getStatementPdf: on(customer),
 
   previewReconciliation: plain,

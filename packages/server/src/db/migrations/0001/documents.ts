@@ -47,6 +47,15 @@ create index documents_by_day on documents (org, "docType", date, seq);
 create index documents_open on documents (org, "docType", "partyId", "dueDate", open) where open > 0;
 create index documents_by_due_date on documents (org, "docType", "dueDate", date, seq) where open > 0;
 create index documents_by_manifest on documents (org, "manifestId", "docType", seq) where "manifestId" is not null;
+
+create table "searchTails" (
+  org integer not null references orgs,
+  kind text not null,
+  tail text not null,
+  "recordId" text not null,
+  shared integer not null,
+  primary key (org, kind, tail, "recordId")
+);
 `;
 
 export const invoiceLines = `

@@ -10,7 +10,6 @@ create table payments (
   method text not null,
   reference text not null,
   "searchReference" text not null,
-  "referenceDigits" text,
   "shipmentId" text,
   waiting integer not null,
   allocated bigint not null check (allocated >= 0),
@@ -31,8 +30,7 @@ create table payments (
 );
 create index payments_by_day on payments (org, date, seq);
 create index payments_by_party on payments (org, "partyId", date, seq);
-create index payments_by_reference on payments (org, "searchReference", seq);
-create index payments_by_digits on payments (org, "referenceDigits", seq) where "referenceDigits" is not null;
+create index payments_by_method on payments (org, method, date, seq);
 create index payments_by_period on payments (org, "reconciliationId", date, seq);
 create index payments_by_shipment on payments (org, "shipmentId", date, seq) where "shipmentId" is not null;
 create index payments_out_by_day on payments (org, date, seq) where direction = 'OUT';
@@ -68,6 +66,7 @@ create table "ledgerEntries" (
   foreign key (org, "docId") references documents,
   foreign key (org, "paymentId") references payments
 );
+create index ledger_sums on "ledgerEntries" (org, "partyId", date, seq, kind, amount);
 create index ledger_by_day on "ledgerEntries" (org, date);
 create index ledger_by_document on "ledgerEntries" (org, "docId") where "docId" is not null;
 create index ledger_by_payment on "ledgerEntries" (org, "paymentId") where "paymentId" is not null;

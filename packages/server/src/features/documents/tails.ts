@@ -1,0 +1,65 @@
+import { contains, type SearchTailRow, type Store } from '../../db';
+
+import { type Match, startsWith } from './search';
+
+const TAIL_LENGTH = 24;
+// Leading zeros are a word of their own, so that 4417 finds 004417.
+const WORD = /[\p{L}\p{M}]+|0+|\p{N}+/gu;
+
+/** The folded text from each of its words onwards, as lists of characters. */
+const tailsOf = (text: string) =>
+  [...text.matchAll(WORD)].map(({ index }) =>
+    [...text.slice(index)].slice(0, TAIL_LENGTH),
+  );
+
+function sharedLength(a: string[], b: string[]) {
+  const differs = a.findIndex((character, at) => character !== b[at]);
+  return differs < 0 ? a.length : differs;
+}
+
+/** Lets an index find the record by any word of its folded number or reference. */
+export function saveTails(
+  store: Store,
+  kind: SearchTailRow['kind'],
+  recordId: string,
+  text: string,
+) {
+  const tails = [...new Set(tailsOf(text).map(tail => tail.join('')))].sort();
+  return store.insert(
+    'searchTails',
+    tails.map((tail, at) => ({
+      kind,
+      tail,
+      recordId,
+      shared: sharedLength([...tail], [...(tails[at - 1] ?? '')]),
+    })),
+  );
+}
+
+/** The rows whose `column` holds the text, from the start of a word. */
+export function tailMatch<Row>(
+  rows: Match<Row>['rows'],
+  kind: SearchTailRow['kind'],
+  column: string,
+  text: string,
+): Match<Row> {
+  const [start = [...text]] = tailsOf(text);
+  const table = kind === 'PAYMENT' ? 'payments' : 'documents';
+  const joined = rows
+    .innerJoin('searchTails', join =>
+      join
+        .onRef('searchTails.org', '=', `${table}.org`)
+        .onRef('recordId', '=', `${table}.id`),
+    )
+    .select(['tail', 'recordId'])
+    .where('kind', '=', kind)
+    .where(startsWith('tail', start.join('')))
+    // Of a record's tails that match, only the first shares less than all that.
+    .where('shared', '<', start.length);
+  return {
+    rows: joined as Match<Row>['rows'],
+    condition: contains(column, text),
+    keys: { tail: 'text', recordId: 'text' },
+    direction: 'asc',
+  };
+}
