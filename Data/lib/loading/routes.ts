@@ -10,6 +10,7 @@ import {
   sheetInput,
   sheetShipmentsInput,
   sheetTallySchema,
+  vehicleNumber,
 } from './schema';
 import { SHEET_STATUSES } from './terms';
 
@@ -25,6 +26,7 @@ export const loadingRoutes = defineRoutes({
       branchId: field.id.optional(),
       destBranchId: field.id.optional(),
       vendorId: field.id.optional(),
+      vehicleNo: vehicleNumber.optional(),
       manifestId: field.id.optional(),
       awaitingManifest: field.flag
         .optional()

@@ -14,7 +14,7 @@ export const sheetInput = z.object({
   destBranchId: field.id,
   vehicleNo: vehicleNumber,
   vendorId: field.id.nullish(),
-  shipmentIds: field.ids().optional(),
+  shipmentIds: field.ids().nullish(),
 });
 
 export const sheetChanges = sheetInput.partial();

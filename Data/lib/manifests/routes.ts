@@ -1,4 +1,5 @@
 import { defineRoutes, field, listQuery, pageOf } from '../core';
+import { vehicleNumber } from '../loading';
 
 import {
   manifestChanges,
@@ -22,6 +23,8 @@ export const manifestRoutes = defineRoutes({
       originBranchId: field.id.optional(),
       destBranchId: field.id.optional(),
       vendorId: field.id.optional(),
+      vehicleNo: vehicleNumber.optional(),
+      number: field.text().toUpperCase().optional(),
     }),
     response: pageOf(manifestSummarySchema),
   },

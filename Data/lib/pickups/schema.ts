@@ -39,6 +39,7 @@ export const pickupFilters = z.object({
   status: field.oneOf(PICKUP_STATUSES).optional(),
   branchId: field.id.optional(),
   vendorId: field.id.optional(),
+  assignee: field.text().optional(),
   date: field.day.optional(),
   due: field.flag.optional().describe('Scheduled for today or earlier'),
   late: field.flag.optional().describe('Scheduled for a day that has passed'),

@@ -52,10 +52,10 @@ export function bookingEditRefusal(
       `only its consignee ${sheetId ? '' : 'and destination '}can change`,
     );
   }
-  if (sheetId && (name === 'destBranchId' || name === 'originBranchId')) {
+  if (wasLoaded && sheetId) {
     return conflict(
       'SHIPMENT_ON_SHEET',
-      `Take ${waybill} off its loading sheet before changing its route`,
+      `Take ${waybill} off its loading sheet before changing its destination`,
     );
   }
   return undefined;

@@ -20,7 +20,7 @@ export function matchesShipmentFilters(
     shipment.originBranchId,
     status === 'IN_TRANSIT' ? shipment.destBranchId : shipment.currentBranchId,
   ];
-  const facts: Required<typeof exact> = {
+  const facts: Record<keyof typeof exact, unknown> = {
     ...shipment,
     stalled: !isFinalStatus(status) && shipment.movedAt <= stalledBefore(now),
     uninvoiced:

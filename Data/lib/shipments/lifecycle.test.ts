@@ -84,6 +84,6 @@ describe('the time of an event', () => {
     ['just before the last move', '2027-01-06T07:58:00Z', lastMove],
     ['from a clock that was reset', '2001-01-01T00:00:00Z', now],
   ])('%s', (_name, claimed, believed) => {
-    expect(believedEventTime(claimed, now, lastMove)).toBe(believed);
+    expect(believedEventTime(claimed, now, lastMove).at).toBe(believed);
   });
 });

@@ -1,4 +1,4 @@
-import type { Instant } from '../core';
+import { type Instant, timeAfter } from '../core';
 
 import type { ShipmentSummary } from './schema';
 import { SHIPMENT_STATUS_LABELS, type ShipmentStatus } from './terms';
@@ -81,28 +81,26 @@ export const moveNamesBranch = (
   to: ShipmentStatus,
 ) => short || to === 'PICKED_UP';
 
-const DAY_MS = 24 * 60 * 60 * 1000;
-const LONGEST_OFFLINE_MS = 30 * DAY_MS;
+/** A device whose clock was reset gives a time before this. */
+const EARLIEST_BELIEVED = Date.parse('2020-01-01T00:00:00Z');
 
 /**
  * When something happened: the time that the device gives, unless its clock is
- * plainly wrong, and never before the shipment's last move.
+ * plainly wrong, and never before the shipment's last move. A time that isn't
+ * believed is kept as `claimedAt`.
  */
 export function believedEventTime(
   claimed: string | null | undefined,
   now: Instant,
-  lastMovedAt?: Instant,
-): Instant {
-  const current = Date.parse(now);
-  const lastMove = Date.parse(lastMovedAt ?? now);
-  const earliest = Math.min(lastMove, current - LONGEST_OFFLINE_MS);
-  const given = Date.parse(claimed ?? now);
-  const time = given >= earliest && given <= current ? given : current;
-  return new Date(lastMovedAt ? Math.max(time, lastMove) : time).toISOString();
+  lastMovedAt: Instant = '',
+): { at: Instant; claimedAt: Instant | null } {
+  const given = new Date(claimed ?? now);
+  const isBelieved = +given >= EARLIEST_BELIEVED && +given <= Date.parse(now);
+  const time = isBelieved ? given.toISOString() : now;
+  const at = time > lastMovedAt ? time : lastMovedAt;
+  const isKept = !claimed || at === given.toISOString();
+  return { at, claimedAt: isKept ? null : given.toISOString() };
 }
 
-const STALLED_AFTER_MS = 3 * DAY_MS;
-
 /** An unfinished shipment that last moved by this time has stalled. */
-export const stalledBefore = (now: Instant): Instant =>
-  new Date(Date.parse(now) - STALLED_AFTER_MS).toISOString();
+export const stalledBefore = (now: Instant) => timeAfter(now, -3, 'day');

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { Exact, field, type Kilograms, LIMITS } from '../core';
 
 const MOST_KG = '50000';
-const MOST_PIECES = 10_000;
+const MOST_PIECES = 100_000;
 
 const dimension = field.wholeNumber(1, 2000);
 
@@ -16,7 +16,7 @@ export const packageLineInput = z.object({
   lengthCm: dimension,
   widthCm: dimension,
   heightCm: dimension,
-  description: field.optionalText(LIMITS.nameLength).default(''),
+  description: field.optionalText(LIMITS.noteLength).default(''),
 });
 
 export type PackageLine = z.output<typeof packageLineInput>;

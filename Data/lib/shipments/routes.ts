@@ -28,7 +28,8 @@ export const shipmentRoutes = defineRoutes({
   getShipmentLabel: {
     method: 'GET',
     path: '/shipments/:id/label',
-    summary: 'Print the waybill label, one 4×6 in page for each piece',
+    summary:
+      'Print the waybill label, one 4×6 in page for each piece, or one for a lot of over 2,000',
     permission: 'readOperations',
     response: 'pdf',
   },

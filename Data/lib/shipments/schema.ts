@@ -78,6 +78,8 @@ const shipmentEventSchema = z.object({
   branchId: z.string().nullable(),
   branchName: z.string().nullable(),
   at: z.string(),
+  /** The time that was sent, when it was impossible and `at` had to differ. */
+  claimedAt: z.string().nullable(),
   userId: z.string(),
   userName: z.string(),
   note: z.string(),

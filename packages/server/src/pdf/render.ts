@@ -45,22 +45,21 @@ async function render(template: string, description: object) {
   return Buffer.from(pdf.buffer, pdf.byteOffset, pdf.byteLength);
 }
 
-function refuseAbove(most: number, count: number, what: string) {
-  if (count <= most) return;
-  throw new Refusal(
-    422,
-    'PDF_TOO_LONG',
-    `A PDF holds at most ${most} ${what}, and this one needs ${count}`,
-  );
-}
-
 export async function renderDocument(document: BusinessDocument) {
-  refuseAbove(MOST_ROWS, document.table.rows.length, 'rows');
+  const { length } = document.table.rows;
+  if (length > MOST_ROWS) {
+    throw new Refusal(
+      422,
+      'PDF_TOO_LONG',
+      `A PDF holds at most ${MOST_ROWS} rows, and this one needs ${length}`,
+    );
+  }
   return render('document.typ', document);
 }
 
 export async function renderLabel(label: WaybillLabel) {
-  refuseAbove(MOST_LABELS, label.pieces, 'labels');
+  // Nobody labels so many pieces one by one, so they share a page.
+  const isLot = label.pieces > MOST_LABELS;
   const barcode = toSVG({ bcid: 'code128', text: label.waybill });
-  return render('label.typ', { ...label, barcode });
+  return render('label.typ', { ...label, barcode, isLot });
 }

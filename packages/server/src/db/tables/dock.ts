@@ -10,7 +10,7 @@ import type { Bit, Hundredths, InOrganisation } from './columns';
 
 export interface PickupRow extends InOrganisation {
   id: string;
-  /** The origin of its first shipment. */
+  /** The origin of its earliest booking. */
   branchId: string;
   date: Day;
   windowFrom: string;
@@ -40,6 +40,8 @@ export interface LoadingSheetRow extends InOrganisation {
   branchId: string;
   destBranchId: string;
   vehicleNo: string;
+  /** Its letters and digits, as they are searched. */
+  vehicleKey: string;
   vendorId: string | null;
   status: SheetStatus;
   /** The user who gave it that status. */
@@ -66,6 +68,8 @@ export interface ManifestRow extends InOrganisation {
   destBranchId: string;
   departAt: Instant;
   vehicleNo: string;
+  /** Its letters and digits, as they are searched. */
+  vehicleKey: string;
   vendorId: string | null;
   vendorCost: Hundredths;
   status: ManifestStatus;

@@ -59,6 +59,8 @@ export interface ShipmentEventRow extends InOrganisation {
   status: ShipmentStatus | null;
   branchId: string | null;
   at: Instant;
+  /** The time that was sent, when it could not be believed. */
+  claimedAt: Instant | null;
   userId: string;
   note: string;
   receiverName: string | null;

@@ -1,4 +1,9 @@
-export { cargoOfRows, LINE_COLUMNS } from './cargo';
+export { cargoOfRows, idsOf, LINE_COLUMNS } from './cargo';
 export { cargoTable, letterheadOf, printedTime, routeEnds } from './printing';
 export { alreadyMoved, requireVendor } from './refusals';
-export { matchesTrip } from './search';
+export {
+  pageOfTrips,
+  tripsOfVehicle,
+  tripsWith,
+  vehicleColumns,
+} from './search';

@@ -1,19 +1,93 @@
-import { sql, type SqlBool } from 'kysely';
+import { type Expression, sql, type SqlBool } from 'kysely';
 
-import { cleanScan } from '@haulbook/data';
+import { cleanScan, foldForSearch, type ListQuery } from '@haulbook/data';
 
-import { contains, type Store } from '../../db';
+import {
+  type Condition,
+  contains,
+  pageAlong,
+  type RowsOf,
+  shortestOf,
+  startingFrom,
+  type Store,
+} from '../../db';
 import { partiesNamed } from '../parties';
 
-/** Finds a sheet or manifest by its number, its vehicle or its vendor's name. */
-export function matchesTrip(store: Store, prefix: 'LS' | 'MF', query: string) {
-  const code = cleanScan(query);
-  const serial = new RegExp(`^(?:${prefix})?(\\d{1,15})$`).exec(code)?.[1];
-  const vehicle = sql`upper(replace(replace("vehicleNo", ' ', ''), '-', ''))`;
-  const matches = [
-    sql`"vendorId" in ${partiesNamed(store, query)}`,
-    ...(code ? [contains(vehicle, code)] : []),
-    ...(serial ? [sql`serial = ${Number(serial)}`] : []),
+const PREFIXES = { loadingSheets: 'LS', manifests: 'MF' };
+type TripTable = keyof typeof PREFIXES;
+
+const searchKeyOf = (text: string) => cleanScan(foldForSearch(text));
+
+export const vehicleColumns = (vehicleNo: string) => ({
+  vehicleNo,
+  vehicleKey: searchKeyOf(vehicleNo),
+});
+
+/** Hops along the index from one vehicle to the next, however many trips each made. */
+function vehiclesHolding(store: Store, table: TripTable, key: string) {
+  const first = sql`select min("vehicleKey") from ${sql.table(table)} where org = ${store.org.key}`;
+  return sql`(
+    with recursive fleet(wanted) as (
+      select (${first})
+      union all
+      select (${first} and "vehicleKey" > fleet.wanted) from fleet where wanted is not null
+    )
+    select wanted from fleet where ${contains('wanted', key)}
+  )`;
+}
+
+/** The values that a search could mean: vendors, vehicles or a serial. */
+function meaningsOf(store: Store, table: TripTable, q: string) {
+  const key = searchKeyOf(q);
+  const serial = new RegExp(`^(?:${PREFIXES[table]})?(\\d{1,15})$`).exec(key);
+  const meanings: [
+    'vendorId' | 'vehicleKey' | 'serial',
+    Expression<unknown>,
+  ][] = [
+    ['vendorId', partiesNamed(store, q).clearSelect().select('id as wanted')],
   ];
-  return sql<SqlBool>`(${sql.join(matches, sql` or `)})`;
+  if (key) meanings.push(['vehicleKey', vehiclesHolding(store, table, key)]);
+  if (serial) {
+    const wanted = sql.lit(Number(serial[1]));
+    meanings.push(['serial', sql`(select ${wanted} as wanted)`]);
+  }
+  return meanings;
+}
+
+/** A filter holds when any one of its conditions does. */
+type TripFilter = Condition[];
+
+/** The trips of one vehicle, however its number is spaced. */
+export const tripsOfVehicle = (vehicleNo?: string) =>
+  tripsWith('vehicleKey', vehicleNo && searchKeyOf(vehicleNo));
+
+export const tripsWith = (column: string, value?: string): TripFilter =>
+  value === undefined ? [] : [sql<SqlBool>`${sql.ref(column)} = ${value}`];
+
+/** Sheets or manifests, newest first. Give the broadest filter last. */
+export async function pageOfTrips<Table extends TripTable>(
+  store: Store,
+  table: Table,
+  query: ListQuery,
+  filters: TripFilter[],
+) {
+  const all = store.from(table).selectAll() as RowsOf<Table>;
+  const given = filters.filter(filter => filter.length > 0);
+  const paths = given.map(filter => filter.map(one => all.where(one)));
+  if (query.q) {
+    const meanings = meaningsOf(store, table, query.q);
+    paths.unshift(
+      meanings.map(([name, values]) =>
+        startingFrom(store, table, name, values),
+      ),
+    );
+    given.push(
+      meanings.map(([name, values]) => sql`${sql.ref(name)} in ${values}`),
+    );
+  }
+  return pageAlong(
+    (await shortestOf(store, paths)) ?? [all],
+    given.map(filter => sql`(${sql.join(filter, sql` or `)})`),
+    query,
+  );
 }

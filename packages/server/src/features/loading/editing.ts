@@ -6,7 +6,7 @@ import {
 } from '@haulbook/data';
 
 import { newId, type NewRow, type Store } from '../../db';
-import { alreadyMoved, requireVendor } from '../dock';
+import { alreadyMoved, requireVendor, vehicleColumns } from '../dock';
 
 import { putOnSheet, unlinkFromSheet } from './members';
 import { getLoadingSheet, getSheetRow, getSheetTally } from './queries';
@@ -26,11 +26,12 @@ export async function createLoadingSheet(
   store: Store,
   { body }: RouteRequest<Api['createLoadingSheet']>,
 ) {
-  const { shipmentIds = [], ...fields } = body;
+  const { shipmentIds, ...fields } = body;
   await store.getAll('branches', [body.branchId, body.destBranchId], 'Branch');
   await requireVendor(store, body.vendorId);
   const sheet: NewRow<'loadingSheets'> = {
     ...fields,
+    ...vehicleColumns(body.vehicleNo),
     id: newId(),
     serial: await store.takeSerial('nextSheetNo'),
     vendorId: body.vendorId ?? null,
@@ -41,7 +42,7 @@ export async function createLoadingSheet(
     createdAt: store.now,
   };
   await store.insert('loadingSheets', sheet);
-  await putOnSheet(store, sheet, shipmentIds);
+  await putOnSheet(store, sheet, shipmentIds ?? []);
   return getLoadingSheet(store, sheet.id);
 }
 
@@ -64,7 +65,10 @@ export async function updateLoadingSheet(
       'Remove the shipments from this sheet before changing its route',
     );
   }
-  const changed = await store.patch('loadingSheets', sheet, fields);
+  const changed = await store.patch('loadingSheets', sheet, {
+    ...fields,
+    ...vehicleColumns(fields.vehicleNo ?? sheet.vehicleNo),
+  });
   await putOnSheet(store, changed, shipmentIds ?? []);
   return getLoadingSheet(store, id);
 }

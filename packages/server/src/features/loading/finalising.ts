@@ -11,11 +11,11 @@ import {
 } from '@haulbook/data';
 
 import type { Store } from '../../db';
-import { alreadyMoved } from '../dock';
 import {
   createManifest,
   dispatchManifest,
   receiveManifest,
+  requireDraft,
 } from '../manifests';
 import { moveShipments, noteShipments } from '../shipments';
 
@@ -59,17 +59,7 @@ export async function takeOffLoadingSheet(
   if (sheet.status === 'OPEN') {
     throw conflict('SHEET_OPEN', `${number} is open: remove shipments instead`);
   }
-  if (sheet.manifestId) {
-    const manifest = await store.get('manifests', sheet.manifestId, 'Manifest');
-    if (manifest.status !== 'DRAFT') {
-      throw await alreadyMoved(
-        store,
-        manifest,
-        'MANIFEST_MOVED',
-        `${number} is on ${manifest.number}, which was already ${manifest.status.toLowerCase()}`,
-      );
-    }
-  }
+  if (sheet.manifestId) await requireDraft(store, sheet.manifestId);
   const rows = await store.getAll('shipments', body.shipmentIds, 'Shipment');
   const stranger = rows.find(row => row.sheetId !== id);
   if (stranger) {

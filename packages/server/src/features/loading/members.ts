@@ -8,6 +8,7 @@ import {
 
 import type { NewRow, ShipmentRow, Store } from '../../db';
 import { loadBranches } from '../branches';
+import { idsOf } from '../dock';
 
 import { toChecklistItems } from './checklist';
 import { getSheetRow, getSheetTally } from './queries';
@@ -51,7 +52,7 @@ export async function putOnSheet(
     );
   }
 
-  const ids = fresh.map(({ id }) => id);
+  const ids = idsOf(fresh);
   await store.insert(
     'sheetShipments',
     ids.map(id => ({ sheetId: sheet.id, shipmentId: id, receivedShort: 0 })),

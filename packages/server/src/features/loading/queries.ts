@@ -9,9 +9,16 @@ import {
   sheetNumber,
 } from '@haulbook/data';
 
-import { exactSum, type NewRow, page, type Store } from '../../db';
+import { exactSum, type NewRow, type Store } from '../../db';
 import { loadBranches } from '../branches';
-import { cargoOfRows, LINE_COLUMNS, matchesTrip } from '../dock';
+import {
+  cargoOfRows,
+  idsOf,
+  LINE_COLUMNS,
+  pageOfTrips,
+  tripsOfVehicle,
+  tripsWith,
+} from '../dock';
 import { loadPartyNames } from '../parties';
 
 /**
@@ -36,10 +43,7 @@ export async function describeSheets(
   store: Store,
   rows: NewRow<'loadingSheets'>[],
 ): Promise<LoadingSheet[]> {
-  const lines = await sheetLines(
-    store,
-    rows.map(({ id }) => id),
-  )
+  const lines = await sheetLines(store, idsOf(rows))
     .select([...LINE_COLUMNS, 'sheetShipments.sheetId'])
     .orderBy('shipments.serial')
     .execute();
@@ -109,25 +113,19 @@ export async function listLoadingSheets(
   store: Store,
   { query }: RouteRequest<Api['listLoadingSheets']>,
 ) {
-  let rows = store.from('loadingSheets').selectAll();
-  for (const column of [
-    'status',
-    'branchId',
-    'destBranchId',
-    'vendorId',
-    'manifestId',
-  ] as const) {
-    const wanted = query[column];
-    if (wanted) rows = rows.where(column, '=', wanted);
-  }
-  if (query.awaitingManifest !== undefined) {
-    // Every sheet ever sent is FINAL, so the status must not choose the index.
-    const awaiting = sql<boolean>`("manifestId" is null and status <> 'OPEN')`;
-    rows = rows.where(eb =>
-      query.awaitingManifest ? awaiting : eb.not(awaiting),
-    );
-  }
-  if (query.q) rows = rows.where(matchesTrip(store, 'LS', query.q));
-  const found = await page(rows, { serial: 'number' }, 'desc', query);
+  // Every sheet ever sent is FINAL, so the status must not choose the index.
+  const awaiting = sql<boolean>`("manifestId" is null and status <> 'OPEN')`;
+  const { awaitingManifest } = query;
+  const found = await pageOfTrips(store, 'loadingSheets', query, [
+    tripsWith('manifestId', query.manifestId),
+    tripsOfVehicle(query.vehicleNo),
+    tripsWith('vendorId', query.vendorId),
+    tripsWith('branchId', query.branchId),
+    tripsWith('destBranchId', query.destBranchId),
+    awaitingManifest === undefined
+      ? []
+      : [awaitingManifest ? awaiting : sql`not ${awaiting}`],
+    tripsWith('status', query.status),
+  ]);
   return { ...found, items: await describeSheets(store, found.items) };
 }

@@ -11,7 +11,7 @@ import {
 } from '@haulbook/data';
 
 import { type ManifestRow, newId, type Store } from '../../db';
-import { alreadyMoved, requireVendor } from '../dock';
+import { alreadyMoved, idsOf, requireVendor, vehicleColumns } from '../dock';
 import { describeSheets } from '../loading';
 
 import { getManifest, sheetsOnManifests } from './queries';
@@ -103,7 +103,7 @@ export async function createManifest(
     id,
     serial,
     number: manifestNumber(serial),
-    vehicleNo: body.vehicleNo ?? first!.vehicleNo,
+    ...vehicleColumns(body.vehicleNo ?? first!.vehicleNo),
     vendorId: body.vendorId ?? null,
     vendorCost: toHundredths(body.vendorCost),
     status: 'DRAFT',
@@ -122,7 +122,7 @@ export async function updateManifest(
 ) {
   const { loadingSheetIds, vehicleNo, vendorId, vendorCost, ...plan } = body;
   const manifest = await store.get('manifests', id, 'Manifest');
-  const current = (await sheetsOnManifests(store, [id])).map(row => row.id);
+  const current = idsOf(await sheetsOnManifests(store, [id]));
   const sheetIds = loadingSheetIds ?? current;
   const isReplanned =
     !isEqual({ ...manifest, ...plan }, { ...manifest }) ||
@@ -143,7 +143,7 @@ export async function updateManifest(
   }
   await store.patch('manifests', manifest, {
     ...plan,
-    vehicleNo: vehicleNo ?? undefined,
+    ...vehicleColumns(vehicleNo ?? manifest.vehicleNo),
     vendorId,
     vendorCost: vendorCost === undefined ? undefined : toHundredths(vendorCost),
   });

@@ -1,2 +1,2 @@
-export { createManifest } from './editing';
+export { createManifest, requireDraft } from './editing';
 export { dispatchManifest, receiveManifest } from './travel';

@@ -241,6 +241,11 @@ test('the list finds a manifest by either end, status and number', async () => {
   expect(await listed({ branchId: firm.BOM.id, q: 'mf1' })).toEqual([id]);
   expect(await listed({ branchId: firm.MAA.id })).toEqual([]);
   expect(await listed({ status: 'DRAFT' })).toEqual([]);
+  expect(await listed({ number: 'mf000001' })).toEqual([id]);
+  expect(await listed({ number: 'MF000002' })).toEqual([]);
+  await admin.updateManifest({ id, body: { vehicleNo: 'MH04 Z 9' } });
+  expect(await listed({ q: 'mh04z' })).toEqual([id]);
+  expect(await listed({ q: 'hr55' })).toEqual([]);
 });
 
 test('the PDF has totals and signature lines, and keeps money from the driver', async () => {

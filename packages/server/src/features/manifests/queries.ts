@@ -9,14 +9,19 @@ import {
   sumMoney,
 } from '@haulbook/data';
 
-import { type ManifestRow, page, type Store } from '../../db';
+import type { ManifestRow, Store } from '../../db';
 import { loadBranches } from '../branches';
-import { cargoOfRows, LINE_COLUMNS, matchesTrip } from '../dock';
+import {
+  cargoOfRows,
+  idsOf,
+  LINE_COLUMNS,
+  pageOfTrips,
+  tripsOfVehicle,
+  tripsWith,
+} from '../dock';
 import { describeSheets, sheetLines } from '../loading';
 import { loadPartyNames } from '../parties';
 import { briefShipments } from '../shipments';
-
-const idsOf = (rows: { id: string }[]) => rows.map(({ id }) => id);
 
 export async function sheetsOnManifests(store: Store, manifestIds: string[]) {
   if (manifestIds.length === 0) return [];
@@ -101,23 +106,17 @@ export async function listManifests(
   store: Store,
   { query }: RouteRequest<Api['listManifests']>,
 ) {
-  const { branchId, q } = query;
-  let rows = store.from('manifests').selectAll();
-  for (const column of [
-    'status',
-    'originBranchId',
-    'destBranchId',
-    'vendorId',
-  ] as const) {
-    const wanted = query[column];
-    if (wanted) rows = rows.where(column, '=', wanted);
-  }
-  if (branchId) {
-    rows = rows.where(eb =>
-      eb.or({ originBranchId: branchId, destBranchId: branchId }),
-    );
-  }
-  if (q) rows = rows.where(matchesTrip(store, 'MF', q));
-  const found = await page(rows, { serial: 'number' }, 'desc', query);
+  const found = await pageOfTrips(store, 'manifests', query, [
+    tripsWith('number', query.number),
+    tripsOfVehicle(query.vehicleNo),
+    tripsWith('vendorId', query.vendorId),
+    tripsWith('originBranchId', query.originBranchId),
+    tripsWith('destBranchId', query.destBranchId),
+    [
+      ...tripsWith('originBranchId', query.branchId),
+      ...tripsWith('destBranchId', query.branchId),
+    ],
+    tripsWith('status', query.status),
+  ]);
   return { ...found, items: await describeManifests(store, found.items) };
 }

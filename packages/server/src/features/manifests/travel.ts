@@ -9,6 +9,7 @@ import {
 } from '@haulbook/data';
 
 import type { ShipmentRow, Store } from '../../db';
+import { idsOf } from '../dock';
 import { moveShipments, noteShipments } from '../shipments';
 
 import { manifestMoved, requireDraft } from './editing';
@@ -90,11 +91,7 @@ export async function receiveManifest(store: Store, { id, body }: Receipt) {
     await store
       .update('sheetShipments')
       .set({ receivedShort: 1 })
-      .where(
-        'sheetId',
-        'in',
-        sheets.map(sheet => sheet.id),
-      )
+      .where('sheetId', 'in', idsOf(sheets))
       .where('shipmentId', 'in', [...arrived.keys()])
       .execute();
   }

@@ -1,2 +1,2 @@
 export { countPickups } from './list';
-export { releaseFromPickup } from './members';
+export { refreshPickup, releaseFromPickup } from './members';

@@ -1,3 +1,5 @@
+import { sql } from 'kysely';
+
 import type { ListQuery, Page, PickupFilters } from '@haulbook/data';
 
 import { hasEveryWord, page, type PickupRow, type Store } from '../../db';
@@ -5,11 +7,12 @@ import { hasEveryWord, page, type PickupRow, type Store } from '../../db';
 import { describePickups } from './queries';
 
 function filtered(store: Store, filters: PickupFilters & { q?: string }) {
-  const { status, branchId, vendorId, date, due, late, q } = filters;
+  const { status, branchId, vendorId, assignee, date, due, late, q } = filters;
   let rows = store.from('pickups');
   if (status) rows = rows.where('status', '=', status);
   if (branchId) rows = rows.where('branchId', '=', branchId);
   if (vendorId) rows = rows.where('vendorId', '=', vendorId);
+  if (assignee) rows = rows.where('assignee', '=', assignee);
   if (date) rows = rows.where('date', '=', date);
   for (const [wanted, comparison] of [
     [due, '<='],
@@ -55,7 +58,7 @@ async function pageOfPickups(
 
   const room = query.limit - scheduled.items.length;
   const past = await page(
-    rows.where('status', '<>', 'SCHEDULED'),
+    rows.where('status', '<>', sql.lit('SCHEDULED')),
     ORDER,
     'desc',
     {

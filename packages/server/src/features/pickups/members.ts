@@ -1,7 +1,13 @@
-import { conflict, formatDate } from '@haulbook/data';
+import { sortBy } from 'es-toolkit';
 
-import type { ShipmentRow, Store } from '../../db';
+import { conflict, foldForSearch, formatDate } from '@haulbook/data';
+
+import type { PickupRow, ShipmentRow, Store } from '../../db';
+import { idsOf } from '../dock';
+import { loadPartyNames } from '../parties';
 import { movedByConflict } from '../shipments';
+
+import { shipmentsOnPickup } from './queries';
 
 /** The shipments, once each is known to be BOOKED and on no other pickup. */
 export async function requireCollectable(
@@ -25,7 +31,21 @@ export async function requireCollectable(
   return shipments;
 }
 
-const idsOf = (shipments: { id: string }[]) => shipments.map(({ id }) => id);
+/** The columns that follow from what a pickup collects. */
+export async function derivedColumns(
+  store: Store,
+  { address, assignee }: Pick<PickupRow, 'address' | 'assignee'>,
+  shipments: ShipmentRow[],
+) {
+  const customerIds = [...new Set(shipments.map(row => row.customerId))];
+  const partyName = await loadPartyNames(store, customerIds);
+  return {
+    branchId: sortBy(shipments, ['serial'])[0]!.originBranchId,
+    searchText: foldForSearch(
+      [assignee, address, ...customerIds.map(partyName)].join(' '),
+    ),
+  };
+}
 
 export async function putOnPickup(
   store: Store,
@@ -64,24 +84,22 @@ export async function takeOffPickup(
     .execute();
 }
 
-/** For a shipment that no longer needs collecting. A pickup left empty is cancelled. */
-export async function releaseFromPickup(
-  store: Store,
-  shipment: Pick<ShipmentRow, 'id' | 'pickupId'>,
-) {
-  if (!shipment.pickupId) return;
-  const pickup = await store.get('pickups', shipment.pickupId, 'Pickup');
-  if (pickup.status !== 'SCHEDULED') return;
-  await takeOffPickup(store, pickup.id, [shipment]);
-  const remaining = await store
-    .from('pickupShipments')
-    .select('shipmentId')
-    .where('pickupId', '=', pickup.id)
-    .limit(1)
-    .executeTakeFirst();
-  if (remaining) return;
-  await store.patch('pickups', pickup, {
-    status: 'CANCELLED',
-    movedBy: store.user.id,
-  });
+/** Follows a change to its shipments. A scheduled pickup left empty is cancelled. */
+export async function refreshPickup(store: Store, id: string) {
+  const pickup = await store.get('pickups', id, 'Pickup');
+  const shipments = await shipmentsOnPickup(store, id);
+  await store.patch(
+    'pickups',
+    pickup,
+    shipments.length > 0
+      ? await derivedColumns(store, pickup, shipments)
+      : { status: 'CANCELLED', movedBy: store.user.id },
+  );
+}
+
+/** For a shipment that no longer needs collecting. */
+export async function releaseFromPickup(store: Store, shipment: ShipmentRow) {
+  if (shipment.status !== 'BOOKED' || !shipment.pickupId) return;
+  await takeOffPickup(store, shipment.pickupId, [shipment]);
+  await refreshPickup(store, shipment.pickupId);
 }

@@ -186,3 +186,22 @@ describe('the list', () => {
     expect(await listed({ q: 'lotus emile' })).toEqual([tomorrow.id]);
   });
 });
+
+test('a pickup’s branch and search follow its shipments', async () => {
+  const { id } = await schedulePickup(admin, [first, second]);
+  const other = await firm.addParty('CUSTOMER', 'Kaveri Foods');
+  const listed = async query =>
+    idsOf((await admin.listPickups({ query })).items);
+  await admin.updateShipment({
+    id: first.id,
+    body: { originBranchId: firm.MAA.id, customerId: other.id },
+  });
+  expect(await listed({ branchId: firm.MAA.id, q: 'kaveri' })).toEqual([id]);
+
+  await admin.addShipmentEvent({
+    id: first.id,
+    body: { expectedStatus: 'BOOKED', status: 'CANCELLED', note: 'Not ready' },
+  });
+  expect(await listed({ branchId: firm.DEL.id })).toEqual([id]);
+  expect(await listed({ q: 'kaveri' })).toEqual([]);
+});

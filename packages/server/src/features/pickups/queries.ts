@@ -4,7 +4,7 @@ import type { Pickup, PickupSummary } from '@haulbook/data';
 
 import type { NewRow, Store } from '../../db';
 import { loadBranches } from '../branches';
-import { cargoOfRows, LINE_COLUMNS } from '../dock';
+import { cargoOfRows, idsOf, LINE_COLUMNS } from '../dock';
 import { loadPartyNames } from '../parties';
 import { briefShipments } from '../shipments';
 
@@ -26,10 +26,7 @@ export async function describePickups(
   rows: NewRow<'pickups'>[],
 ): Promise<PickupSummary[]> {
   if (rows.length === 0) return [];
-  const lines = await linesOf(
-    store,
-    rows.map(({ id }) => id),
-  )
+  const lines = await linesOf(store, idsOf(rows))
     .select([...LINE_COLUMNS, 'customerId', 'missed'])
     .select('pickupShipments.pickupId')
     .execute();
@@ -56,7 +53,7 @@ export async function describePickups(
       vendorName: row.vendorId && partyName(row.vendorId),
       status: row.status,
       failReason: row.failReason,
-      missedShipmentIds: own.filter(line => line.missed).map(({ id }) => id),
+      missedShipmentIds: idsOf(own.filter(line => line.missed)),
       ...cargoOfRows(own),
     };
   });

@@ -2,7 +2,6 @@ import { groupBy } from 'es-toolkit';
 
 import {
   type Api,
-  foldForSearch,
   invalid,
   isWindowInOrder,
   type RouteRequest,
@@ -10,12 +9,12 @@ import {
   WINDOW_ORDER_MESSAGE,
 } from '@haulbook/data';
 
-import { newId, type PickupRow, type ShipmentRow, type Store } from '../../db';
+import { newId, type PickupRow, type Store } from '../../db';
 import { alreadyMoved, requireVendor } from '../dock';
-import { loadPartyNames } from '../parties';
 import { moveShipments, noteShipments } from '../shipments';
 
 import {
+  derivedColumns,
   freeShipments,
   putOnPickup,
   requireCollectable,
@@ -38,22 +37,6 @@ async function requireScheduled(store: Store, id: string) {
     'PICKUP_CLOSED',
     `This pickup was already ${PAST_TENSE[pickup.status]}`,
   );
-}
-
-/** The columns that follow from what a pickup collects. */
-async function derivedColumns(
-  store: Store,
-  { address, assignee }: Pick<PickupRow, 'address' | 'assignee'>,
-  shipments: ShipmentRow[],
-) {
-  const customerIds = [...new Set(shipments.map(row => row.customerId))];
-  const partyName = await loadPartyNames(store, customerIds);
-  return {
-    branchId: shipments[0]!.originBranchId,
-    searchText: foldForSearch(
-      [assignee, address, ...customerIds.map(partyName)].join(' '),
-    ),
-  };
 }
 
 export async function createPickup(

@@ -72,10 +72,10 @@ test('a refused booking names its field, and uses up no serial', async () => {
 test('the largest volume allowed is stored exactly', async () => {
   const sides = { lengthCm: 2000, widthCm: 2000, heightCm: 2000 };
   const { id } = await firm.book({
-    packages: [line({ count: 10_000, ...sides })],
+    packages: [line({ count: 100_000, weightKg: '0.5', ...sides })],
   });
   expect((await firm.admin.getShipment({ id })).chargeableWeightKg).toBe(
-    '16000000000',
+    '160000000000',
   );
 });
 
@@ -118,14 +118,33 @@ test('a booking at 00:15 in Kolkata belongs to that day', async () => {
 
 test.each([
   ['2027-01-04T23:00:00+05:30', '2027-01-04T17:30:00.000Z', '2027-01-04'],
-  ['2031-01-01T00:00:00Z', '2027-01-06T06:00:00.000Z', '2027-01-06'],
-  ['1970-01-01T00:00:00Z', '2027-01-06T06:00:00.000Z', '2027-01-06'],
-])('a booking queued at %s is timed %s', async (at, believed, bookedOn) => {
-  expect(await firm.book({ at })).toMatchObject({
+  ['2025-03-31T19:00:00Z', '2025-03-31T19:00:00.000Z', '2025-04-01'],
+])('a booking made at %s keeps that time', async (sent, at, bookedOn) => {
+  expect(await firm.book({ at: sent })).toMatchObject({
     bookedOn,
-    events: [{ at: believed }],
+    events: [{ at, claimedAt: null }],
   });
 });
+
+test.each(['2031-01-01T00:00:00.000Z', '1970-01-01T00:00:00.000Z'])(
+  'a booking from a clock that says %s is timed now, and says so',
+  async claimedAt => {
+    expect(
+      await firm.admin.getShipment(await firm.book({ at: claimedAt })),
+    ).toMatchObject({
+      bookedOn: '2027-01-06',
+      events: [{ at: '2027-01-06T06:00:00.000Z', claimedAt }],
+    });
+  },
+);
+
+test('50,000 pieces of 1 kg can be booked, and share one label', async () => {
+  const { id } = await firm.book({
+    packages: [line({ count: 50_000, weightKg: '1' })],
+  });
+  const pages = await pdfPages(await firm.admin.getShipmentLabel({ id }));
+  expect(pages).toEqual([expect.stringContaining('Lot of 50000')]);
+}, 30_000);
 
 test('the label has a page for each piece, and a barcode that scans', async () => {
   const { id } = await firm.book({

@@ -13,11 +13,17 @@ import {
   weighPackages,
 } from '@haulbook/data';
 
-import { type BranchRow, newId, type NewRow, type Store } from '../../db';
+import {
+  type BranchRow,
+  newId,
+  type NewRow,
+  type ShipmentRow,
+  type Store,
+} from '../../db';
 import { requireActiveParty } from '../parties';
 
 import { toSummary } from './describe';
-import { toEvent } from './detail';
+import { invoiceOf, toEvent } from './detail';
 
 export function packageColumns(store: Store, packages: PackageLine[]) {
   const totals = weighPackages(packages, store.org.volumetricDivisor);
@@ -45,6 +51,20 @@ async function requireReturnable(store: Store, id: string) {
     );
   }
   return row;
+}
+
+/** Freight that the return carries comes off any draft, so that it is billed once. */
+async function linkReturn(
+  store: Store,
+  returned: ShipmentRow,
+  { id, freight }: NewRow<'shipments'>,
+) {
+  const invoice = await invoiceOf(store, returned);
+  const takesOver = invoice?.status === 'DRAFT' && freight >= returned.freight;
+  await store.patch('shipments', returned, {
+    returnId: id,
+    ...(takesOver && { invoiceId: null }),
+  });
 }
 
 async function checkIdIsFree(store: Store, id: string) {
@@ -75,7 +95,7 @@ export async function createShipment(
     ? await requireReturnable(store, body.returnOfId)
     : null;
 
-  const at = believedEventTime(body.at, store.now);
+  const { at, claimedAt } = believedEventTime(body.at, store.now);
   const serial = await store.takeSerial('nextWaybillNo');
   const row: NewRow<'shipments'> = {
     id: body.id ?? newId(),
@@ -112,13 +132,14 @@ export async function createShipment(
     status: 'BOOKED',
     branchId: origin.id,
     at,
+    claimedAt,
     userId: store.user.id,
     note: returned ? `Return of ${returned.waybill}` : '',
     receiverName: null,
   };
   await store.insert('shipments', row);
   await store.insert('shipmentEvents', event);
-  if (returned) await store.patch('shipments', returned, { returnId: row.id });
+  if (returned) await linkReturn(store, returned, row);
 
   const names = {
     branch: (id: string) => (id === origin.id ? origin : destination),

@@ -20,6 +20,7 @@ export const toEvent = (
   branchId: row.branchId,
   branchName: row.branchId && names.branch(row.branchId).name,
   at: row.at,
+  claimedAt: row.claimedAt,
   userId: row.userId,
   userName: row.userName,
   note: row.note,

@@ -79,13 +79,23 @@ test('new packages are weighed again, and a new origin keeps the waybill', async
   });
 });
 
-test('the route is fixed while it is on a sheet', async () => {
-  const shipment = await shipmentThatIs('pickedUp');
-  await openSheet(admin, [shipment]);
-  for (const name of ['originBranchId', 'destBranchId']) {
+test.each(['originBranchId', 'destBranchId'])(
+  'a new %s takes a shipment that was never loaded off its open sheet',
+  async name => {
+    const shipment = await shipmentThatIs('pickedUp');
+    const sheet = await openSheet(admin, [shipment]);
     const { body } = await tryEdit(shipment, { [name]: firm.MAA.id });
-    expect(body.code).toBe('SHIPMENT_ON_SHEET');
-  }
+    expect(body).toMatchObject({ [name]: firm.MAA.id, sheet: null });
+    expect(body.events.at(-1).note).toContain('Taken off sheet LS000001');
+    expect((await admin.getLoadingSheet(sheet)).shipmentIds).toEqual([]);
+  },
+);
+
+test('once it has been loaded, its destination is fixed while it is on a sheet', async () => {
+  const shipment = await shipmentThatIs('atHub');
+  await openSheet(admin, [shipment], { branchId: firm.MAA.id });
+  const { body } = await tryEdit(shipment, { destBranchId: firm.DEL.id });
+  expect(body.code).toBe('SHIPMENT_ON_SHEET');
 });
 
 test('an issued invoice fixes the freight and the customer, until it is void', async () => {

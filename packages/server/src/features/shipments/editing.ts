@@ -9,11 +9,14 @@ import {
 } from '@haulbook/data';
 
 import type { Store } from '../../db';
+import { releaseFromSheet } from '../loading';
 import { requireActiveParty } from '../parties';
 import { releaseHeldReceipts } from '../payments';
+import { refreshPickup } from '../pickups';
 
 import { packageColumns } from './booking';
 import { getShipment } from './detail';
+import { noteShipments } from './timeline';
 
 /** A form sends every field, so only those that differ need to be allowed. */
 function allowedChanges(
@@ -68,5 +71,15 @@ export async function updateShipment(
     .where('id', '=', id)
     .execute();
   if (customerId) await releaseHeldReceipts(store, id);
+  if (shipment.pickupId && (customerId || originBranchId)) {
+    await refreshPickup(store, shipment.pickupId);
+  }
+  if (shipment.sheet && (originBranchId || destBranchId)) {
+    const row = await store.get('shipments', id, 'Shipment');
+    await releaseFromSheet(store, row);
+    await noteShipments(store, [row], {
+      note: `Taken off sheet ${shipment.sheet.number}, as its route changed`,
+    });
+  }
   return getShipment(store, id);
 }

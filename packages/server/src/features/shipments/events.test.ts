@@ -1,6 +1,7 @@
-import { SHIPMENT_STATUSES } from '@haulbook/data';
+import { freightForReturn, SHIPMENT_STATUSES } from '@haulbook/data';
 
 import {
+  carryToDestination,
   newFirm,
   openSheet,
   pickUp,
@@ -81,6 +82,22 @@ test('a short shipment is found where it was sent, unless a branch is named', as
   expect((await shipmentThatIs('atHub')).currentBranchId).toBe(firm.MAA.id);
 });
 
+test.each([
+  ['booked', 'CANCELLED', 'DEL'],
+  ['outForDelivery', 'DELIVERED', 'BOM'],
+  ['atDestination', 'RETURNED', 'BOM'],
+])(
+  'when %s, %s records the branch named, and leaves the shipment at %s',
+  async (state, status, code) => {
+    const branchId = firm.MAA.id;
+    const { body } = await tryMove(await shipmentThatIs(state), status, {
+      branchId,
+    });
+    expect(body.events.at(-1)).toMatchObject({ status, branchId });
+    expect(body.currentBranchId).toBe(firm[code].id);
+  },
+);
+
 test('naming the destination doesn’t bring a shipment there', async () => {
   const shipment = await shipmentThatIs('atHub');
   const branchId = firm.BOM.id;
@@ -119,7 +136,11 @@ test('queued events keep their time, and a wrong clock can’t disorder them', a
   });
   expect(body.events.slice(-3)).toMatchObject([
     { status: 'OUT_FOR_DELIVERY', at: '2027-01-06T08:00:00.000Z' },
-    { status: 'DELIVERED', at: '2027-01-06T08:00:00.000Z' },
+    {
+      status: 'DELIVERED',
+      at: '2027-01-06T08:00:00.000Z',
+      claimedAt: '2027-01-06T07:00:00.000Z',
+    },
     { status: null, at: '2027-01-06T12:00:00.000Z' },
   ]);
 });
@@ -175,4 +196,23 @@ test('a return is booked once, and again if that booking is cancelled', async ()
 
   await tryMove(returnedBy, 'CANCELLED');
   expect((await bookReturn(returned)).status).toBe(201);
+});
+
+test('a return takes over freight that was only on a draft, so it is billed once', async () => {
+  const booked = [await firm.book(), await firm.book()];
+  const draft = await admin.createInvoice({
+    body: {
+      customerId: firm.customer.id,
+      shipmentIds: booked.map(one => one.id),
+    },
+  });
+  await carryToDestination(admin, booked);
+  const { body: carried } = await tryMove(booked[0], 'RETURNED');
+  const { body: kept } = await tryMove(booked[1], 'RETURNED');
+  expect(freightForReturn(carried)).toBe('1000.00');
+
+  await firm.book({ returnOfId: carried.id, freight: '1000' });
+  await firm.book({ returnOfId: kept.id, freight: '200' });
+  expect((await admin.issueInvoice(draft)).shipmentIds).toEqual([kept.id]);
+  expect(freightForReturn(await read(kept))).toBe('0.00');
 });

@@ -32,7 +32,6 @@ async function branchOfMove(
       `${row.waybill} goes out for delivery only from its destination branch`,
     );
   }
-  if (!moveNamesBranch(positionOf(row), status)) return undefined;
   if (named || status !== 'AT_BRANCH' || !row.manifestId) return named;
   // Unless told otherwise, it was found where it should have arrived.
   const manifest = await store.get('manifests', row.manifestId, 'Manifest');
@@ -77,6 +76,10 @@ async function move(
     at,
     receiverName: status === 'DELIVERED' ? receiverName : null,
     branchId: await branchOfMove(store, row, status, branchId),
+    // A desk may record a move from afar: that doesn't bring the shipment to it.
+    changes: moveNamesBranch(positionOf(row), status)
+      ? {}
+      : { currentBranchId: row.currentBranchId },
   });
 }
 

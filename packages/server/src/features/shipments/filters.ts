@@ -1,34 +1,19 @@
-import { type Expression, expressionBuilder, sql, type SqlBool } from 'kysely';
+import { expressionBuilder, sql, type SqlBool } from 'kysely';
 
 import {
   isFinalStatus,
   SHIPMENT_STATUSES,
   type ShipmentFilters,
-  type ShipmentStatus,
   stalledBefore,
 } from '@haulbook/data';
 
-import type { Store, Tables } from '../../db';
+import type { Condition, Store, Tables } from '../../db';
 
 export const eb = expressionBuilder<Tables, 'shipments'>();
-
-export type Condition = Expression<SqlBool>;
-
-type Filters = ShipmentFilters & { q?: string };
 
 // Statuses are literals, since a partial index isn't used for a parameter.
 const statusIn = (...statuses: string[]) =>
   sql<SqlBool>`status in (${sql.join(statuses.map(sql.lit))})`;
-
-/** Nearly every shipment ends as DELIVERED, so any other index narrows more. */
-const hasStatus = (status: ShipmentStatus, filters: Filters) =>
-  status === 'DELIVERED' &&
-  (filters.q ||
-    filters.customerId ||
-    filters.branchId ||
-    filters.originBranchId)
-    ? sql<SqlBool>`status || '' = 'DELIVERED'`
-    : statusIn(status);
 
 const manifestTouches = (store: Store, branchId: string) =>
   store
@@ -69,13 +54,25 @@ const whether = (wanted: boolean | undefined, ...conditions: Condition[]) =>
 
 const UNFINISHED = SHIPMENT_STATUSES.filter(status => !isFinalStatus(status));
 
-export const conditionsOf = (store: Store, filters: Filters) => [
-  ...when(filters.status, status => hasStatus(status, filters)),
-  ...when(filters.customerId, id => eb('customerId', '=', id)),
+const EQUAL_TO = [
+  'waybill',
+  'serviceType',
+  'paymentMode',
+  'customerId',
+  'originBranchId',
+  'destBranchId',
+  'currentBranchId',
+  'pickupId',
+  'sheetId',
+  'manifestId',
+  'invoiceId',
+  'bookedOn',
+] as const;
+
+export const conditionsOf = (store: Store, filters: ShipmentFilters) => [
+  ...when(filters.status, statusIn),
+  ...EQUAL_TO.flatMap(name => when(filters[name], is => eb(name, '=', is))),
   ...when(filters.branchId, id => eb.or(waysToTouchBranch(store, id))),
-  ...when(filters.originBranchId, id => eb('originBranchId', '=', id)),
-  ...when(filters.destBranchId, id => eb('destBranchId', '=', id)),
-  ...when(filters.bookedOn, day => eb('bookedOn', '=', day)),
   ...when(filters.from, day => eb('bookedOn', '>=', day)),
   ...when(filters.to, day => eb('bookedOn', '<=', day)),
   ...(filters.view === 'movement' ? [sql<SqlBool>`status <> 'BOOKED'`] : []),

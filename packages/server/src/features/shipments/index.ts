@@ -1,4 +1,4 @@
-export { briefShipments, describeShipments } from './describe';
+export { briefShipments } from './describe';
 export { countShipments, filterShipments } from './filters';
 export { listShipments } from './list';
 export { movedByConflict, moveShipments, noteShipments } from './timeline';

@@ -27,7 +27,7 @@ beforeAll(async () => {
   await add('returned', 4);
   await add('inTransit', 5, { originBranchId: firm.MAA.id });
   await add('booked', 5);
-  await add('cancelled', 6);
+  await add('cancelled', 6, { serviceType: 'EXPRESS', paymentMode: 'TO_PAY' });
   await tryMove(old, 'OUT_FOR_DELIVERY');
   stateOf.set(old.id, 'out');
   const scheduled = await add('booked', 6);
@@ -65,6 +65,13 @@ test.each([
   [{ stalled: true }, 'atHub short'],
   [{ uninvoiced: true }, 'returned delivered'],
   [{ awaitingPickup: true }, 'booked'],
+  [{ waybill: 'del000002' }, 'delivered'],
+  [{ serviceType: 'EXPRESS' }, 'cancelled'],
+  [{ paymentMode: 'TO_PAY' }, 'cancelled'],
+  [{ view: 'movement', uninvoiced: true }, 'returned delivered'],
+  [{ view: 'movement', bookedOn: '2027-01-01' }, 'out delivered'],
+  [{ view: 'movement', from: '2027-01-05' }, 'cancelled inTransit'],
+  [{ branch: 'BOM', stalled: true }, 'short'],
   [{ branch: 'MAA' }, 'inTransit atHub'],
   [{ branch: 'BOM' }, 'inTransit returned short delivered out'],
   [

@@ -1,50 +1,105 @@
-import { type SelectQueryBuilder, sql, type SqlBool } from 'kysely';
+import { pick } from 'es-toolkit';
+import { sql } from 'kysely';
 
 import { isFinalStatus, type ShipmentFilters } from '@haulbook/data';
 
-import type { ShipmentRow, Store, Tables } from '../../db';
-import { partiesNamed } from '../parties';
+import {
+  FEW_ROWS,
+  lengthOf,
+  type Path,
+  shortestOf,
+  startingFrom,
+  type Store,
+} from '../../db';
 
-import { filterShipments } from './filters';
+import { filterShipments, waysToTouchBranch } from './filters';
 
-// SQLite has no statistics here, so it walks whichever index gives the order
-// asked for, however far. These start from the few rows that can match.
+/** The filters that an index answers, the likeliest to be narrow first. */
+const LEADS = [
+  'waybill',
+  'sheetId',
+  'manifestId',
+  'invoiceId',
+  'short',
+  'stalled',
+  'awaitingPickup',
+  'uninvoiced',
+  'bookedOn',
+  'status',
+  'customerId',
+  'branchId',
+  'originBranchId',
+] as const;
+type Lead = (typeof LEADS)[number];
 
-export type ShipmentRows = SelectQueryBuilder<Tables, 'shipments', ShipmentRow>;
+/** The leads whose index also gives the order of that view. */
+const IN_ORDER: Record<'bookings' | 'movement', Lead[]> = {
+  bookings: LEADS.slice(LEADS.indexOf('awaitingPickup')),
+  movement: ['status', 'branchId', 'originBranchId'],
+};
 
-/** A cross join is never reordered: each of the values is looked up in turn. */
-const startingFrom = (
+/** Nearly every shipment ends as DELIVERED, so any other filter narrows more. */
+function leadsOf(filters: ShipmentFilters) {
+  const given = LEADS.filter(name => filters[name]);
+  return filters.status === 'DELIVERED' && given.length > 1
+    ? given.filter(name => name !== 'status')
+    : given;
+}
+
+/** `order` holds the filters that belong to the order: the view, or a run of days. */
+function pathOf(
   store: Store,
-  column: 'customerId' | 'serial',
-  values: SelectQueryBuilder<Tables, never, { wanted: unknown }>,
-) =>
-  store.db
-    .selectFrom(values.as('start'))
-    .crossJoin('shipments')
-    .selectAll('shipments')
-    .where('shipments.org', '=', store.org.key)
-    .where(
-      sql<SqlBool>`${sql.ref(column)} = wanted`,
-    ) as unknown as ShipmentRows;
+  lead: Lead,
+  filters: ShipmentFilters,
+  order: ShipmentFilters = {},
+): Path<'shipments'> {
+  if (lead === 'branchId' && filters.branchId) {
+    const rows = filterShipments(store, order).selectAll();
+    return waysToTouchBranch(store, filters.branchId).map(way =>
+      rows.where(way),
+    );
+  }
+  const own = { ...order, ...pick(filters, [lead]) };
+  return [filterShipments(store, own).selectAll()];
+}
 
-export const ofCustomersNamed = (store: Store, name: string) =>
-  startingFrom(
-    store,
-    'customerId',
-    partiesNamed(store, name).clearSelect().select('parties.id as wanted'),
-  );
+/** Collects a path's rows before they are sorted. */
+function gather(store: Store, path: Path<'shipments'>) {
+  // A plain union would walk every serial, to merge its parts in order.
+  const serials = path
+    .map(part => part.clearSelect().select('serial'))
+    .reduce((all, part) => all.unionAll(part));
+  const distinct = sql`(select distinct serial as wanted from ${serials} as parts)`;
+  return startingFrom(store, 'shipments', 'serial', distinct);
+}
 
-export const isOpenWork = (filters: ShipmentFilters) =>
-  (filters.status && !isFinalStatus(filters.status)) ||
-  filters.short ||
-  filters.stalled ||
-  filters.uninvoiced ||
-  filters.awaitingPickup;
+async function narrowestOf(store: Store, filters: ShipmentFilters) {
+  const leads = leadsOf(filters);
+  const paths = leads.map(lead => pathOf(store, lead, filters));
+  const path = await shortestOf(store, paths);
+  return path && { path, lead: leads[paths.indexOf(path)]! };
+}
 
-/** Those that pass the filters, gathered before they are sorted. */
-export const ofOpenWork = (store: Store, filters: ShipmentFilters) =>
-  startingFrom(
-    store,
-    'serial',
-    filterShipments(store, filters).select('serial as wanted'),
-  );
+/** The quickest way to a list's rows, in its order. */
+export async function pathToBrowse(store: Store, filters: ShipmentFilters) {
+  const { view = 'bookings', from, to } = filters;
+  const order = view === 'movement' ? { view } : { from, to };
+  const narrowest = await narrowestOf(store, filters);
+  if (!narrowest) return [filterShipments(store, order).selectAll()];
+  return IN_ORDER[view].includes(narrowest.lead)
+    ? pathOf(store, narrowest.lead, filters, order)
+    : [gather(store, narrowest.path)];
+}
+
+/** The rows that one filter leaves, if they are few or are unfinished work. */
+export async function fewToSearch(store: Store, filters: ShipmentFilters) {
+  const narrowest = await narrowestOf(store, filters);
+  if (!narrowest) return undefined;
+  const { lead, path } = narrowest;
+  const isBounded =
+    LEADS.indexOf(lead) < LEADS.indexOf('status') ||
+    (filters.status && !isFinalStatus(filters.status));
+  return isBounded || (await lengthOf(store, path)) < FEW_ROWS
+    ? gather(store, path)
+    : undefined;
+}

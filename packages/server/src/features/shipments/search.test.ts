@@ -101,6 +101,13 @@ describe('search', () => {
     expect(await find('123', 50, { branchId: firm.BOM.id })).toEqual([
       'BOM005123',
     ]);
+    const customerId = firm.customer.id;
+    expect(await find('del', 1, { customerId })).toEqual([
+      'DEL1000123',
+      'DEL000023',
+    ]);
+    expect(await find('emile', 1, { customerId })).toEqual([]);
+    expect(await find('emile', 1, { to: '2027-01-04' })).toEqual(['DEL000123']);
   });
 
   test('a cursor that was made up is refused', async () => {

@@ -8,22 +8,21 @@ import {
 } from '@haulbook/data';
 
 import {
+  type Condition,
   contains,
   decodeCursor,
   encodeCursor,
   page,
+  type RowsOf,
   type ShipmentRow,
+  sieve,
+  startingFrom,
   type Store,
 } from '../../db';
 import { partiesNamed } from '../parties';
 
-import { type Condition, conditionsOf, eb } from './filters';
-import {
-  isOpenWork,
-  ofCustomersNamed,
-  ofOpenWork,
-  type ShipmentRows,
-} from './paths';
+import { conditionsOf, eb } from './filters';
+import { fewToSearch } from './paths';
 import { MOST_SERIALS, serialsAround, serialsHolding } from './serials';
 
 const BY_BOOKING_DATE = { bookedOn: 'text', serial: 'number' } as const;
@@ -36,7 +35,12 @@ type Search = ShipmentListQuery & { q: string };
 interface Tier {
   condition: Condition;
   keys: typeof BY_BOOKING_DATE | typeof BY_SERIAL | typeof BY_WAYBILL;
-  rows: ShipmentRows;
+  rows: RowsOf<'shipments'>;
+}
+
+interface TierOptions {
+  rows?: Tier['rows'];
+  also?: Condition;
 }
 
 const serialIn = (serials: number[]) =>
@@ -50,59 +54,56 @@ function endsWith(digits: string, highest: number) {
     : sql<SqlBool>`serial % ${sql.lit(step)} = ${Number(digits)}`;
 }
 
-function tiersOf(store: Store, query: Search) {
+async function tiersOf(store: Store, query: Search) {
   const { waybills, start, lastDigits, middleDigits, dated, customer } =
     readShipmentSearch(query.q, {
       today: store.today,
       country: store.org.country,
     });
   const highest = store.org.nextWaybillNo - 1;
-  const customerNamed = (name: string) =>
-    eb('customerId', 'in', partiesNamed(store, name));
+  const named = (name: string) =>
+    partiesNamed(store, name).$if(Boolean(query.customerId), parties =>
+      parties.where('id', '=', query.customerId!),
+    );
+  const where = (condition: Condition) =>
+    store.from('shipments').selectAll().where(condition);
+  // A broad match may hold few that pass the filters, so it starts from those.
+  const few = await fewToSearch(store, query);
   const tiers: Tier[] = [];
+  /** An index answers `found`, and `also` is checked on each row. */
   const add = (
-    rows: ShipmentRows,
     keys: Tier['keys'],
-    ...conditions: Condition[]
-  ) => tiers.push({ rows, keys, condition: eb.and(conditions) });
-  const all = store.from('shipments').selectAll();
-  // A long run of waybills may hold few that are still open.
-  const run = isOpenWork(query) ? ofOpenWork(store, query) : all;
+    found: Condition,
+    { rows = where(found), also = eb.and([]) }: TierOptions = {},
+  ) => tiers.push({ rows, keys, condition: eb.and([found, also]) });
 
-  if (start) add(all, BY_WAYBILL, eb('waybill', 'in', waybills));
+  if (start) add(BY_WAYBILL, eb('waybill', 'in', waybills));
   if (lastDigits) {
-    const asTyped = eb('waybill', 'like', `%${lastDigits}`);
-    add(all, BY_SERIAL, eb('serial', '=', Number(lastDigits)), asTyped);
-    add(run, BY_SERIAL, endsWith(lastDigits, highest), asTyped);
+    const also = eb('waybill', 'like', `%${lastDigits}`);
+    add(BY_SERIAL, eb('serial', '=', Number(lastDigits)), { also });
+    add(BY_SERIAL, endsWith(lastDigits, highest), { also, rows: few });
   }
   if (dated) {
-    add(
-      all,
-      BY_BOOKING_DATE,
-      eb('bookedOn', '=', dated.day),
-      ...(dated.customer ? [customerNamed(dated.customer)] : []),
-    );
+    const also = eb('customerId', 'in', named(dated.customer));
+    add(BY_BOOKING_DATE, eb('bookedOn', '=', dated.day), { also });
   }
-  add(
-    ofCustomersNamed(store, customer),
-    BY_BOOKING_DATE,
-    customerNamed(customer),
-  );
+  const { from, to } = query;
+  const customers = named(customer).clearSelect().select('id as wanted');
+  add(BY_BOOKING_DATE, eb('customerId', 'in', named(customer)), {
+    rows:
+      few ??
+      startingFrom(store, 'shipments', 'customerId', customers).where(
+        eb.and(conditionsOf(store, { from, to })),
+      ),
+  });
   if (start) {
-    add(
-      run,
-      BY_WAYBILL,
-      eb('waybill', '>=', start),
-      eb('waybill', '<=', start.padEnd(30, 'Z')),
-    );
+    const run = eb.between('waybill', start, start.padEnd(30, 'Z'));
+    add(BY_WAYBILL, run, { rows: few });
   }
   if (middleDigits) {
-    add(
-      all,
-      BY_SERIAL,
-      serialIn(serialsAround(middleDigits, highest)),
-      contains('waybill', middleDigits),
-    );
+    add(BY_SERIAL, serialIn(serialsAround(middleDigits, highest)), {
+      also: contains('waybill', middleDigits),
+    });
   }
   return tiers;
 }
@@ -114,7 +115,7 @@ export async function searchShipments(
   store: Store,
   query: Search,
 ): Promise<Page<ShipmentRow>> {
-  const tiers = tiersOf(store, query);
+  const tiers = await tiersOf(store, query);
   const [firstTier, firstCursor] = query.cursor
     ? decodeCursor(query.cursor, searchCursor)
     : [0, null];
@@ -123,7 +124,7 @@ export async function searchShipments(
   for (const [index, { rows, condition, keys }] of tiers.entries()) {
     if (index < firstTier) continue;
     const better = tiers.slice(0, index).map(tier => eb.not(tier.condition));
-    const matches = rows.where(eb.and([...filters, condition, ...better]));
+    const matches = rows.where(sieve([...filters, condition, ...better]));
     if (items.length === query.limit) {
       if (!(await matches.limit(1).executeTakeFirst())) continue;
       return { items, nextCursor: encodeCursor([index, null]) };

@@ -2,7 +2,6 @@ import {
   believedEventTime,
   conflict,
   formatDate,
-  type Instant,
   localTime,
   SHIPMENT_STATUS_LABELS,
   type ShipmentPosition,
@@ -11,6 +10,7 @@ import {
 } from '@haulbook/data';
 
 import type { NewRow, ShipmentRow, Store } from '../../db';
+import { idsOf } from '../dock';
 
 import { eventsOf } from './detail';
 
@@ -36,14 +36,13 @@ const timeOf = (store: Store, rows: ShipmentRow[], claimed: Entry['at']) =>
   believedEventTime(
     claimed,
     store.now,
-    rows.reduce((last, { movedAt }) => (movedAt > last ? movedAt : last), '') ||
-      undefined,
+    rows.reduce((last, { movedAt }) => (movedAt > last ? movedAt : last), ''),
   );
 
 async function append(
   store: Store,
   rows: ShipmentRow[],
-  entry: Entry & { status: ShipmentStatus | null; at: Instant },
+  entry: Entry & ReturnType<typeof timeOf> & { status: ShipmentStatus | null },
 ): Promise<ShipmentRow[]> {
   if (rows.length === 0) return [];
   const { note } = entry;
@@ -51,11 +50,7 @@ async function append(
   await store
     .update('shipments')
     .set(eb => ({ ...changes, eventCount: eb('eventCount', '+', 1) }))
-    .where(
-      'id',
-      'in',
-      rows.map(row => row.id),
-    )
+    .where('id', 'in', idsOf(rows))
     .execute();
   await store.insert(
     'shipmentEvents',
@@ -65,6 +60,7 @@ async function append(
       status: entry.status,
       branchId: entry.branchId ?? row.currentBranchId,
       at: entry.at,
+      claimedAt: entry.claimedAt,
       userId: store.user.id,
       note: typeof note === 'function' ? note(row) : (note ?? ''),
       receiverName: entry.receiverName ?? null,
@@ -88,11 +84,16 @@ export async function moveShipments(
     const reason = whyShipmentCantMove(positionOf(row), status);
     if (reason) throw conflict('ILLEGAL_MOVE', reason);
   }
-  const at = timeOf(store, rows, move.at);
-  const changes: Changes = { status, short: 0, movedAt: at, ...move.changes };
-  if (branchId) changes.currentBranchId = branchId;
-  if (status === 'IN_TRANSIT') changes.currentBranchId = null;
-  return append(store, rows, { ...move, at, changes });
+  const time = timeOf(store, rows, move.at);
+  const changes: Changes = {
+    status,
+    short: 0,
+    movedAt: time.at,
+    ...(branchId && { currentBranchId: branchId }),
+    ...(status === 'IN_TRANSIT' && { currentBranchId: null }),
+    ...move.changes,
+  };
+  return append(store, rows, { ...move, ...time, changes });
 }
 
 /** Adds a note to each timeline, and gives the rows back changed. */
@@ -104,7 +105,7 @@ export const noteShipments = (
   append(store, rows, {
     ...entry,
     status: null,
-    at: timeOf(store, rows, entry.at),
+    ...timeOf(store, rows, entry.at),
   });
 
 /** The refusal for a shipment that is no longer where the caller last saw it. */

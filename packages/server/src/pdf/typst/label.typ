@@ -74,11 +74,14 @@
 
 #context {
   let shared = block(height: 100%, form())
-  for piece in range(1, data.pieces + 1) {
+  let marks = if data.isLot { ([Lot of #data.pieces],) } else {
+    range(1, data.pieces + 1).map(piece => [#piece of #data.pieces])
+  }
+  for mark in marks {
     pagebreak(weak: true)
     place(top + right, dx: -inset, dy: 62pt, box(width: piece-width - inset, align(
       center,
-      one-line(20pt, piece-width - inset, strong[#piece of #data.pieces]),
+      one-line(20pt, piece-width - inset, strong(mark)),
     )))
     shared
   }

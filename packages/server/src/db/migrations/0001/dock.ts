@@ -19,8 +19,11 @@ create table pickups (
   foreign key (org, "vendorId") references parties
 );
 create index pickups_by_status on pickups (org, status, date, "windowFrom", id);
-create index pickups_by_day on pickups (org, date, "windowFrom", id);
-create index pickups_by_vendor on pickups (org, "vendorId") where "vendorId" is not null;
+create index pickups_by_branch_status on pickups (org, "branchId", status, date, "windowFrom", id);
+create index pickups_past on pickups (org, date, "windowFrom", id, "searchText") where status <> 'SCHEDULED';
+create index pickups_past_by_branch on pickups (org, "branchId", date, "windowFrom", id, "searchText")
+  where status <> 'SCHEDULED';
+create index pickups_by_vendor on pickups (org, "vendorId", date, "windowFrom", id) where "vendorId" is not null;
 
 create table manifests (
   org integer not null,
@@ -31,6 +34,7 @@ create table manifests (
   "destBranchId" text not null,
   "departAt" text not null,
   "vehicleNo" text not null,
+  "vehicleKey" text not null,
   "vendorId" text,
   "vendorCost" bigint not null check ("vendorCost" >= 0),
   status text not null,
@@ -46,6 +50,9 @@ create table manifests (
   foreign key (org, "vendorId") references parties
 );
 create index manifests_by_status on manifests (org, status, serial);
+create index manifests_by_origin on manifests (org, "originBranchId", serial);
+create index manifests_by_destination on manifests (org, "destBranchId", serial);
+create index manifests_by_vehicle on manifests (org, "vehicleKey", serial);
 create index manifests_by_vendor on manifests (org, "vendorId", serial) where "vendorId" is not null;
 
 create table "loadingSheets" (
@@ -55,6 +62,7 @@ create table "loadingSheets" (
   "branchId" text not null,
   "destBranchId" text not null,
   "vehicleNo" text not null,
+  "vehicleKey" text not null,
   "vendorId" text,
   status text not null,
   "movedBy" text references users,
@@ -70,7 +78,10 @@ create table "loadingSheets" (
 );
 create index sheets_by_status on "loadingSheets" (org, status, serial);
 create index sheets_by_manifest on "loadingSheets" (org, "manifestId", serial);
-create index sheets_by_vendor on "loadingSheets" (org, "vendorId") where "vendorId" is not null;
+create index sheets_by_branch on "loadingSheets" (org, "branchId", serial);
+create index sheets_by_destination on "loadingSheets" (org, "destBranchId", serial);
+create index sheets_by_vehicle on "loadingSheets" (org, "vehicleKey", serial);
+create index sheets_by_vendor on "loadingSheets" (org, "vendorId", serial) where "vendorId" is not null;
 `;
 
 export const dockShipments = `

@@ -59,7 +59,8 @@ create index shipments_away_movement on shipments (org, "currentBranchId", "move
 create index shipments_on_sheet on shipments (org, "sheetId") where "sheetId" is not null;
 create index shipments_on_manifest on shipments (org, "manifestId") where "manifestId" is not null;
 create index shipments_on_invoice on shipments (org, "invoiceId") where "invoiceId" is not null;
-create index shipments_unbilled on shipments (org, "bookedOn", serial)
+-- The two null columns are in the key so that SQLite prefers it to shipments_by_status.
+create index shipments_unbilled on shipments (org, "invoiceId", "returnId", "bookedOn", serial)
   where "invoiceId" is null and "returnId" is null and status in ('DELIVERED', 'RETURNED');
 create index shipments_not_invoiced on shipments (org, "customerId", serial, freight)
   where "invoiceId" is null and status in ('BOOKED', 'DELIVERED');
@@ -71,6 +72,7 @@ create table "shipmentEvents" (
   status text,
   "branchId" text,
   at text not null,
+  "claimedAt" text,
   "userId" text not null references users,
   note text not null,
   "receiverName" text,
