@@ -65,7 +65,7 @@ test.each([
   [{ stalled: true }, 'atHub short'],
   [{ uninvoiced: true }, 'returned delivered'],
   [{ awaitingPickup: true }, 'booked'],
-  [{ waybill: 'del000002' }, 'delivered'],
+  [{ waybill: 'DEL000002' }, 'delivered'],
   [{ serviceType: 'EXPRESS' }, 'cancelled'],
   [{ paymentMode: 'TO_PAY' }, 'cancelled'],
   [{ view: 'movement', uninvoiced: true }, 'returned delivered'],
