@@ -17,7 +17,7 @@ test('check 3: pickup completion', async ({ page, firm, signIn }) => {
   await dock.button('Save').click();
 
   await dock.pressAndConfirm('Completed', 'Complete');
-  await dock.row(`${shipment.waybill} Lotus Textiles · 1 pc Picked up`).click();
+  await dock.row(`${shipment.waybill} Picked up`).click();
   await dock.sees('Collected by Van 2');
   const { status, events } = await firm.admin.getShipment(shipment);
   expect([status, events.length]).toEqual(['PICKED_UP', 2]);

@@ -10,7 +10,7 @@ export { DateFilter, type DateRange } from './Filter/DateFilter';
 export { Filter, MenuButton } from './Filter/Filter';
 export { Footer } from './Footer/Footer';
 export { AmountCell, Cells, NumberCell } from './Form/Cells';
-export { PickerField, SegmentsField, SwitchField } from './Form/ChoiceFields';
+export { PickerField, SegmentsField } from './Form/ChoiceFields';
 export { DateField, DateTimeField, TimeField } from './Form/DateFields';
 export { NumberField } from './Form/NumberField';
 export { onlyEdited } from './Form/onlyEdited';

@@ -24,5 +24,5 @@ export function readProblem(error: unknown) {
       status < 500 &&
       status !== 408 &&
       status !== 429);
-  return { detail, errors, canRetry: !isRefusal };
+  return { status, detail, errors, canRetry: !isRefusal };
 }

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { ReactNode } from 'react';
 
 import { sizes, space, type Tone, useColors } from '@app/theme';
@@ -34,17 +34,20 @@ export function Banner({
   action,
 }: Props) {
   const backgroundColor = useColors().tones[tone].wash;
+  const { fontScale } = useWindowDimensions();
   return (
     <View
       role={tone === 'danger' ? 'alert' : 'status'}
       aria-live="polite"
       style={[styles.banner, { backgroundColor }]}
     >
-      <Icon name={icon} size={16} tone={tone} />
-      <Text variant="callout" tone={tone} style={styles.text}>
-        {title ? <Text strong>{title} </Text> : null}
-        {children}
-      </Text>
+      <View style={[styles.message, { flexBasis: 170 * fontScale }]}>
+        <Icon name={icon} size={16} tone={tone} />
+        <Text variant="callout" tone={tone} style={styles.text}>
+          {title ? <Text strong>{title} </Text> : null}
+          {children}
+        </Text>
+      </View>{' '}
       {action ? (
         <Button kind="plain" size="callout" strong {...action} />
       ) : null}
@@ -56,9 +59,18 @@ const styles = StyleSheet.create({
   banner: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: space.s,
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    columnGap: space.s,
     paddingHorizontal: space.m,
     borderRadius: sizes.radius,
+  },
+  message: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.s,
   },
   text: { flex: 1, paddingVertical: space.s },
 });

@@ -1,6 +1,7 @@
 import { useRef, useState } from 'react';
 
 import { attempt } from '../Dialogs/dialogs';
+import { useIsWorking } from '../Dialogs/store';
 
 /** Runs a press once at a time, so that a double tap can't save twice. */
 export function usePress(onPress: (() => unknown) | undefined) {
@@ -18,5 +19,5 @@ export function usePress(onPress: (() => unknown) | undefined) {
     setPending(false);
   }
 
-  return { press, pending };
+  return { press, pending: useIsWorking(pending) };
 }

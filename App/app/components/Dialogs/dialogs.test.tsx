@@ -62,3 +62,24 @@ test('an action can’t start again until it has ended', async () => {
   await act(async () => finish());
   expect(screen.getByRole('button', { name: 'Go' })).toBeEnabled();
 });
+
+test('a question that was dismissed can no longer be answered', async () => {
+  const remove = jest.fn();
+  showAction(
+    async () =>
+      (await dialogs.confirm({ title: 'Delete?', confirmLabel: 'Delete' })) &&
+      remove(),
+  );
+  await press('Go');
+  await act(async () => dialogs.dismissAll());
+  expect(screen.queryByText('Delete?')).toBeNull();
+  expect(remove).not.toHaveBeenCalled();
+});
+
+test('the end of a session opens no dialog', async () => {
+  showAction(() =>
+    Promise.reject({ status: 401, detail: 'Sign in to continue' }),
+  );
+  await press('Go');
+  expect(screen.queryByText('Sign in to continue')).toBeNull();
+});

@@ -5,7 +5,7 @@ import { DateDialog, type DateOptions } from './DateDialog';
 import { DialogFrame } from './DialogFrame';
 import { MenuDialog, type MenuItem } from './MenuDialog';
 import { PromptDialog, type PromptOptions } from './PromptDialog';
-import { openDialog, setToast } from './store';
+import { dismissAll, openDialog, setToast } from './store';
 
 interface Notice {
   title: string;
@@ -58,6 +58,9 @@ export const dialogs = {
   },
 
   toast: (message: string) => setToast({ message }),
+
+  /** For the end of a session. The dialogs never answer, so what waited on them never runs. */
+  dismissAll,
 };
 
 /** Awaits an action and shows its failure, with Retry where that can help. */
@@ -68,7 +71,9 @@ export async function attempt(
   try {
     await (started ?? action());
   } catch (thrown) {
-    const { detail, errors, canRetry } = readProblem(thrown);
+    const { status, detail, errors, canRetry } = readProblem(thrown);
+    // The app has gone back to Sign-in, which says why.
+    if (status === 401) return;
     const lines = new Set([detail, ...errors.map(error => error.message)]);
     const notice = {
       title: 'That didn’t go through',

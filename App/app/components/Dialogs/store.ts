@@ -22,7 +22,13 @@ function subscribe(listener: () => void) {
 export const useDialogState = () =>
   useSyncExternalStore(subscribe, () => state);
 
+/** Work that waits on a dialog is waiting for the user, and must not look busy. */
+export const useIsWorking = (pending: boolean) =>
+  useSyncExternalStore(subscribe, () => pending && state.dialogs.length === 0);
+
 export const setToast = (toast: State['toast']) => update({ toast });
+
+export const dismissAll = () => update({ dialogs: [], toast: undefined });
 
 /** Shows a dialog, and resolves with what it closes with. */
 export function openDialog<T>(

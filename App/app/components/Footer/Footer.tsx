@@ -39,12 +39,12 @@ export function Footer({
         </View>
       )}
       {aside ? (
-        <View>
+        <View style={styles.part}>
           <FigureText {...aside} align="right" />
         </View>
       ) : null}
       {notes && (
-        <View>
+        <View style={styles.part}>
           {notes.map(note => (
             <Text key={note} variant="caption" tone="muted" align="right">
               {note}
@@ -52,10 +52,16 @@ export function Footer({
           ))}
         </View>
       )}
-      {secondaryAction ? <Button kind="tinted" {...secondaryAction} /> : null}
-      {action ? (
-        <View style={!hasFigure && styles.main}>
-          <Button {...action} />
+      {action || secondaryAction ? (
+        <View style={[styles.footer, styles.part, !hasFigure && styles.main]}>
+          {secondaryAction ? (
+            <Button kind="tinted" {...secondaryAction} />
+          ) : null}
+          {action ? (
+            <View style={[styles.part, !hasFigure && styles.main]}>
+              <Button {...action} />
+            </View>
+          ) : null}
         </View>
       ) : null}
     </View>
@@ -93,5 +99,6 @@ const styles = StyleSheet.create({
     columnGap: space.m,
     rowGap: space.s,
   },
+  part: { maxWidth: '100%' },
   main: { flexGrow: 1, flexShrink: 1 },
 });

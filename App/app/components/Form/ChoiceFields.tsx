@@ -6,21 +6,6 @@ import { Segments } from '../Segments/Segments';
 
 import { type FieldProps, useField } from './useField';
 
-export function SwitchField<Values extends FieldValues, Output>(
-  props: FieldProps<Values, Output>,
-) {
-  const { value, onChange, error } = useField(props);
-  return (
-    <Row
-      title={props.label}
-      subtitle={props.hint}
-      disabled={props.disabled}
-      error={error}
-      toggle={{ value: Boolean(value), onChange }}
-    />
-  );
-}
-
 interface SegmentsProps<Values extends FieldValues, Output> extends FieldProps<
   Values,
   Output

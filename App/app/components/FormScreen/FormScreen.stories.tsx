@@ -17,7 +17,6 @@ import {
   Row,
   SegmentsField,
   SelectField,
-  SwitchField,
   TextField,
   TimeField,
   useSchemaForm,
@@ -49,7 +48,6 @@ const schema = z.object({
   weightKg: field.decimal(3, '50000'),
   lengthCm: field.wholeNumber(1, 2000),
   note: field.optionalText(),
-  urgent: z.boolean(),
   allocated: field.money.optional(),
 });
 
@@ -65,7 +63,6 @@ export function EveryField() {
       weightKg: '2',
       lengthCm: 50,
       note: '',
-      urgent: false,
     },
     onSubmit: values =>
       dialogs.alert({
@@ -138,7 +135,6 @@ export function EveryField() {
           label="Note"
           kind="multiline"
         />
-        <SwitchField control={control} name="urgent" label="Urgent" />
         <Row
           mono
           title="INV-58"

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 
 import { space, useHasLargeText, useIsWide } from '@app/theme';
 
+import { isUnbreakable } from '../Text/fit';
 import { type Ink, Text } from '../Text/Text';
 
 export interface RowContentProps {
@@ -42,11 +43,14 @@ export function RowContent({
 }: RowContentProps) {
   // Beside a bare label the value is an answer, in grey. Beside a record it is a figure.
   const isFigure = !dimmed && Boolean(strong || subtitle || subValue);
-  const isStacked = useHasLargeText();
+  const isWide = useIsWide();
+  const isLongFigure =
+    isUnbreakable(value) && value.length > 14 && Boolean(subtitle || children);
+  const isStacked = useHasLargeText() || (isLongFigure && !isWide);
   const hasFigures = isShown(value) || isShown(subValue);
   // A phone has no room for a pill beside both lines.
   const isPillOnTitle =
-    !useIsWide() && !isStacked && !hasFigures && isShown(subtitle);
+    !isWide && !isStacked && !hasFigures && isShown(subtitle);
   const align = isStacked ? undefined : 'right';
   const second = isShown(subtitle) && (
     <Text variant="caption" tone="muted">

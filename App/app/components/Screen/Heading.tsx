@@ -19,6 +19,10 @@ export interface HeadingProps {
   state?: LoadState;
 }
 
+/** A long title steps down, so that it doesn't fill the screen. */
+const sizeOf = ({ length }: string) =>
+  length > 30 ? 'title' : length > 16 ? 'figure' : 'largeTitle';
+
 /** The large title, and the banners under it. A modal has its title in the bar. */
 export function Heading({
   title,
@@ -38,7 +42,7 @@ export function Heading({
           {large ? (
             <Text
               role="heading"
-              variant="largeTitle"
+              variant={sizeOf(large)}
               mono={monoTitle}
               maxFontSizeMultiplier={1.4}
             >

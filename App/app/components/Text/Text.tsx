@@ -9,6 +9,10 @@ import {
   useColors,
 } from '@app/theme';
 
+import { present } from '../action';
+
+import { scaleThatFits } from './fit';
+
 export type Ink = Tone | 'text' | 'muted' | 'accent' | 'onFill';
 
 export function inkColor(colors: Colors, ink: Ink) {
@@ -45,16 +49,22 @@ export function Text({
   strong,
   align,
   style,
+  maxFontSizeMultiplier,
   ...props
 }: Props) {
   const colors = useColors();
   const isNested = use(IsNested);
   const scale = variant ?? (isNested ? undefined : 'body');
   const ink = tone ?? (isNested ? undefined : 'text');
+  const caps = present([
+    maxFontSizeMultiplier,
+    use(MaxTextScale),
+    scale && scaleThatFits(props.children, typeScale[scale].fontSize),
+  ]);
   return (
     <IsNested value>
       <NativeText
-        maxFontSizeMultiplier={use(MaxTextScale)}
+        maxFontSizeMultiplier={caps.length > 0 ? Math.min(...caps) : undefined}
         {...props}
         style={[
           scale && typeScale[scale],
