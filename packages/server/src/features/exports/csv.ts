@@ -15,16 +15,21 @@ type Paging = Pick<ListQuery, 'limit' | 'cursor'>;
 export type Columns<Item> = Record<string, (item: Item) => Cell>;
 
 const STARTS_A_FORMULA = /^\s*[=+\-@＝＋－＠]/;
-// A spreadsheet drops the zeros of 004417, rounds a long number, and reads 3/4
-// as a date. Only these few characters ever go inside the formula that stops it.
-const READ_AS_A_NUMBER = /^\d[\d .,:/%Ee-]*$/;
+// A spreadsheet drops the zeros of 004417, rounds a long number, reads (100) as
+// -100 and MAR-1 as a date. No quote can get inside the formula that stops it.
+const READ_AS_A_VALUE =
+  /^(true|false)$|^(?=.*\d)([\d .,:/%()e+\p{Sc}-]|[ap]m|(jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)[a-z]{0,6}(?![a-z]))+$/iu;
 const SURVIVES_AS_A_NUMBER = /^[1-9]\d{0,10}$/;
+// Excel takes no longer text in a formula, and reads none so long as a value.
+const LONGEST_VALUE = 255;
 
 /** For all that a user typed, so that a spreadsheet shows it and runs nothing. */
 export function asText(text: Cell) {
   if (!text) return '';
   if (STARTS_A_FORMULA.test(text)) return `'${text}`;
-  return READ_AS_A_NUMBER.test(text) && !SURVIVES_AS_A_NUMBER.test(text)
+  return text.length <= LONGEST_VALUE &&
+    READ_AS_A_VALUE.test(text) &&
+    !SURVIVES_AS_A_NUMBER.test(text)
     ? `="${text}"`
     : text;
 }

@@ -44,6 +44,14 @@ it('marks a draft and a void invoice', async () => {
   expect((await print({ id }))[0]).toMatch(/VOID.*Wrong rate/);
 });
 
+it('prints a refund that is owed back as a debit note, with no tax', async () => {
+  const { id } = await firm.receive('200');
+  await admin.refundPayment({ id, body: { amount: '30', reason: 'Overpaid' } });
+  await admin.reversePayment({ id, body: { reason: 'Bounced' } });
+  const [page] = await print((await admin.listInvoices()).items[0]);
+  expect(page).toMatch(/Debit note.*later reversed 30.00 Total ₹30.00/);
+});
+
 it('carries 300 lines over several pages, with the total on the last', async () => {
   const invoice = await firm.invoice(Array(300).fill('1234.50'));
   const pages = await print(invoice);

@@ -4,6 +4,7 @@ import {
   formatNumber,
   formatWeight,
   type InvoiceDetail,
+  type InvoiceLine,
 } from '@haulbook/data';
 
 import type { Store } from '../../db';
@@ -17,24 +18,53 @@ import {
 } from './letterheads';
 import { getInvoice } from './queries';
 
-const KINDS = {
-  shipments: { title: 'Invoice', empty: 'No shipments' },
-  opening: {
-    title: 'Opening invoice',
-    empty: 'Brought forward from earlier books',
-  },
-  refund: {
-    title: 'Debit note',
-    empty: 'Refunded to you from a payment that was later reversed',
-  },
-};
+type Table = BusinessDocument['table'];
 
-function kindOf({ opening, status, lines }: InvoiceDetail) {
-  if (opening) return KINDS.opening;
-  return status === 'DRAFT' || lines.length > 0
-    ? KINDS.shipments
-    : KINDS.refund;
+/** What an invoice with no shipments or tax is for. */
+function plainDebt({ opening, status, lines }: InvoiceDetail) {
+  if (opening) {
+    return {
+      title: 'Opening invoice',
+      text: 'Brought forward from earlier books',
+    };
+  }
+  if (status === 'DRAFT' || lines.length > 0) return null;
+  return {
+    title: 'Debit note',
+    text: 'Refunded to you from a payment that was later reversed',
+  };
 }
+
+const debtTable = (text: string, amount: string): Table => ({
+  columns: [
+    { header: 'Description', kind: 'text' },
+    { header: 'Amount', kind: 'number' },
+  ],
+  rows: [[text, amount]],
+});
+
+const shipmentTable = (
+  lines: InvoiceLine[],
+  region: { country: string; currency: string },
+): Table => ({
+  columns: [
+    { header: 'No.', kind: 'number' },
+    { header: 'Waybill', kind: 'code' },
+    { header: 'Booked', kind: 'short' },
+    { header: 'Route', kind: 'text' },
+    { header: 'Chargeable weight', kind: 'number' },
+    { header: 'Freight', kind: 'number' },
+  ],
+  rows: lines.map((line, index) => [
+    String(index + 1),
+    line.waybill,
+    formatDate(line.bookedOn),
+    line.route,
+    formatWeight(line.chargeableWeightKg, region),
+    formatNumber(line.amount, region.country),
+  ]),
+  empty: 'No shipments',
+});
 
 /** It leaves payments out, so that an invoice prints the same for ever. */
 function layOut(
@@ -43,8 +73,7 @@ function layOut(
   currency: string,
 ): BusinessDocument {
   const { status, issueDate, dueDate, lines } = invoice;
-  const kind = kindOf(invoice);
-  const isForShipments = kind === KINDS.shipments;
+  const debt = plainDebt(invoice);
   const region = { country, currency };
   const taxRate = formatNumber(invoice.taxRatePct, country);
   const beforeTotal = [
@@ -53,7 +82,7 @@ function layOut(
   ];
   return {
     letterhead: addressOf(firm),
-    title: kind.title,
+    title: debt?.title ?? 'Invoice',
     number: invoice.number,
     mark: status === 'DRAFT' || status === 'VOID' ? status : null,
     parties: [{ label: 'Bill to', ...addressOf(customer) }],
@@ -68,31 +97,15 @@ function layOut(
       },
       {
         label: 'Shipments',
-        value: isForShipments ? String(lines.length) : null,
+        value: debt ? null : String(lines.length),
       },
       { label: 'Currency', value: currency },
     ],
-    table: {
-      columns: [
-        { header: 'No.', kind: 'number' },
-        { header: 'Waybill', kind: 'code' },
-        { header: 'Booked', kind: 'short' },
-        { header: 'Route', kind: 'text' },
-        { header: 'Chargeable weight', kind: 'number' },
-        { header: 'Freight', kind: 'number' },
-      ],
-      rows: lines.map((line, index) => [
-        String(index + 1),
-        line.waybill,
-        formatDate(line.bookedOn),
-        line.route,
-        formatWeight(line.chargeableWeightKg, region),
-        formatNumber(line.amount, country),
-      ]),
-      empty: kind.empty,
-    },
+    table: debt
+      ? debtTable(debt.text, formatNumber(invoice.total, country))
+      : shipmentTable(lines, region),
     totals: [
-      ...(isForShipments ? beforeTotal : []),
+      ...(debt ? [] : beforeTotal),
       {
         label: 'Total',
         value: formatMoney(invoice.total, region),

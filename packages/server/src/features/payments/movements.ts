@@ -28,17 +28,13 @@ interface Movement {
 async function lastTakeBacks(
   store: Store,
   side: 'paymentId' | 'docId',
-  rows: { id: string }[],
+  ids: string[],
 ) {
-  const days = await inBatches(rows, batch =>
+  const days = await inBatches([...new Set(ids)], batch =>
     store
       .from('allocations')
       .select(({ fn }) => [`${side} as id`, fn.max('date').as('date')])
-      .where(
-        side,
-        'in',
-        batch.map(row => row.id),
-      )
+      .where(side, 'in', batch)
       .where('amount', '<', 0)
       .groupBy(side)
       .execute(),
@@ -60,9 +56,21 @@ export async function saveMovements(store: Store, movements: Movement[]) {
     movements.map(({ document }) => document),
     row => row.id,
   );
-  const ofPayment = await lastTakeBacks(store, 'paymentId', payments);
-  const ofDocument = await lastTakeBacks(store, 'docId', documents);
-  const { firstOpen } = openDays(store);
+  const { firstOpen, today } = openDays(store);
+  // A take-back can only delay an allocation that would be dated before today.
+  const early = movements.filter(
+    ({ payment, amount }) => amount > 0 && payment.date < today,
+  );
+  const ofPayment = await lastTakeBacks(
+    store,
+    'paymentId',
+    early.map(({ payment }) => payment.id),
+  );
+  const ofDocument = await lastTakeBacks(
+    store,
+    'docId',
+    early.map(({ document }) => document.id),
+  );
   const firstSeq = await takeBookEntryNo(store, movements.length);
 
   await store.insert(
@@ -74,7 +82,7 @@ export async function saveMovements(store: Store, movements: Movement[]) {
       amount,
       date:
         amount < 0
-          ? store.today
+          ? today
           : allocationDay({
               payment: payment.date,
               document: document.postedOn,
