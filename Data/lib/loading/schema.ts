@@ -17,7 +17,9 @@ export const sheetInput = z.object({
   shipmentIds: field.ids().nullish(),
 });
 
-export const sheetChanges = sheetInput.partial();
+export const sheetChanges = sheetInput
+  .extend({ status: field.oneOf(SHEET_STATUSES) })
+  .partial();
 
 export const sheetShipmentsInput = z.object({
   shipmentIds: field.ids().min(1, 'Choose at least one shipment'),

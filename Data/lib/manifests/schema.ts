@@ -20,7 +20,9 @@ export const manifestInput = z.object({
   vendorCost: field.money,
 });
 
-export const manifestChanges = manifestInput.partial();
+export const manifestChanges = manifestInput
+  .extend({ status: field.oneOf(MANIFEST_STATUSES) })
+  .partial();
 
 export const receiptInput = z.object({
   shortShipmentIds: field.ids().nullish(),

@@ -22,7 +22,9 @@ export const pickupInput = pickupFields.refine(isWindowInOrder, {
   error: WINDOW_ORDER_MESSAGE,
 });
 
-export const pickupChanges = pickupFields.partial();
+export const pickupChanges = pickupFields
+  .extend({ status: field.oneOf(PICKUP_STATUSES) })
+  .partial();
 
 export const pickupOutcome = z
   .object({

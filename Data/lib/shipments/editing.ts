@@ -4,7 +4,7 @@ import type { BookingChanges } from './inputs';
 import { isFinalStatus, statusInWords } from './lifecycle';
 import type { Shipment } from './schema';
 
-export type BookingField = keyof BookingChanges;
+export type BookingField = Exclude<keyof BookingChanges, 'status'>;
 
 export type EditableShipment = Pick<
   Shipment,

@@ -54,7 +54,9 @@ export const bookingInput = memoise(country =>
 );
 
 export const bookingChanges = memoise(country =>
-  bookingDetails(country).partial(),
+  bookingDetails(country)
+    .extend({ status: field.oneOf(SHIPMENT_STATUSES) })
+    .partial(),
 );
 
 export const shipmentEventInput = z

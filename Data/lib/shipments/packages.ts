@@ -8,7 +8,7 @@ const MOST_PIECES = 100_000;
 const dimension = field.wholeNumber(1, 2000);
 
 /** The weight and dimensions are those of one piece. */
-export const packageLineInput = z.object({
+const packageLineInput = z.object({
   count: field.wholeNumber(1, MOST_PIECES),
   weightKg: field
     .decimal(3, MOST_KG)

@@ -1,6 +1,6 @@
 export { cargoOfRows, idsOf, LINE_COLUMNS } from './cargo';
-export { cargoTable, letterheadOf, printedTime, routeEnds } from './printing';
-export { alreadyMoved, requireVendor } from './refusals';
+export { cargoTable, printedTime, routeEnds } from './printing';
+export { alreadyMoved, checkStatusIsKept, requireVendor } from './refusals';
 export {
   pageOfTrips,
   tripsOfVehicle,

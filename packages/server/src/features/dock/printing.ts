@@ -12,11 +12,6 @@ import type { Store } from '../../db';
 import type { BusinessDocument } from '../../pdf';
 import { loadBranches } from '../branches';
 
-export const letterheadOf = ({ org }: Store) => ({
-  name: org.name,
-  lines: [org.address],
-});
-
 export function printedTime({ org }: Store, at: Instant) {
   const { day, time } = localTime(org.timeZone, at);
   return `${formatDate(day)}, ${time}`;

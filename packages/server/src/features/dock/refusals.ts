@@ -1,4 +1,4 @@
-import { conflict } from '@haulbook/data';
+import { conflict, invalid } from '@haulbook/data';
 
 import type { Store } from '../../db';
 import { requireActiveParty } from '../parties';
@@ -26,5 +26,16 @@ export async function requireVendor(
 ) {
   if (vendorId && vendorId !== currentVendorId) {
     await requireActiveParty(store, vendorId, 'VENDOR', 'vendorId');
+  }
+}
+
+/** An edit may send a record's status back, but only an action changes it. */
+export function checkStatusIsKept(
+  record: { status: string },
+  sent: string | undefined,
+  actions: string,
+) {
+  if (sent && sent !== record.status) {
+    throw invalid('status', `To change the status, post to ${actions}`);
   }
 }

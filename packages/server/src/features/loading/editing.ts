@@ -6,7 +6,12 @@ import {
 } from '@haulbook/data';
 
 import { newId, type NewRow, type Store } from '../../db';
-import { alreadyMoved, requireVendor, vehicleColumns } from '../dock';
+import {
+  alreadyMoved,
+  checkStatusIsKept,
+  requireVendor,
+  vehicleColumns,
+} from '../dock';
 
 import { putOnSheet, unlinkFromSheet } from './members';
 import { getLoadingSheet, getSheetRow, getSheetTally } from './queries';
@@ -52,6 +57,7 @@ export async function updateLoadingSheet(
 ) {
   const { shipmentIds, ...fields } = body;
   const sheet = await requireOpenSheet(store, id);
+  checkStatusIsKept(sheet, body.status, '/finalise');
   const { branchId, destBranchId } = { ...sheet, ...fields };
   await store.getAll('branches', [branchId, destBranchId], 'Branch');
   await requireVendor(store, body.vendorId, sheet.vendorId);

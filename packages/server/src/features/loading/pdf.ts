@@ -2,8 +2,8 @@ import { SHEET_STATUS_LABELS } from '@haulbook/data';
 
 import type { Store } from '../../db';
 import type { FileAnswer } from '../../http';
-import { type BusinessDocument, renderDocument } from '../../pdf';
-import { cargoTable, letterheadOf, printedTime, routeEnds } from '../dock';
+import { addressOf, type BusinessDocument, renderDocument } from '../../pdf';
+import { cargoTable, printedTime, routeEnds } from '../dock';
 import { briefShipments } from '../shipments';
 
 import { getLoadingSheet, shipmentsOnSheet } from './queries';
@@ -15,7 +15,7 @@ export async function getLoadingSheetPdf(
   const sheet = await getLoadingSheet(store, id);
   const rows = await shipmentsOnSheet(store, id);
   const document: BusinessDocument = {
-    letterhead: letterheadOf(store),
+    letterhead: addressOf(store.org),
     title: 'Loading sheet',
     number: sheet.number,
     parties: await routeEnds(store, sheet.branchId, sheet.destBranchId),

@@ -11,7 +11,13 @@ import {
 } from '@haulbook/data';
 
 import { type ManifestRow, newId, type Store } from '../../db';
-import { alreadyMoved, idsOf, requireVendor, vehicleColumns } from '../dock';
+import {
+  alreadyMoved,
+  checkStatusIsKept,
+  idsOf,
+  requireVendor,
+  vehicleColumns,
+} from '../dock';
 import { describeSheets } from '../loading';
 
 import { getManifest, sheetsOnManifests } from './queries';
@@ -122,6 +128,7 @@ export async function updateManifest(
 ) {
   const { loadingSheetIds, vehicleNo, vendorId, vendorCost, ...plan } = body;
   const manifest = await store.get('manifests', id, 'Manifest');
+  checkStatusIsKept(manifest, body.status, '/dispatch or /receive');
   const current = idsOf(await sheetsOnManifests(store, [id]));
   const sheetIds = loadingSheetIds ?? current;
   const isReplanned =

@@ -1,7 +1,7 @@
 import type { Store } from '../../db';
 import type { FileAnswer } from '../../http';
-import { type BusinessDocument, renderDocument } from '../../pdf';
-import { cargoTable, letterheadOf, printedTime, routeEnds } from '../dock';
+import { addressOf, type BusinessDocument, renderDocument } from '../../pdf';
+import { cargoTable, printedTime, routeEnds } from '../dock';
 
 import { getManifest } from './queries';
 
@@ -15,7 +15,7 @@ export async function getManifestPdf(
   const shortIds = new Set(manifest.shortShipmentIds);
   const short = manifest.shipments.filter(one => shortIds.has(one.id));
   const document: BusinessDocument = {
-    letterhead: letterheadOf(store),
+    letterhead: addressOf(store.org),
     title: 'Manifest',
     number: manifest.number,
     mark: manifest.status === 'DRAFT' ? 'DRAFT' : null,

@@ -10,7 +10,7 @@ import {
 } from '@haulbook/data';
 
 import { newId, type PickupRow, type Store } from '../../db';
-import { alreadyMoved, requireVendor } from '../dock';
+import { alreadyMoved, checkStatusIsKept, requireVendor } from '../dock';
 import { moveShipments, noteShipments } from '../shipments';
 
 import {
@@ -65,6 +65,7 @@ export async function updatePickup(
   { id, body: { shipmentIds, ...fields } }: RouteRequest<Api['updatePickup']>,
 ) {
   const pickup = await requireScheduled(store, id);
+  checkStatusIsKept(pickup, fields.status, '/complete or /cancel');
   const changed = { ...pickup, ...fields };
   if (!isWindowInOrder(changed)) {
     throw invalid('windowTo', WINDOW_ORDER_MESSAGE);

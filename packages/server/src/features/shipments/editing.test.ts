@@ -1,6 +1,9 @@
 import {
+  draftManifest,
+  loadOnSheet,
   newFirm,
   openSheet,
+  schedulePickup,
   serverForTests,
   shipmentStates,
 } from '../../testing';
@@ -62,6 +65,23 @@ test('fields sent back unchanged are no edit', async () => {
   const { consignee } = edits();
   const { body } = await tryEdit(shipment, firm.booking({ consignee }));
   expect(body.consignee.name).toBe('Harbour Stores');
+});
+
+test('an edit may repeat a status, and is refused if it would change one', async () => {
+  const booked = await firm.book();
+  const pickedUp = () => shipmentThatIs('pickedUp');
+  const sheet = await loadOnSheet(admin, [await pickedUp()]);
+  for (const [route, { id, status }, other] of [
+    ['updateShipment', booked, 'DELIVERED'],
+    ['updatePickup', await schedulePickup(admin, [booked]), 'CANCELLED'],
+    ['updateLoadingSheet', await openSheet(admin, [await pickedUp()]), 'FINAL'],
+    ['updateManifest', await draftManifest(admin, [sheet]), 'DISPATCHED'],
+  ]) {
+    expect(
+      await admin.raw[route]({ id, body: { status: other } }),
+    ).toMatchObject({ status: 422, body: { errors: [{ path: 'status' }] } });
+    expect((await admin[route]({ id, body: { status } })).status).toBe(status);
+  }
 });
 
 test('new packages are weighed again, and a new origin keeps the waybill', async () => {

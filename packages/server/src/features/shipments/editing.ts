@@ -9,6 +9,7 @@ import {
 } from '@haulbook/data';
 
 import type { Store } from '../../db';
+import { checkStatusIsKept } from '../dock';
 import { releaseFromSheet } from '../loading';
 import { requireActiveParty } from '../parties';
 import { releaseHeldReceipts } from '../payments';
@@ -39,6 +40,7 @@ export async function updateShipment(
   { id, body }: { id: string; body: BookingChanges },
 ) {
   const shipment = await getShipment(store, id);
+  checkStatusIsKept(shipment, body.status, '/events');
   const changes = allowedChanges(store, shipment, body);
   if (Object.keys(changes).length === 0) return shipment;
 

@@ -17,6 +17,7 @@ import { filterShipments, waysToTouchBranch } from './filters';
 /** The filters that an index answers, the likeliest to be narrow first. */
 const LEADS = [
   'waybill',
+  'pickupId',
   'sheetId',
   'manifestId',
   'invoiceId',

@@ -56,6 +56,7 @@ create index shipments_away on shipments (org, "currentBranchId", "bookedOn", se
   where "currentBranchId" <> "originBranchId";
 create index shipments_away_movement on shipments (org, "currentBranchId", "movedAt", serial)
   where "currentBranchId" <> "originBranchId";
+create index shipments_on_pickup on shipments (org, "pickupId") where "pickupId" is not null;
 create index shipments_on_sheet on shipments (org, "sheetId") where "sheetId" is not null;
 create index shipments_on_manifest on shipments (org, "manifestId") where "manifestId" is not null;
 create index shipments_on_invoice on shipments (org, "invoiceId") where "invoiceId" is not null;
