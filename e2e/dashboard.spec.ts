@@ -66,6 +66,42 @@ test('each figure opens the list that it counted', async ({
   }
 });
 
+test('what needs attention has its fix beside it', async ({
+  page,
+  firm,
+  signIn,
+}) => {
+  await workADay(firm);
+  await signIn(firm.admin);
+  await button(page, '1 shipment short').click();
+  await button(page, 'Found… DEL000001').click();
+  await page.getByRole('menuitem', { name: 'BOM' }).click();
+  await expect(text(page, 'Nothing is left to do here')).toBeVisible();
+  await button(page, 'Back').click();
+  await expect(button(page, '1 shipment short')).toBeHidden();
+
+  await button(page, '1 shipment not invoiced').click();
+  await button(page, 'Create invoice DEL000004').click();
+  await expect(page.getByRole('checkbox', { name: 'DEL000004' })).toBeVisible();
+});
+
+test('a desk’s branch holds for every list of Operations, but not for a tile’s', async ({
+  page,
+  firm,
+  signIn,
+}) => {
+  await workADay(firm);
+  await signIn(firm.admin, 'operations/manifests');
+  await button(page, 'All branches').click();
+  await page.getByRole('menuitem', { name: 'MAA' }).click();
+  await tab(page, 'Shipments').click();
+  await expect(waybillRows(page)).toHaveText([/DEL000003/]);
+  await tab(page, 'Dashboard').click();
+  await button(page, 'In transit: 2').click();
+  await expect(button(page, 'Back')).toBeVisible();
+  await expect(waybillRows(page)).toHaveCount(2);
+});
+
 test('a branch narrows the work, and leaves the money whole', async ({
   page,
   firm,

@@ -111,7 +111,20 @@ test('a tick that fails is undone, stays in sight, and can be retried', async ({
   const [lost, saved, taken] = await pickedUp(firm, 3);
   const sheet = await emptySheet(firm);
   const dock = atTheDock(page);
-  await page.route('**/add', route => route.abort(), { times: 1 });
+  await page.route(
+    '**/add',
+    route =>
+      route.fulfill({
+        status: 500,
+        json: {
+          title: 'Error',
+          status: 500,
+          code: 'INTERNAL',
+          detail: 'Something went wrong',
+        },
+      }),
+    { times: 1 },
+  );
   await signIn(firm.admin, `loading-sheets/${sheet.id}`);
 
   await dock.scan(lost.waybill);
@@ -128,6 +141,33 @@ test('a tick that fails is undone, stays in sight, and can be retried', async ({
   await dock.tickBox(taken).click();
   await dock.sees(`${taken.waybill} is already on sheet ${other.number}`);
   await dock.sees('2 of 2 loaded');
+});
+
+test('ticks made with no signal stay ticked, and are sent in order', async ({
+  page,
+  context,
+  firm,
+  signIn,
+}) => {
+  const [first, mistake, last] = await pickedUp(firm, 3);
+  const sheet = await emptySheet(firm);
+  const dock = atTheDock(page);
+  await signIn(firm.admin, `loading-sheets/${sheet.id}`);
+  await dock.sees('0 of 3 loaded');
+
+  await context.setOffline(true);
+  await dock.scan(first.waybill, mistake.waybill, last.waybill);
+  await dock.tickBox(mistake).click();
+  await dock.sees('2 shipments · waiting to sync');
+  await dock.button('Finalise').click();
+  await dock.sees('Keep this sheet open');
+  await dock.confirm('OK');
+
+  await context.setOffline(false);
+  await dock.sees(/^2 shipments$/);
+  expect(await savedOn(firm, sheet)).toEqual(idsOf([first, last]));
+  await dock.button('Finalise').click();
+  await dock.sees(`Left behind: ${mistake.waybill}.`);
 });
 
 test('another loader’s ticks appear by themselves', async ({

@@ -5,6 +5,7 @@ import { ManifestFormScreen } from './screens/ManifestFormScreen';
 import { ReceiveScreen } from './screens/ReceiveScreen';
 
 export { ManifestPill } from './components/ManifestPill';
+export { ManifestRow } from './components/ManifestRow';
 export { ManifestsSection } from './screens/ManifestsSection';
 
 declare global {

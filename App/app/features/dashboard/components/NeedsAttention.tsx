@@ -30,7 +30,7 @@ export function NeedsAttention({ dashboard, lists }: Figures) {
       icon: 'timer-sand',
       iconTone: 'warning',
       title: `${countOf(stalled, 'shipment')} not moving`,
-      subtitle: 'No movement for three days',
+      subtitle: 'For three days or more',
       onPress: () =>
         push('ShipmentList', { title: 'Not moving', ...lists.stalled }),
     },

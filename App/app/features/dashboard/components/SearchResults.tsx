@@ -5,7 +5,7 @@ import { matchesSearch, partyMatches } from '@haulbook/data';
 import { useList } from '@app/api';
 import { Banner, EmptyState, Group, Row, Spinner } from '@app/components';
 import { InvoiceRow } from '@app/features/invoices';
-import { ManifestPill } from '@app/features/manifests';
+import { ManifestRow } from '@app/features/manifests';
 import { useCan } from '@app/features/session';
 import { ShipmentRow, useShipments } from '@app/features/shipments';
 import { useAppNavigation } from '@app/navigation';
@@ -76,16 +76,7 @@ export function SearchResults({ q }: { q: string }) {
         {invoice => <InvoiceRow key={invoice.id} invoice={invoice} />}
       </Found>
       <Found title="Manifests" items={manifests.items}>
-        {manifest => (
-          <Row
-            key={manifest.id}
-            mono
-            title={manifest.number}
-            subtitle={`${manifest.originCode} → ${manifest.destCode}`}
-            pill={<ManifestPill status={manifest.status} />}
-            onPress={() => push('ManifestDetail', { id: manifest.id })}
-          />
-        )}
+        {manifest => <ManifestRow key={manifest.id} manifest={manifest} />}
       </Found>
       {isEmpty && states.some(each => each.isLoading) ? (
         <Spinner />

@@ -3,51 +3,68 @@ import { useState } from 'react';
 import { dashboardLists } from '@haulbook/data';
 
 import { useRead } from '@app/api';
-import { Columns, Filter, Screen, SearchField } from '@app/components';
-import { branchLabel, useBranches } from '@app/features/branches';
-import { useCan, usePreference } from '@app/features/session';
+import { Columns, Screen, SearchField, Text } from '@app/components';
+import { useBranchFilter } from '@app/features/dock';
+import { useCan } from '@app/features/session';
 import { useAppNavigation } from '@app/navigation';
 
 import { DayTiles } from '../components/DayTiles';
+import type { Figures } from '../components/figures';
 import { NeedsAttention } from '../components/NeedsAttention';
 import { RecentMovement } from '../components/RecentMovement';
 import { SearchResults } from '../components/SearchResults';
 
 const REFRESH_MS = 30_000;
 
+function Overview({
+  isOneBranch,
+  ...figures
+}: Figures & { isOneBranch: boolean }) {
+  const [q, setQ] = useState('');
+  const seesMoney = useCan('readBilling');
+  return (
+    <>
+      <SearchField
+        placeholder={
+          seesMoney
+            ? 'Waybill, invoice, manifest or party'
+            : 'Waybill, manifest or party'
+        }
+        onSearch={setQ}
+      />
+      {q ? (
+        <SearchResults q={q} />
+      ) : (
+        <>
+          <DayTiles {...figures} />
+          {isOneBranch && seesMoney && (
+            <Text variant="caption" tone="muted">
+              Invoices and money are for all branches.
+            </Text>
+          )}
+          <Columns>
+            <NeedsAttention {...figures} />
+            <RecentMovement {...figures} />
+          </Columns>
+        </>
+      )}
+    </>
+  );
+}
+
 export function DashboardSection() {
   const navigation = useAppNavigation();
-  const [q, setQ] = useState('');
-  const [branchId, setBranchId] = usePreference<string>('dashboardBranch');
-  const { branches } = useBranches();
+  const { branchId, control } = useBranchFilter('dashboardBranch', {
+    inBar: true,
+  });
   const { data: dashboard, state } = useRead(
     'getDashboard',
     { query: { branchId } },
     { pollMs: REFRESH_MS },
   );
-  const figures = dashboard && {
-    dashboard,
-    lists: dashboardLists(dashboard.today, branchId),
-  };
-  const searchHint = useCan('readBilling')
-    ? 'Waybill, invoice, manifest or party'
-    : 'Waybill, manifest or party';
-
   return (
     <Screen
-      left={
-        <Filter
-          inBar
-          label="Branch"
-          all="All branches"
-          options={branches.map(branch => ({
-            value: branch.id,
-            label: branchLabel(branch),
-          }))}
-          value={branchId}
-          onChange={setBranchId}
-        />
-      }
+      left={control}
       actions={[
         useCan('operate') && {
           label: 'New Booking',
@@ -57,16 +74,12 @@ export function DashboardSection() {
       ]}
       state={state}
     >
-      {figures && <SearchField placeholder={searchHint} onSearch={setQ} />}
-      {figures && q ? <SearchResults q={q} /> : null}
-      {figures && !q && (
-        <>
-          <DayTiles {...figures} />
-          <Columns>
-            <NeedsAttention {...figures} />
-            <RecentMovement {...figures} />
-          </Columns>
-        </>
+      {dashboard && (
+        <Overview
+          dashboard={dashboard}
+          lists={dashboardLists(dashboard.today, branchId)}
+          isOneBranch={Boolean(branchId)}
+        />
       )}
     </Screen>
   );

@@ -1,6 +1,8 @@
 import { formatCargo, type LoadingSheet } from '@haulbook/data';
 
-import { Row, type RowProps, useFormat } from '@app/components';
+import { dotted, Row, type RowProps, useFormat } from '@app/components';
+
+import { routeOf } from '../wording';
 
 export function SheetRow({
   sheet,
@@ -8,8 +10,8 @@ export function SheetRow({
 }: { sheet: LoadingSheet } & Partial<RowProps>) {
   return (
     <Row
-      title={`${sheet.branchCode} → ${sheet.destCode} · ${sheet.vehicleNo}`}
-      subtitle={`${sheet.number} · ${formatCargo(sheet, useFormat())}`}
+      title={dotted(routeOf(sheet.branchCode, sheet.destCode), sheet.number)}
+      subtitle={dotted(sheet.vehicleNo, formatCargo(sheet, useFormat()))}
       {...row}
     />
   );

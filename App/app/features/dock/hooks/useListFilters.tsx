@@ -1,35 +1,34 @@
 import { useState } from 'react';
 
-import { Filter, optionsOf } from '@app/components';
-import { useBranches } from '@app/features/branches';
+import { Filter, type Option } from '@app/components';
 
-/** The search, status and branch that narrow a list, and its controls for them. */
+import { useBranchFilter } from './useBranchFilter';
+
+/**
+ * The search, status and branch that narrow a list, and its controls for them.
+ * A desk chooses its branch once, for every list of the tab.
+ */
 export function useListFilters<Status extends string>(
   placeholder: string,
-  statusLabels: Record<Status, string>,
+  statuses: Option<Status>[],
+  { byBranch = true } = {},
 ) {
   const [q, setQ] = useState('');
   const [status, setStatus] = useState<Status>();
-  const [branchId, setBranchId] = useState<string>();
-  const { branches } = useBranches();
+  const branch = useBranchFilter('operationsBranch');
+  const branchId = byBranch ? branch.branchId : undefined;
   const filters = (
     <>
-      {branches.length > 1 && (
+      {byBranch && branch.control}
+      {statuses.length > 0 && (
         <Filter
-          label="Branch"
-          all="All branches"
-          options={branches.map(({ id, code }) => ({ value: id, label: code }))}
-          value={branchId}
-          onChange={setBranchId}
+          label="Status"
+          all="All statuses"
+          options={statuses}
+          value={status}
+          onChange={setStatus}
         />
       )}
-      <Filter
-        label="Status"
-        all="All statuses"
-        options={optionsOf(statusLabels)}
-        value={status}
-        onChange={setStatus}
-      />
     </>
   );
   return {

@@ -29,14 +29,14 @@ import { FailedTicks } from './FailedTicks';
 interface RowProps {
   item: ChecklistItem;
   isTicked: boolean;
-  goesFurther: boolean;
+  legTo: string;
   tick: Ticks['tick'];
 }
 
-const TickRow = memo(({ item, isTicked, goesFurther, tick }: RowProps) => (
+const TickRow = memo(({ item, isTicked, legTo, tick }: RowProps) => (
   <CargoRow
     shipment={item}
-    remark={goesFurther && `To ${item.destCode}`}
+    legTo={legTo}
     checked={isTicked}
     onPress={() => tick({ items: [item], on: !isTicked })}
   />
@@ -53,10 +53,10 @@ export function OpenSheet({ checklist, state, ticks }: Props) {
   const { sheet } = checklist;
   const navigation = useAppNavigation();
   const { items, tickedIds, tick } = ticks;
-  const goesFurther = (item: ChecklistItem) =>
-    item.destBranchId !== sheet.destBranchId;
   const ticked = items.filter(item => tickedIds.has(item.id));
-  const [via, setVia] = useState(ticked.some(goesFurther));
+  const [via, setVia] = useState(
+    ticked.some(item => item.destBranchId !== sheet.destBranchId),
+  );
   const scan = useSheetScan(sheet, ticks, via);
   const { finalise, transfer, remove } = useSheetActions(sheet);
 
@@ -66,11 +66,13 @@ export function OpenSheet({ checklist, state, ticks }: Props) {
   const unticked = shown.filter(item => !tickedIds.has(item.id));
   const isLocal = isLocalSheet(sheet);
 
-  const onceSaved = (step: () => Promise<void>) => async () => {
-    if (await ticks.settled()) return step();
+  const onceSaved = (step: typeof finalise) => async () => {
+    if (await ticks.settled()) return step(unticked);
     await dialogs.alert({
       title: 'Some ticks weren’t saved',
-      message: 'Deal with the message above the list first.',
+      message: ticks.isHeld
+        ? 'Keep this sheet open. They are sent as soon as there is a connection.'
+        : 'Deal with the message above the list first.',
     });
   };
   const finaliseAction = { label: 'Finalise', onPress: onceSaved(finalise) };
@@ -108,7 +110,7 @@ export function OpenSheet({ checklist, state, ticks }: Props) {
         <TickRow
           item={item}
           isTicked={tickedIds.has(item.id)}
-          goesFurther={goesFurther(item)}
+          legTo={sheet.destBranchId}
           tick={tick}
         />
       )}
@@ -138,7 +140,9 @@ export function OpenSheet({ checklist, state, ticks }: Props) {
       footer={
         <CargoFooter
           cargo={cargoOf(ticked)}
-          remark={ticks.isSaving && 'saving…'}
+          remark={
+            ticks.isSaving && (ticks.isHeld ? 'waiting to sync' : 'saving…')
+          }
           secondaryAction={isLocal && finaliseAction}
           action={
             isLocal

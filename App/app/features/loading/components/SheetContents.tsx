@@ -56,7 +56,10 @@ export function SheetContents({
       onPress: () => navigation.navigate('ManifestForm', { sheetId: sheet.id }),
     };
   const transferLocally = createManifest &&
-    isLocalSheet(sheet) && { label: 'Local transfer', onPress: transfer };
+    isLocalSheet(sheet) && {
+      label: 'Local transfer',
+      onPress: () => transfer([]),
+    };
   const openManifest = manifestId && {
     label: 'Open manifest',
     onPress: () =>
@@ -72,9 +75,7 @@ export function SheetContents({
       renderItem={item => (
         <CargoRow
           shipment={item}
-          remark={
-            item.destBranchId !== sheet.destBranchId && `To ${item.destCode}`
-          }
+          legTo={sheet.destBranchId}
           onPress={() => onPressShipment(item)}
         />
       )}

@@ -8,6 +8,7 @@ import {
 
 import { useAction } from '@app/api';
 import { dialogs, useFormat } from '@app/components';
+import { listSome } from '@app/features/dock';
 import { useAppNavigation } from '@app/navigation';
 
 export function useSheetActions({ id, number, branchCode }: LoadingSheet) {
@@ -20,7 +21,11 @@ export function useSheetActions({ id, number, branchCode }: LoadingSheet) {
   const deleteSheet = useAction('deleteLoadingSheet');
 
   /** Asks with the server's totals, which hold every loader's ticks. */
-  async function confirmLoad(verb: string, outcome: string) {
+  async function confirmLoad(
+    verb: string,
+    outcome: string,
+    unticked: ShipmentBrief[],
+  ) {
     const sheet = await readSheet({ id });
     const count = sheet.shipmentIds.length;
     if (count === 0) {
@@ -30,23 +35,31 @@ export function useSheetActions({ id, number, branchCode }: LoadingSheet) {
       });
       return false;
     }
+    const left = unticked.filter(one => !sheet.shipmentIds.includes(one.id));
+    const warning =
+      left.length > 0
+        ? `\n\nLeft behind: ${listSome(left.map(one => one.waybill))}.`
+        : '';
     return dialogs.confirm({
       title: `${verb} ${countOf(count, 'shipment')}?`,
-      message: `${formatCargo(sheet, format)} on ${sheet.vehicleNo}. ${outcome}`,
+      message: `${formatCargo(sheet, format)} on ${sheet.vehicleNo}. ${outcome}${warning}`,
       confirmLabel: verb,
     });
   }
 
   return {
-    async finalise() {
-      if (await confirmLoad('Finalise', 'Nothing can be added afterwards.')) {
+    async finalise(unticked: ShipmentBrief[]) {
+      const outcome = 'Nothing can be added afterwards.';
+      if (await confirmLoad('Finalise', outcome, unticked)) {
         await finaliseSheet({ id });
       }
     },
 
-    async transfer() {
+    async transfer(unticked: ShipmentBrief[]) {
       const outcome = `All of it will be at ${branchCode}, ready for delivery.`;
-      if (await confirmLoad('Transfer', outcome)) await transferSheet({ id });
+      if (await confirmLoad('Transfer', outcome, unticked)) {
+        await transferSheet({ id });
+      }
     },
 
     async takeOff(shipment: ShipmentBrief) {

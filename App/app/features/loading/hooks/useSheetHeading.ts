@@ -6,7 +6,7 @@ import {
 } from '@haulbook/data';
 
 import { useShareFile } from '@app/api';
-import type { Action } from '@app/components';
+import { type Action, dotted } from '@app/components';
 
 /** The title, subtitle and share action of a sheet's screen. */
 export function useSheetHeading(
@@ -28,9 +28,7 @@ export function useSheetHeading(
   };
   return {
     title: `${sheet.branchCode} → ${sheet.destCode}`,
-    subtitle: [sheet.vehicleNo, sheet.vendorName, stage]
-      .filter(Boolean)
-      .join(' · '),
+    subtitle: dotted(sheet.vehicleNo, sheet.vendorName, stage),
     actions: [share],
   };
 }

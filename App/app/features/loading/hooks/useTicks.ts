@@ -2,10 +2,12 @@ import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
 
 import type { Checklist } from '@haulbook/data';
 
-import { useAction, useRead } from '@app/api';
+import { useIsOnline, useRead } from '@app/api';
 import { readProblem } from '@app/components';
 
 import { applyTicks, newerThan, type SentTick, type Tick } from '../ticks';
+
+import { useSendTick } from './useSendTick';
 
 export interface FailedTick extends Tick {
   detail: string;
@@ -24,11 +26,7 @@ function useOtherLoaders(
   const { data } = useRead('getSheetTally', sheet.status === 'OPEN' && { id }, {
     pollMs: WATCH_MS,
   });
-  // A repeated tick may share one call, and so one revision.
-  const ownCalls = new Set(
-    newerThan(ticks, revision).map(tick => tick.revision ?? -tick.key),
-  );
-  const ownRevision = revision + ownCalls.size;
+  const ownRevision = revision + newerThan(ticks, revision).length;
   const isBehind = data !== undefined && data.revision > ownRevision;
   const latestRefetch = useRef(refetch);
   useEffect(() => {
@@ -39,16 +37,16 @@ function useOtherLoaders(
   }, [isBehind, data]);
 }
 
-/** A tick shows at once and is saved in its turn. One that fails is undone, and kept in sight. */
+/** A tick shows at once and is saved in its turn. One that is refused is undone, and kept in sight. */
 export function useTicks(checklist: Checklist, refetch: () => unknown) {
-  const { id } = checklist.sheet;
-  const add = useAction('addToLoadingSheet');
-  const remove = useAction('removeFromLoadingSheet');
+  const send = useSendTick(checklist.sheet.id);
   const [ticks, setTicks] = useState<SentTick[]>([]);
   const [failures, setFailures] = useState<FailedTick[]>([]);
   const running = useRef(new Set<Promise<boolean>>());
   const lastKey = useRef(0);
   useOtherLoaders(checklist, ticks, refetch);
+  const unsaved = ticks.filter(tick => tick.revision === undefined);
+  const isHeld = !useIsOnline() && unsaved.length > 0;
 
   const save = useCallback(
     async ({ items, on }: Tick) => {
@@ -59,10 +57,7 @@ export function useTicks(checklist: Checklist, refetch: () => unknown) {
       setTicks(all => [...all, { key, items, on }]);
       setFailures(all => all.filter(failure => !isRedone(failure)));
       try {
-        const { revision } = await (on ? add : remove)(
-          { id, body: { shipmentIds } },
-          { refresh: false },
-        );
+        const { revision } = await send({ items, on });
         setTicks(all =>
           all.map(one => (one.key === key ? { ...one, revision } : one)),
         );
@@ -73,7 +68,7 @@ export function useTicks(checklist: Checklist, refetch: () => unknown) {
         return false;
       }
     },
-    [id, add, remove],
+    [send],
   );
 
   /** Makes `settled` wait for this work, which says whether it succeeded. */
@@ -84,6 +79,7 @@ export function useTicks(checklist: Checklist, refetch: () => unknown) {
 
   /** Waits for every tick and scan under way, and says whether all were saved. */
   async function settled() {
+    if (isHeld) return false;
     let areSaved = failures.length === 0;
     while (running.current.size > 0) {
       if ((await Promise.all(running.current)).includes(false))
@@ -97,7 +93,9 @@ export function useTicks(checklist: Checklist, refetch: () => unknown) {
     tick: useCallback((tick: Tick) => track(save(tick)), [track, save]),
     track,
     settled,
-    isSaving: ticks.some(tick => tick.revision === undefined),
+    isSaving: unsaved.length > 0,
+    /** Ticks are waiting for a connection. */
+    isHeld,
     failures,
     dismissFailures: () => setFailures([]),
   };

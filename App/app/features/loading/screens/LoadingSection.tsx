@@ -6,7 +6,7 @@ import {
 } from '@haulbook/data';
 
 import { useList } from '@app/api';
-import { ListScreen, Pill, useFormat } from '@app/components';
+import { ListScreen, optionsOf, Pill, useFormat } from '@app/components';
 import { SheetRow, useListFilters } from '@app/features/dock';
 import { ManifestPill } from '@app/features/manifests';
 import { useCan } from '@app/features/session';
@@ -29,7 +29,7 @@ export function LoadingSection() {
   const format = useFormat();
   const { query, controls } = useListFilters(
     'Sheet, vehicle or vendor',
-    SHEET_STATUS_LABELS,
+    optionsOf(SHEET_STATUS_LABELS),
   );
   const { q = '', status, branchId } = query;
   const { items, state, loadMore } = useList(

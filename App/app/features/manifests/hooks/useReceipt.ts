@@ -1,4 +1,5 @@
 import { useCallback, useState } from 'react';
+import { sumBy } from 'es-toolkit';
 
 import {
   countOf,
@@ -22,6 +23,7 @@ export function useReceipt({ id, number, shipments, destCode }: Manifest) {
   const [counts = {}, setCounts] = usePreference<PieceCounts>(`receipt ${id}`);
   const [answer, setAnswer] = useState<ScanAnswer>();
   const arrivedOf = (shipment: ShipmentBrief) => counts[shipment.id] ?? 0;
+  const arrivedInAll = sumBy(shipments, arrivedOf);
   const short = shortOnReceipt(shipments, counts);
 
   const setArrived = useCallback(
@@ -48,7 +50,17 @@ export function useReceipt({ id, number, shipments, destCode }: Manifest) {
     };
   }
 
-  function countAll() {
+  async function countAll() {
+    // A slip of the thumb would otherwise wipe out what the count has found missing.
+    const isConfirmed =
+      arrivedInAll === 0 ||
+      (await dialogs.confirm({
+        title: 'Count the rest as arrived?',
+        message: `Not complete: ${listSome(short.map(one => one.waybill))}.`,
+        confirmLabel: 'All arrived',
+        cancelLabel: 'Keep counting',
+      }));
+    if (!isConfirmed) return;
     setAnswer(undefined);
     setCounts(Object.fromEntries(shipments.map(one => [one.id, one.pieces])));
   }
@@ -101,7 +113,7 @@ export function useReceipt({ id, number, shipments, destCode }: Manifest) {
   return {
     scan: { answer, onScan: (code: string) => setAnswer(answerTo(code)) },
     short,
-    arrived: shipments.reduce((sum, one) => sum + arrivedOf(one), 0),
+    arrived: arrivedInAll,
     arrivedOf,
     setArrived,
     countAll,

@@ -1,8 +1,8 @@
 import { NO_SHEETS_MESSAGE } from '@haulbook/data';
 
 import { useRead } from '@app/api';
-import { Columns, ListScreen } from '@app/components';
-import { CargoFooter, CargoRow } from '@app/features/dock';
+import { Columns, dotted, ListScreen } from '@app/components';
+import { CargoFooter, CargoRow, routeOf, unbroken } from '@app/features/dock';
 import { ShipmentStatusPill } from '@app/features/shipments';
 import type { ScreenProps } from '@app/navigation';
 
@@ -31,13 +31,11 @@ export function ManifestDetailScreen({
       monoTitle={Boolean(manifest)}
       subtitle={
         manifest &&
-        [
-          `${manifest.originCode} → ${manifest.destCode}`,
-          manifest.vehicleNo,
+        dotted(
+          routeOf(manifest.originCode, manifest.destCode),
+          unbroken(manifest.vehicleNo),
           manifest.vendorName,
-        ]
-          .filter(Boolean)
-          .join(' · ')
+        )
       }
       pills={
         manifest && (
@@ -56,10 +54,7 @@ export function ManifestDetailScreen({
       renderItem={shipment => (
         <CargoRow
           shipment={shipment}
-          remark={
-            shipment.destBranchId !== manifest?.destBranchId &&
-            `To ${shipment.destCode}`
-          }
+          legTo={manifest?.destBranchId}
           pill={<ShipmentStatusPill shipment={shipment} />}
           onPress={() => navigation.push('ShipmentDetail', { id: shipment.id })}
         />

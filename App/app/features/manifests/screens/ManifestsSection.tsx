@@ -1,19 +1,19 @@
 import { MANIFEST_STATUS_LABELS, matchesSearch } from '@haulbook/data';
 
 import { useList } from '@app/api';
-import { ListScreen, Row, useFormat } from '@app/components';
+import { ListScreen, optionsOf, useFormat } from '@app/components';
 import { useListFilters } from '@app/features/dock';
 import { useCan } from '@app/features/session';
 import { useAppNavigation } from '@app/navigation';
 
-import { ManifestPill, ShortPill } from '../components/ManifestPill';
+import { ManifestRow } from '../components/ManifestRow';
 
 export function ManifestsSection() {
   const navigation = useAppNavigation();
   const format = useFormat();
   const { query, controls } = useListFilters(
     'Manifest, vehicle or vendor',
-    MANIFEST_STATUS_LABELS,
+    optionsOf(MANIFEST_STATUS_LABELS),
   );
   const { q = '', status, branchId } = query;
   const { items, state, loadMore } = useList(
@@ -41,20 +41,7 @@ export function ManifestsSection() {
       items={items}
       keyOf={manifest => manifest.id}
       sectionOf={manifest => format.dayOf(manifest.createdAt)}
-      renderItem={manifest => (
-        <Row
-          mono
-          title={manifest.number}
-          subtitle={`${manifest.originCode} → ${manifest.destCode} · ${manifest.vehicleNo}`}
-          pill={
-            <>
-              <ManifestPill status={manifest.status} />
-              <ShortPill count={manifest.missingShipmentIds.length} />
-            </>
-          }
-          onPress={() => navigation.push('ManifestDetail', { id: manifest.id })}
-        />
-      )}
+      renderItem={manifest => <ManifestRow manifest={manifest} />}
       onEndReached={loadMore}
       empty={{
         icon: 'truck-outline',

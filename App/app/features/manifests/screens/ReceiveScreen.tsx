@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { formatPieces, type Manifest } from '@haulbook/data';
+import { countOf, formatPieces, type Manifest } from '@haulbook/data';
 
 import { useRead } from '@app/api';
 import {
@@ -55,7 +55,11 @@ function Count({ manifest, state }: { manifest: Manifest; state: LoadState }) {
       empty={{ icon: 'check-circle-outline', title: 'Nothing is missing' }}
       footer={
         <Footer
-          label={short.length > 0 ? `${short.length} short` : 'All counted'}
+          label={
+            short.length > 0
+              ? `${countOf(short.length, 'shipment')} to count`
+              : 'All counted'
+          }
           value={`${arrived} of ${formatPieces(manifest.totalPackages)}`}
           action={{ label: 'Receive', onPress: receipt.receive }}
         />

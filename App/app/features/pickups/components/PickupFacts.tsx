@@ -1,8 +1,7 @@
-import { Linking } from 'react-native';
-
-import { formatPhone, type Pickup, type PickupSummary } from '@haulbook/data';
+import { type Pickup, type PickupSummary } from '@haulbook/data';
 
 import { Banner, Group, Row } from '@app/components';
+import { CallRow } from '@app/features/dock';
 
 export function PickupFacts({
   pickup,
@@ -19,16 +18,7 @@ export function PickupFacts({
       )}
       <Group>
         <Row icon="map-marker" title={pickup.address} />
-        {contact && (
-          <Row
-            icon="phone"
-            title={formatPhone(contact.phone)}
-            tone="accent"
-            subtitle={contact.name}
-            accessibilityLabel={`Call ${contact.name}`}
-            onPress={() => Linking.openURL(`tel:${contact.phone}`)}
-          />
-        )}
+        {contact && <CallRow contact={contact} subtitle={contact.name} />}
         <Row icon="truck" title={pickup.assignee} subtitle={vendorName} />
       </Group>
     </>

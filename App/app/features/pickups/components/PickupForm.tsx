@@ -11,6 +11,7 @@ import { useList } from '@app/api';
 import {
   Banner,
   DateField,
+  dotted,
   EmptyState,
   FormScreen,
   Group,
@@ -20,10 +21,10 @@ import {
   useField,
   useSchemaForm,
 } from '@app/components';
-import { CargoFooter, CargoRow } from '@app/features/dock';
+import { addressOf, CargoFooter, CargoRow } from '@app/features/dock';
 import { PartyField } from '@app/features/parties';
 
-import { addressOf, type PickupDraft } from '../hooks/usePickupDraft';
+import type { PickupDraft } from '../hooks/usePickupDraft';
 
 type Choice = ShipmentBrief & { consignor?: ShipmentContact };
 
@@ -93,6 +94,10 @@ export function PickupForm({ title, draft, onSubmit }: Props) {
         renderItem: shipment => (
           <CargoRow
             shipment={shipment}
+            subtitle={dotted(
+              shipment.customerName,
+              shipment.consignor && addressOf(shipment.consignor),
+            )}
             checked={chosenIds.has(shipment.id)}
             onPress={() => toggle(shipment)}
           />

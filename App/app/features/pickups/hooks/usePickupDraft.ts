@@ -5,20 +5,17 @@ import {
   type Day,
   type pickupInput,
   type ShipmentBrief,
-  type ShipmentContact,
 } from '@haulbook/data';
 
 import { useRead } from '@app/api';
 import { useFormat } from '@app/components';
+import { addressOf } from '@app/features/dock';
 
 export interface PickupDraft {
   values: z.input<typeof pickupInput>;
   /** Those that it starts with, which the list of waiting ones may not hold. */
   shipments: ShipmentBrief[];
 }
-
-export const addressOf = ({ address, city }: ShipmentContact) =>
-  [address, city].filter(Boolean).join(', ');
 
 const atHour = (hour: number) => `${String(hour).padStart(2, '0')}:00`;
 

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { cargoOf, type ShipmentBrief } from '@haulbook/data';
 
 import { useListed, useRead } from '@app/api';
-import { ListScreen, useFormat } from '@app/components';
+import { dotted, ListScreen, useFormat } from '@app/components';
 import { CargoFooter, CargoRow } from '@app/features/dock';
 import { useCan } from '@app/features/session';
 import { ShipmentStatusPill } from '@app/features/shipments';
@@ -84,10 +84,10 @@ export function PickupDetailScreen({
       title="Pickup"
       subtitle={
         summary &&
-        [
+        dotted(
           `${format.day(summary.date)} ${summary.windowFrom}–${summary.windowTo}`,
           summary.branchCode,
-        ].join(' · ')
+        )
       }
       pills={summary && <PickupPill pickup={summary} />}
       state={state}

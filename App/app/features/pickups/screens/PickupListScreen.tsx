@@ -7,12 +7,14 @@ import {
 } from '@haulbook/data';
 
 import {
+  dotted,
   ListScreen,
   type ListScreenProps,
+  optionsOf,
   Row,
   useFormat,
 } from '@app/components';
-import { useListFilters } from '@app/features/dock';
+import { unbroken, useBranchName, useListFilters } from '@app/features/dock';
 import { useCan } from '@app/features/session';
 import { type ScreenProps, useAppNavigation } from '@app/navigation';
 
@@ -50,14 +52,12 @@ function PickupList({ query, ...screen }: Props) {
 
   function subtitleOf(pickup: PickupSummary) {
     const day = format.day(pickup.date);
-    return [
+    return dotted(
       day !== sectionOf(pickup) && day,
       `${pickup.windowFrom}–${pickup.windowTo}`,
       pickup.assignee,
-      formatPieces(pickup.totalPackages),
-    ]
-      .filter(Boolean)
-      .join(' · ');
+      unbroken(formatPieces(pickup.totalPackages)),
+    );
   }
 
   return (
@@ -90,12 +90,13 @@ function PickupList({ query, ...screen }: Props) {
 export function PickupsSection() {
   const { query, controls } = useListFilters(
     'Customer, driver or address',
-    PICKUP_STATUS_LABELS,
+    optionsOf(PICKUP_STATUS_LABELS),
   );
   return <PickupList query={query} {...controls} />;
 }
 
 export function PickupListScreen({ route }: ScreenProps<'PickupList'>) {
   const { title = 'Pickups', ...query } = route.params ?? {};
-  return <PickupList title={title} query={query} />;
+  const branch = useBranchName(query.branchId);
+  return <PickupList title={title} subtitle={branch} query={query} />;
 }

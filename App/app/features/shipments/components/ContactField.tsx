@@ -9,6 +9,7 @@ import {
 
 import {
   type Action,
+  dotted,
   FormScreen,
   Group,
   type Maybe,
@@ -19,9 +20,9 @@ import {
   useFormat,
   useSchemaForm,
 } from '@app/components';
+import { addressOf } from '@app/features/dock';
 
 import type { BookingForm } from '../booking-values';
-import { addressOf, joined } from '../words';
 
 const ENDS = {
   consignor: {
@@ -103,7 +104,7 @@ export function ContactField({
       <PickerField
         {...{ control, name, disabled }}
         label={ENDS[name].label}
-        hint={joined(contact.name, addressOf(contact))}
+        hint={dotted(contact.name, addressOf(contact))}
         placeholder={contact.name ? '' : 'Add'}
         actions={[action]}
         onPress={() => setIsOpen(true)}

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { type Action, Button, type Maybe, Stack } from '@app/components';
 
 interface Props {
-  main?: Action;
+  main: Maybe<Action>;
   others: Maybe<Action>[];
 }
 

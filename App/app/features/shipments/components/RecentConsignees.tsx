@@ -3,8 +3,7 @@ import { useState } from 'react';
 import { matchesSearch, type ShipmentSummary } from '@haulbook/data';
 
 import { PickerSheet, useFormat } from '@app/components';
-
-import { addressOf } from '../words';
+import { addressOf } from '@app/features/dock';
 
 interface Props {
   /** The customer's latest shipment to each. */

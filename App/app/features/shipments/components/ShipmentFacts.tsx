@@ -1,7 +1,4 @@
-import { Linking } from 'react-native';
-
 import {
-  formatPhone,
   PAYMENT_MODE_LABELS,
   SERVICE_TYPE_LABELS,
   type ShipmentContact,
@@ -9,27 +6,19 @@ import {
 } from '@haulbook/data';
 
 import { Group, Row, useFormat } from '@app/components';
+import { addressOf, CallRow } from '@app/features/dock';
 
-import { addressOf } from '../words';
-
-function ContactGroup({
+export function ContactGroup({
   title,
   contact,
 }: {
   title: string;
   contact: ShipmentContact;
 }) {
-  const { name, phone } = contact;
   return (
     <Group title={title}>
-      <Row title={name} subtitle={addressOf(contact)} />
-      <Row
-        icon="phone-outline"
-        title={formatPhone(phone)}
-        tone="accent"
-        accessibilityLabel={`Call ${name}, ${formatPhone(phone)}`}
-        onPress={() => Linking.openURL(`tel:${phone}`)}
-      />
+      <Row title={contact.name} subtitle={addressOf(contact)} />
+      <CallRow contact={contact} />
     </Group>
   );
 }
@@ -38,7 +27,6 @@ export function ShipmentFacts({ shipment }: { shipment: ShipmentSummary }) {
   const format = useFormat();
   return (
     <>
-      <ContactGroup title="Consignee" contact={shipment.consignee} />
       <ContactGroup title="Consignor" contact={shipment.consignor} />
       <Group title="Packages">
         {shipment.packages.map((line, index) => (

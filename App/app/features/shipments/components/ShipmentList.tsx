@@ -1,103 +1,49 @@
-import { useState } from 'react';
+import type { ShipmentFilters } from '@haulbook/data';
 
-import {
-  SHIPMENT_STATUS_LABELS,
-  type ShipmentFilters,
-  type ShipmentStatus,
-} from '@haulbook/data';
-
-import {
-  Filter,
-  ListScreen,
-  type ListScreenProps,
-  optionsOf,
-  useFormat,
-} from '@app/components';
-import { branchLabel, useBranches } from '@app/features/branches';
+import { ListScreen, type ListScreenProps, useFormat } from '@app/components';
 
 import { useShipments } from '../hooks/useShipments';
 import type { ShownShipment } from '../unsent';
 
+import { StalledRow, ToFixRow } from './AttentionRows';
 import { ShipmentRow } from './ShipmentRow';
 
-interface Props extends Pick<
-  ListScreenProps<ShownShipment>,
-  'title' | 'actions' | 'empty'
-> {
-  /** Those that the user can't change. */
-  filters: ShipmentFilters;
-  /** The search to show until another is typed. */
-  q?: string;
+type ScreenParts = ListScreenProps<ShownShipment>;
+
+interface Props extends Partial<ScreenParts> {
+  query: ShipmentFilters & { q?: string };
+  empty: ScreenParts['empty'];
 }
 
-const STATUSES = optionsOf(SHIPMENT_STATUS_LABELS);
-
-export function ShipmentList({ filters, q: firstSearch, ...screen }: Props) {
+export function ShipmentList({ query: { q, ...filters }, ...screen }: Props) {
   const format = useFormat();
-  const { branches } = useBranches();
-  const [typed, setTyped] = useState('');
-  const [status, setStatus] = useState<ShipmentStatus>();
-  const [branchId, setBranchId] = useState<string>();
-  const q = typed || firstSearch;
-  const isMovement = filters.view === 'movement';
   const { shipments, state, loadMore } = useShipments(
-    {
-      status,
-      branchId,
-      ...filters,
-      // Someone asking after a waybill doesn't know yet whether it has moved.
-      view: q ? undefined : filters.view,
-    },
+    // Someone asking after a waybill doesn't know yet whether it has moved.
+    { ...filters, view: q ? undefined : filters.view },
     q,
   );
-  const hasOwnStatus =
-    filters.status || filters.short || filters.awaitingPickup;
-  const hasOwnBranch = filters.branchId || filters.originBranchId;
 
   function sectionOf({ movedAt, bookedOn }: ShownShipment) {
     if (q) return 'Matches';
-    return isMovement ? format.dayOf(movedAt) : format.day(bookedOn);
+    return filters.view === 'movement'
+      ? format.dayOf(movedAt)
+      : format.day(bookedOn);
+  }
+
+  function renderItem(shipment: ShownShipment) {
+    if (filters.stalled) return <StalledRow shipment={shipment} />;
+    if (filters.short || filters.uninvoiced) {
+      return <ToFixRow shipment={shipment} />;
+    }
+    return <ShipmentRow shipment={shipment} dated={Boolean(q)} />;
   }
 
   return (
     <ListScreen
       {...screen}
-      search={{ placeholder: 'Waybill, customer or date', onSearch: setTyped }}
-      filtered={Boolean(status || branchId)}
-      filters={
-        <>
-          {!hasOwnBranch && branches.length > 1 && (
-            <Filter
-              label="Branch"
-              all="All branches"
-              options={branches.map(branch => ({
-                value: branch.id,
-                label: branchLabel(branch),
-              }))}
-              value={branchId}
-              onChange={setBranchId}
-            />
-          )}
-          {!hasOwnStatus && (
-            <Filter
-              label="Status"
-              all="All statuses"
-              options={STATUSES.filter(
-                ({ value }) => !isMovement || value !== 'BOOKED',
-              )}
-              value={status}
-              onChange={setStatus}
-            />
-          )}
-        </>
-      }
-      state={state}
+      {...{ state, sectionOf, renderItem }}
       items={shipments}
       keyOf={({ id }) => id}
-      sectionOf={sectionOf}
-      renderItem={shipment => (
-        <ShipmentRow shipment={shipment} dated={Boolean(q)} />
-      )}
       onEndReached={loadMore}
     />
   );

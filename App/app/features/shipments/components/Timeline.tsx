@@ -8,6 +8,7 @@ import {
 
 import {
   dialogs,
+  dotted,
   Group,
   Pill,
   Row,
@@ -17,17 +18,17 @@ import {
 import { queuePill, useMendActions } from '@app/features/sync';
 
 import type { ShownShipment } from '../unsent';
-import { joined } from '../words';
 
 const SHOWN_AT_FIRST = 4;
 
 type Words = Pick<ShipmentEventInput, 'status' | 'note' | 'receiverName'>;
 
-const titleOf = ({ status }: Words) =>
-  status ? SHIPMENT_STATUS_LABELS[status] : 'Note';
+/** A note that moved nothing is its own title. */
+const titleOf = ({ status, note }: Words) =>
+  status ? SHIPMENT_STATUS_LABELS[status] : (note ?? '');
 
-const noteOf = ({ note, receiverName }: Words) =>
-  [receiverName && `Received by ${receiverName}`, note]
+const noteOf = ({ status, note, receiverName }: Words) =>
+  [receiverName && `Received by ${receiverName}`, status && note]
     .filter(Boolean)
     .join('. ');
 
@@ -53,7 +54,7 @@ export function Timeline({ shipment }: { shipment: ShownShipment }) {
           icon="clock-outline"
           iconTone="muted"
           title={titleOf(item.input.body)}
-          subtitle={joined(
+          subtitle={dotted(
             format.dateTime(item.queuedAt),
             noteOf(item.input.body),
           )}
@@ -66,7 +67,7 @@ export function Timeline({ shipment }: { shipment: ShownShipment }) {
         <TimelineRow
           dimmed
           title="Booked"
-          detail={joined(
+          detail={dotted(
             format.dateTime(shipment.createdAt),
             shipment.originName,
           )}
@@ -76,7 +77,7 @@ export function Timeline({ shipment }: { shipment: ShownShipment }) {
         <TimelineRow
           key={event.id}
           title={titleOf(event)}
-          detail={joined(
+          detail={dotted(
             format.dateTime(event.at),
             event.branchName,
             event.userName,

@@ -1,3 +1,5 @@
+import { useState } from 'react';
+
 import { type ShipmentAction, shipmentActions } from '@haulbook/data';
 
 import { useShareFile } from '@app/api';
@@ -19,15 +21,14 @@ const ONCE_SAVED: ShipmentAction[] = [
   'edit',
 ];
 
-export function useShipmentActions(
-  shipment: ShownShipment,
-  correctFreight: () => void,
-) {
+export function useShipmentActions(shipment: ShownShipment) {
+  const [isCorrecting, setIsCorrecting] = useState(false);
   const navigation = useAppNavigation();
   const shareLabel = useShareFile('getShipmentLabel');
   const mendActionsFor = useMendActions();
   const canOperate = useCan('operate');
-  const { id, waybill, status, unsentBooking } = shipment;
+  const canBill = useCan('bill');
+  const { id, waybill, status, customerId, unsentBooking } = shipment;
   const openForm = (label: string, params: ScreenParams['BookingForm']) => ({
     label,
     onPress: () => navigation.navigate('BookingForm', params),
@@ -38,7 +39,10 @@ export function useShipmentActions(
     edit: openForm('Edit', { id }),
     bookAgain: openForm('Book again', { copyOf: id }),
     bookReturn: openForm('Book the return', { returnOf: id }),
-    correctFreight: { label: 'Correct freight', onPress: correctFreight },
+    correctFreight: {
+      label: 'Correct freight',
+      onPress: () => setIsCorrecting(true),
+    },
     schedulePickup: {
       label: 'Schedule pickup',
       onPress: () => navigation.navigate('PickupForm', { shipmentId: id }),
@@ -48,6 +52,13 @@ export function useShipmentActions(
       onPress: () => navigation.navigate('PaymentForm', { shipmentId: id }),
     },
   };
+
+  const invoice = canBill &&
+    status === 'DELIVERED' &&
+    !shipment.invoiceId && {
+      label: 'Create invoice',
+      onPress: () => navigation.navigate('InvoiceBuilder', { customerId }),
+    };
 
   const { main, others } = shipmentActions(shipment, useMe().role);
   const offered = others.filter(
@@ -61,7 +72,8 @@ export function useShipmentActions(
   if (unsentBooking?.refusal) return { buttons: mending };
 
   return {
-    main: main && all[main],
+    main: main ? all[main] : invoice,
+    correction: isCorrecting && { onClose: () => setIsCorrecting(false) },
     buttons: named(true),
     menu: [...named(false), ...mending],
     label: canOperate &&

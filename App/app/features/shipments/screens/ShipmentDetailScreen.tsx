@@ -1,27 +1,26 @@
-import { useState } from 'react';
-
 import { countOf } from '@haulbook/data';
 
 import {
   Banner,
   Columns,
+  dotted,
   type LoadState,
   Screen,
   Stack,
   useFormat,
 } from '@app/components';
+import { unbroken } from '@app/features/dock';
 import type { ScreenProps } from '@app/navigation';
 
 import { FreightSheet } from '../components/FreightSheet';
 import { NextSteps } from '../components/NextSteps';
-import { ShipmentFacts } from '../components/ShipmentFacts';
+import { ContactGroup, ShipmentFacts } from '../components/ShipmentFacts';
 import { ShipmentLinks } from '../components/ShipmentLinks';
 import { ShipmentPills } from '../components/ShipmentPills';
 import { Timeline } from '../components/Timeline';
 import { useShipment } from '../hooks/useShipment';
 import { useShipmentActions } from '../hooks/useShipmentActions';
 import type { ShownShipment } from '../unsent';
-import { joined, unbroken } from '../words';
 
 function ShipmentDetail({
   shipment,
@@ -31,21 +30,23 @@ function ShipmentDetail({
   state: LoadState;
 }) {
   const format = useFormat();
-  const [isCorrecting, setIsCorrecting] = useState(false);
-  const { main, buttons, menu, label } = useShipmentActions(shipment, () =>
-    setIsCorrecting(true),
+  const { main, buttons, menu, label, correction } =
+    useShipmentActions(shipment);
+  const consignee = (
+    <ContactGroup title="Consignee" contact={shipment.consignee} />
   );
+  // The driver needs the address and the phone before the history.
+  const isOut = shipment.status === 'OUT_FOR_DELIVERY';
   const refusal = shipment.unsentBooking?.refusal;
   return (
     <Screen
       title={shipment.waybill}
       monoTitle={!shipment.unsentBooking}
-      subtitle={joined(
-        shipment.customerName,
+      subtitle={`${shipment.customerName}\n${dotted(
         `${shipment.originName} → ${shipment.destName}`,
         unbroken(countOf(shipment.pieces, 'piece')),
-        unbroken(format.weight(shipment.chargeableWeightKg)),
-      )}
+        format.weight(shipment.chargeableWeightKg),
+      )}`}
       pills={<ShipmentPills shipment={shipment} />}
       actions={[label]}
       {...{ menu, state }}
@@ -54,19 +55,16 @@ function ShipmentDetail({
       <Columns>
         <Stack>
           <NextSteps main={main} others={buttons} />
+          {isOut && consignee}
           <Timeline shipment={shipment} />
           <ShipmentLinks shipment={shipment} />
         </Stack>
         <Stack>
+          {!isOut && consignee}
           <ShipmentFacts shipment={shipment} />
         </Stack>
       </Columns>
-      {isCorrecting && (
-        <FreightSheet
-          shipment={shipment}
-          onClose={() => setIsCorrecting(false)}
-        />
-      )}
+      {correction && <FreightSheet shipment={shipment} {...correction} />}
     </Screen>
   );
 }

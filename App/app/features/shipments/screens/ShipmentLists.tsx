@@ -1,9 +1,17 @@
-import { shipmentFilters } from '@haulbook/data';
+import { omit } from 'es-toolkit';
 
+import { SHIPMENT_STATUS_LABELS, shipmentFilters } from '@haulbook/data';
+
+import { optionsOf } from '@app/components';
+import { useBranchName, useListFilters } from '@app/features/dock';
 import { useCan } from '@app/features/session';
 import { type ScreenProps, useAppNavigation } from '@app/navigation';
 
 import { ShipmentList } from '../components/ShipmentList';
+
+const SEARCH = 'Waybill, customer or date';
+const STATUSES = optionsOf(SHIPMENT_STATUS_LABELS);
+const MOVED_STATUSES = optionsOf(omit(SHIPMENT_STATUS_LABELS, ['BOOKED']));
 
 function useNewBooking(customerId?: string) {
   const navigation = useAppNavigation();
@@ -17,9 +25,11 @@ function useNewBooking(customerId?: string) {
 
 export function BookingsSection() {
   const add = useNewBooking();
+  const { query, controls } = useListFilters(SEARCH, STATUSES);
   return (
     <ShipmentList
-      filters={{}}
+      {...controls}
+      query={query}
       actions={[add && { ...add, icon: 'plus' }]}
       empty={{
         icon: 'package-variant-closed',
@@ -32,9 +42,11 @@ export function BookingsSection() {
 }
 
 export function ShipmentsSection() {
+  const { query, controls } = useListFilters(SEARCH, MOVED_STATUSES);
   return (
     <ShipmentList
-      filters={{ view: 'movement' }}
+      {...controls}
+      query={{ ...query, view: 'movement' }}
       empty={{
         icon: 'map-marker-path',
         title: 'No shipments yet',
@@ -44,20 +56,38 @@ export function ShipmentsSection() {
   );
 }
 
+/** Opened from a figure, whose count it must equal: the tab's branch doesn't narrow it. */
 export function ShipmentListScreen({ route }: ScreenProps<'ShipmentList'>) {
   const { title = 'Shipments', q, ...given } = route.params ?? {};
   // From an address, the yes-or-no filters come as text.
   const filters = shipmentFilters.safeParse(given).data ?? {};
-  const add = useNewBooking(filters.customerId);
+  const { status, short, uninvoiced, stalled, customerId } = filters;
+  const { query, controls } = useListFilters(
+    SEARCH,
+    status || short || uninvoiced ? [] : STATUSES,
+    { byBranch: false },
+  );
+  const branch = useBranchName(filters.branchId ?? filters.originBranchId);
+  const add = useNewBooking(customerId);
   return (
     <ShipmentList
-      {...{ title, filters, q }}
-      actions={[filters.customerId && add && { ...add, icon: 'plus' }]}
-      empty={{
-        icon: 'package-variant-closed',
-        title: 'No shipments here',
-        message: 'Bookings, under Operations, lists them all.',
-      }}
+      {...controls}
+      title={title}
+      subtitle={q && !query.q ? `Matching “${q}”` : branch}
+      query={{ ...query, q: query.q ?? q, ...filters }}
+      actions={[customerId && add && { ...add, icon: 'plus' }]}
+      empty={
+        short || uninvoiced || stalled
+          ? {
+              icon: 'check-circle-outline',
+              title: 'Nothing is left to do here',
+            }
+          : {
+              icon: 'package-variant-closed',
+              title: 'No shipments here',
+              message: 'Bookings, under Operations, lists them all.',
+            }
+      }
     />
   );
 }

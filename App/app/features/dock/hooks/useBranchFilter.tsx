@@ -1,0 +1,27 @@
+import { Filter } from '@app/components';
+import { branchLabel, useBranches } from '@app/features/branches';
+import { usePreference } from '@app/features/session';
+
+/** A branch to narrow a screen to, remembered under `name`, and the control that chooses it. */
+export function useBranchFilter(name: string, look?: { inBar: boolean }) {
+  const [remembered, remember] = usePreference<string>(name);
+  const { branches, branchOf } = useBranches();
+  // A branch that has since been deleted must not go on hiding everything.
+  const isGone =
+    branches.length === 1 || (branches.length > 1 && !branchOf(remembered));
+  const branchId = isGone ? undefined : remembered;
+  const control = branches.length > 1 && (
+    <Filter
+      {...look}
+      label="Branch"
+      all="All branches"
+      options={branches.map(branch => ({
+        value: branch.id,
+        label: branchLabel(branch),
+      }))}
+      value={branchId}
+      onChange={remember}
+    />
+  );
+  return { branchId, control };
+}
