@@ -60,7 +60,7 @@ module.exports = [
     rules: { '@typescript-eslint/no-explicit-any': 'error' },
   },
   {
-    files: ['*.js'],
+    files: ['**/*.js'],
     languageOptions: { parserOptions: { requireConfigFile: false } },
   },
   {
