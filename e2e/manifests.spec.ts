@@ -46,6 +46,8 @@ test('check 6: short receipt', async ({ page, firm, signIn }) => {
   await dock.button('Receive').click();
   await dock.scan(short.waybill, ...shipments.map(({ waybill }) => waybill));
   await dock.sees('4 of 5 pcs');
+  await dock.pressAndConfirm('All arrived', 'Keep counting');
+  await dock.sees('4 of 5 pcs');
   await dock.scan('MAA000099');
   await dock.sees('MAA000099 is not on MF000001');
   await dock.button('Receive').click();
@@ -77,6 +79,8 @@ test('the count outlasts a failed call and a restart', async ({
   await dock.pressAndConfirm('Receive', 'Receive short');
   await dock.sees('Connection needed');
   await page.reload();
+  await dock.sees('4 of 5 pcs');
+  await dock.pressAndConfirm('All arrived', 'Keep counting');
   await dock.sees('4 of 5 pcs');
 
   await dock.button(`One more piece of ${shipments[0].waybill}`).click();

@@ -1,13 +1,7 @@
 import { useState } from 'react';
 
-import {
-  cargoOf,
-  pickupInput,
-  type ShipmentBrief,
-  type ShipmentContact,
-} from '@haulbook/data';
+import { cargoOf, pickupInput } from '@haulbook/data';
 
-import { useList } from '@app/api';
 import {
   Banner,
   DateField,
@@ -25,8 +19,7 @@ import { addressOf, CargoFooter, CargoRow } from '@app/features/dock';
 import { PartyField } from '@app/features/parties';
 
 import type { PickupDraft } from '../hooks/usePickupDraft';
-
-type Choice = ShipmentBrief & { consignor?: ShipmentContact };
+import { type Choice, useShipmentChoices } from '../hooks/useShipmentChoices';
 
 interface Props {
   title: string;
@@ -42,22 +35,11 @@ export function PickupForm({ title, draft, onSubmit }: Props) {
   const { control } = form;
   const ticked = useField({ control, name: 'shipmentIds' });
   const [chosen, setChosen] = useState<Choice[]>(draft.shipments);
-  const [q, setQ] = useState('');
-  const waiting = useList('listShipments', {
-    query: { awaitingPickup: true, q },
-  });
-
-  // What is ticked stays in sight, whatever the search finds.
-  const found = waiting.items ?? [];
-  const foundIds = new Set(found.map(({ id }) => id));
   const chosenIds = new Set(chosen.map(({ id }) => id));
-  const kept = new Map(
-    [...draft.shipments, ...chosen].map(one => [one.id, one]),
+  const { choices, q, setQ, state, loadMore } = useShipmentChoices(
+    draft.shipments,
+    chosen,
   );
-  const choices: Choice[] = [
-    ...[...kept.values()].filter(({ id }) => !foundIds.has(id)),
-    ...found,
-  ];
 
   function choose(shipments: Choice[]) {
     setChosen(shipments);
@@ -85,7 +67,7 @@ export function PickupForm({ title, draft, onSubmit }: Props) {
     <FormScreen
       title={title}
       form={form}
-      state={waiting.state}
+      state={state}
       pinned={ticked.error && <Banner tone="danger">{ticked.error}</Banner>}
       footer={<CargoFooter cargo={cargoOf(chosen)} />}
       list={{
@@ -107,7 +89,7 @@ export function PickupForm({ title, draft, onSubmit }: Props) {
           label: 'Select all',
           onPress: () => choose(choices),
         },
-        onEndReached: waiting.loadMore,
+        onEndReached: loadMore,
         whenEmpty: (
           <EmptyState
             icon="package-variant-closed"
