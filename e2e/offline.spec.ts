@@ -251,6 +251,58 @@ test('two tabs lose none of each other’s bookings', async ({
   expect(await waybills(firm)).toHaveLength(3);
 });
 
+test('every tab follows a change of user, and a sign-out', async ({
+  page,
+  context,
+  firm,
+  signIn,
+}) => {
+  await signIn(firm.admin, 'settings');
+  await expect(tab(page, 'Billing')).toBeVisible();
+  const other = await context.newPage();
+  await signIn(await firm.addMember('OPS'), 'settings', other);
+  await expect(tab(page, 'Billing')).toBeHidden();
+
+  // The first user's session is no longer any tab's concern.
+  await firm.admin.signOut();
+  await page.bringToFront();
+  await tab(page, 'Parties').click();
+  await expect(button(page, /^Lotus Textiles/)).toBeVisible();
+  await other.reload();
+
+  await context.setOffline(true);
+  await button(other, 'Sign out').click();
+  await expect(button(page, /^Sign in/)).toBeVisible();
+  await expect.poll(() => storedKeys(page, 'cache:')).toEqual([]);
+});
+
+test('a new customer needs a connection, and the booking waits', async ({
+  page,
+  context,
+  firm,
+  signIn,
+}) => {
+  await signIn(firm.admin, 'operations/bookings');
+  await hasFetchedAhead(page);
+  await button(page, 'New Booking').click();
+  const freight = page.getByRole('textbox', { name: 'Freight' });
+  await freight.fill('250');
+  await context.setOffline(true);
+  await button(page, /^Customer/).click();
+  await expect(button(page, /^New Customer/)).toContainText(
+    'Needs a connection',
+  );
+  await expect(button(page, /^New Customer/)).toBeDisabled();
+
+  await context.setOffline(false);
+  await button(page, /^New Customer/).click();
+  await page.getByRole('textbox', { name: 'Name' }).last().fill('Kaveri Foods');
+  await page.getByRole('textbox', { name: 'Phone' }).last().fill('9876543210');
+  await button(page, 'Save').click();
+  await expect(button(page, /^Customer/)).toContainText('Kaveri Foods');
+  await expect(freight).toHaveValue(/^250/);
+});
+
 test('after a 401 the queue waits for its own user', async ({
   page,
   context,

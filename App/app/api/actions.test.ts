@@ -125,3 +125,18 @@ test('a change of settings reaches the session before the action ends', async ()
   await outcomeOf(() => update({ id: firm.org.id, body: { taxRatePct: '5' } }));
   expect(phone.state().session.me.org.taxRatePct).toBe('5');
 });
+
+test('a write that waited its turn isn’t sent as the next user', async () => {
+  const { firm, phone, actionOf } = await setUp();
+  const update = actionOf('updateParty');
+  const moveTo = city => update({ id: firm.vendor.id, body: { city } });
+  let release;
+  server.failNext('updateParty', new Promise(done => (release = done)));
+  const writes = Promise.allSettled([moveTo('Agra'), moveTo('Pune')]);
+  await eventually(() => expect(server.callsOf('updateParty')).toHaveLength(1));
+  await phone.signIn(await firm.addMember('ADMIN'));
+  release();
+  const [, second] = await outcomeOf(() => writes);
+  expect(second.reason.status).toBe(401);
+  expect((await firm.admin.getParty(firm.vendor)).city).toBe('Agra');
+});

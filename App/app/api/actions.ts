@@ -1,7 +1,7 @@
 import { useCallback } from 'react';
 import { v4 as uuid } from 'uuid';
 
-import type { RouteName } from '@haulbook/data';
+import { type RouteName, unauthorised } from '@haulbook/data';
 
 import { selectOwner } from '@app/features/session';
 import { type Thunk, useAppDispatch } from '@app/redux';
@@ -27,16 +27,18 @@ interface WriteOptions {
 /** Writes to these can change the user's organisation, its settings or their role. */
 const CHANGES_ME = ['/orgs', '/invites', '/members', '/reconciliations'];
 
-/** Sends a write, and brings what is shown up to date with its outcome. */
+/** Sends `owner`'s write, and brings what is shown up to date with its outcome. */
 export const write =
   (
+    owner: string | undefined,
     name: RouteName,
     input: AnyInput,
     key: string,
     { refresh = true }: WriteOptions = {},
   ): Thunk<Promise<unknown>> =>
   async (dispatch, getState) => {
-    const owner = selectOwner(getState());
+    // If it had to wait its turn, the token may by now be someone else's.
+    if (selectOwner(getState()) !== owner) throw unauthorised();
     try {
       const answer = await dispatch(request(name, input, key));
       if (owner) dispatch(absorbWrite(owner, name, input, answer));
@@ -71,7 +73,8 @@ const writeOnce =
     options?: WriteOptions,
   ): Thunk<Promise<unknown>> =>
   (dispatch, getState) => {
-    const record = `${selectOwner(getState())} ${input.id ?? name}`;
+    const owner = selectOwner(getState());
+    const record = `${owner} ${input.id ?? name}`;
     const asked = JSON.stringify([name, input]);
     const last = unsettled.get(record);
     const isRepeat = last?.request === asked;
@@ -79,7 +82,7 @@ const writeOnce =
 
     const key = isRepeat ? last.key : uuid();
     const outcome = Promise.allSettled([last?.outcome]).then(() =>
-      dispatch(write(name, input, key, options)),
+      dispatch(write(owner, name, input, key, options)),
     );
     const attempt = { request: asked, key, outcome, isRunning: true };
     unsettled.set(record, attempt);

@@ -1,4 +1,10 @@
-import { createApi, fakeBaseQuery } from '@reduxjs/toolkit/query/react';
+import { weakMapMemoize } from '@reduxjs/toolkit';
+import {
+  copyWithStructuralSharing,
+  createApi,
+  fakeBaseQuery,
+  type InfiniteData,
+} from '@reduxjs/toolkit/query';
 
 import { LIMITS, type Page } from '@haulbook/data';
 
@@ -21,14 +27,21 @@ interface Stamp {
   revision: number;
 }
 
-export type Reading<Answer = unknown> = Stamp & { answer: Answer };
-export type ReadFailure = Stamp & Failure;
+type Reading<Answer = unknown> = Stamp & { answer: Answer };
+type ReadFailure = Stamp & Failure;
 
-export const joinPages = (pages: Page<object>[]) => ({
+const joinPages = (pages: Page<object>[]) => ({
   ...pages[0],
   items: pages.flatMap(page => page.items),
   nextCursor: pages.at(-1)?.nextCursor ?? null,
 });
+
+type Pages = InfiniteData<Reading<Page<object>>, string>;
+
+const asOneReading = weakMapMemoize((pages: Pages['pages']): Reading => ({
+  answer: joinPages(pages.map(page => page.answer)),
+  revision: pages[0]?.revision ?? 0,
+}));
 
 const readPage = ({ name, input }: Question, paging: object) =>
   request(name, {
@@ -69,22 +82,22 @@ const stamped =
     }
   };
 
-const writesTo = (state: RootState, question: Question) =>
-  selectEntries(state)[keyOf(question)]?.writes ?? 0;
-
 const cacheAnswer =
   (
     { owner, question }: Query,
     arrival: Promise<unknown>,
   ): Thunk<Promise<void>> =>
   async (dispatch, getState) => {
-    const writes = writesTo(getState(), question);
+    const cached = () => selectEntries(getState())[keyOf(question)];
+    const writes = cached()?.writes ?? 0;
     try {
-      const answer = await arrival;
+      const arrived = await arrival;
       // A search is rarely typed twice, and would evict the lists that it searches.
       const isSearch = parametersOf(question.input).some(([is]) => is === 'q');
       // A write that overtook this read gave the newer record.
-      if (isSearch || writesTo(getState(), question) > writes) return;
+      if (isSearch || (cached()?.writes ?? 0) > writes) return;
+      // An answer that hasn't changed then draws nothing again.
+      const answer = copyWithStructuralSharing(cached()?.answer, arrived);
       const entry = { ...entryOf(question, answer, Date.now()), writes };
       dispatch(remembered({ owner, entries: [entry] }));
     } catch (rejection) {
@@ -97,15 +110,17 @@ const cacheAnswer =
 export const isGone = (failure?: Failure) =>
   failure?.status === 404 || failure?.status === 403;
 
+export type Endpoint = 'read' | 'list';
+
+export const nameOf = (endpoint: string, { owner, question }: Query) =>
+  `${endpoint} ${owner} ${keyOf(question)}`;
+
 /** Two endpoints serve every route: one reads an answer whole, one by pages. */
 export const queries = createApi({
   reducerPath: 'queries',
   baseQuery: fakeBaseQuery<ReadFailure>(),
-  refetchOnMountOrArgChange: true,
-  serializeQueryArgs({ endpointName, queryArgs }) {
-    const { owner, question } = queryArgs as Query;
-    return `${endpointName} ${owner} ${keyOf(question)}`;
-  },
+  serializeQueryArgs: ({ endpointName, queryArgs }) =>
+    nameOf(endpointName, queryArgs as Query),
   endpoints: build => ({
     read: build.query<Reading, Query>({
       queryFn: ({ question }, store) =>
@@ -123,11 +138,28 @@ export const queries = createApi({
       queryFn: ({ queryArg, pageParam: cursor }, store) =>
         run(store, stamped(readPage(queryArg.question, { cursor }))),
       onQueryStarted(query, store): Promise<void> {
-        const arrival = store.queryFulfilled.then(({ data }) =>
-          joinPages(data.pages.map(page => page.answer)),
+        const arrival = store.queryFulfilled.then(
+          ({ data }) => asOneReading(data.pages).answer,
         );
         return run(store, cacheAnswer(query, arrival));
       },
     }),
   }),
 });
+
+/** How the query of that name stands. */
+export function selectProgress(state: RootState, name: string) {
+  const own: ReturnType<typeof queries.reducer> = Reflect.get(
+    state,
+    queries.reducerPath,
+  );
+  const query = own.queries[name];
+  const data = query?.data as Reading | Pages | undefined;
+  return {
+    isFetching: query?.status === 'pending',
+    reading: data && 'pages' in data ? asOneReading(data.pages) : data,
+    readAt: query?.fulfilledTimeStamp,
+    failure:
+      query?.status === 'rejected' ? (query.error as ReadFailure) : undefined,
+  };
+}

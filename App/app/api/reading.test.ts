@@ -204,3 +204,20 @@ test('the next user of a device is shown nothing of the last one’s', async () 
   const { result } = phone.mount(useCustomers);
   await eventually(() => expect(namesIn(result)).toEqual(['Lotus Textiles']));
 });
+
+test('a refresh draws a screen again only if its answer has changed', async () => {
+  const firm = await newFirm(server);
+  const phone = await startPhone(firm.admin);
+  const useVendors = jest.fn(() =>
+    useList('listParties', { query: { kind: 'VENDOR' } }),
+  );
+  const { result } = phone.mount(useVendors);
+  await eventually(() => expect(result.current.items).toHaveLength(1));
+  useVendors.mockClear();
+  await act(() => result.current.state.refetch());
+  expect(useVendors).not.toHaveBeenCalled();
+
+  await firm.addParty('VENDOR', 'Orion');
+  await act(() => result.current.state.refetch());
+  expect(result.current.items).toHaveLength(2);
+});

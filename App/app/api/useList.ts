@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 
 import { LIMITS, type Page } from '@haulbook/data';
 
@@ -7,16 +7,9 @@ import { useAppSelector } from '@app/redux';
 import { keyOf, type Question } from './cache/entry';
 import { listsOf, mergeRows, rowsIn } from './cache/rows';
 import { selectEntries } from './cache/slice';
-import { joinPages, queries } from './queries';
 import type { Answer, Input, ItemOf, ListRoute } from './routes';
+import { type ReadOptions, type Skip, useAnswer } from './useAnswer';
 import { useIsSlow } from './useIsSlow';
-import {
-  type ReadOptions,
-  type Skip,
-  useAnswer,
-  useQueryArguments,
-} from './useQuery';
-import { useWhenIdle } from './useWhenIdle';
 
 interface ListOptions<Item> extends ReadOptions {
   /** Offline, the list is every cached row of the route that passes this. */
@@ -89,24 +82,8 @@ export function useList<Name extends ListRoute>(
   options: ListOptions<ItemOf<Name>> = {},
 ) {
   const question = input && { name, input };
-  const result = queries.useListInfiniteQuery(
-    ...useQueryArguments(question, options),
-  );
-  const { currentData, hasNextPage, isFetching, fetchNextPage } = result;
-  const reading = useMemo(
-    () =>
-      currentData && {
-        answer: joinPages(currentData.pages.map(page => page.answer)),
-        revision: currentData.pages[0]?.revision ?? 0,
-      },
-    [currentData],
-  );
-  const read = useAnswer<Answer<Name>>(question, result, reading);
-  const loadMore = useWhenIdle(
-    isFetching,
-    () => hasNextPage && fetchNextPage(),
-  );
-  return { ...useRows<Name>(question, read, options), loadMore };
+  const read = useAnswer<Answer<Name>>('list', question, options);
+  return { ...useRows<Name>(question, read, options), loadMore: read.loadMore };
 }
 
 const ALL_PAGES = LIMITS.shipmentsAtOnce / LIMITS.pageSize;
@@ -118,8 +95,7 @@ export function useWholeList<Name extends ListRoute>(
   options: ListOptions<ItemOf<Name>> = {},
 ) {
   const question = input && { name, input, pages: ALL_PAGES };
-  const result = queries.useReadQuery(...useQueryArguments(question, options));
-  const read = useAnswer<Answer<Name>>(question, result, result.currentData);
+  const read = useAnswer<Answer<Name>>('read', question, options);
   return useRows<Name>(question, read, options);
 }
 

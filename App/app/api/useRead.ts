@@ -1,11 +1,5 @@
-import { queries } from './queries';
 import type { Answer, Input, ReadRoute } from './routes';
-import {
-  type ReadOptions,
-  type Skip,
-  useAnswer,
-  useQueryArguments,
-} from './useQuery';
+import { type ReadOptions, type Skip, useAnswer } from './useAnswer';
 
 /** One record or answer: from the cache at once, then from the server. */
 export function useRead<Name extends ReadRoute>(
@@ -14,11 +8,10 @@ export function useRead<Name extends ReadRoute>(
   options: ReadOptions = {},
 ) {
   const question = input && { name, input };
-  const result = queries.useReadQuery(...useQueryArguments(question, options));
   const { answer, failure, stateOf } = useAnswer<Answer<Name>>(
+    'read',
     question,
-    result,
-    result.currentData,
+    options,
   );
   return {
     data: answer,

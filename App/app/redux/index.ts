@@ -1,5 +1,5 @@
 // Features import this file, so it must not import the store, which imports them.
-export { useAppDispatch, useAppSelector } from './hooks';
+export { useAppDispatch, useAppSelector, useAppStore } from './hooks';
 export type {
   AppDispatch,
   AppStore,

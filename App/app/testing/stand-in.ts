@@ -3,6 +3,7 @@ import { API, conflict, forbidden, unauthorised } from '@haulbook/data';
 import { serverForTests } from '../../../packages/server/src/testing';
 
 export {
+  billingFor,
   newAccount,
   newFirm,
   newVisitor,

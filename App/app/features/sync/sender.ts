@@ -24,6 +24,7 @@ export function startSender(
 ) {
   const { changed, rested } = queueSlice.actions;
   let isStopped = false;
+  let hasSaved = false;
   let setbacks = 0;
   let timer: ReturnType<typeof setTimeout> | undefined;
   const isCurrent = () => !isStopped && selectOwner(store.getState()) === owner;
@@ -31,19 +32,21 @@ export function startSender(
   const queue: Queue = new Queue({
     shelf: shelfOf(storage, owner),
     async send({ name, input, id }) {
-      // The token in the store may by now be someone else's.
-      if (!isCurrent()) throw unauthorised();
-      return store.dispatch(write(name, input, id, { refresh: false }));
+      if (isStopped) throw unauthorised();
+      return store.dispatch(write(owner, name, input, id, { refresh: false }));
     },
     onChange(items) {
       const shown = selectQueued(store.getState());
       if (!isCurrent() || (shown.length === 0 && items.length === 0)) return;
       store.dispatch(changed({ owner, items }));
       // What left the queue has been saved, here or by another tab.
-      if (items.length < shown.length) store.dispatch(outdated());
+      hasSaved ||= items.length < shown.length;
     },
     onRest(setback) {
       if (!isCurrent()) return;
+      // Once a round, or a long queue would have every list read again for each item.
+      if (hasSaved) store.dispatch(outdated());
+      hasSaved = false;
       store.dispatch(rested(setback?.detail));
       clearTimeout(timer);
       if (!setback) setbacks = 0;

@@ -1,9 +1,12 @@
 import { AppState } from 'react-native';
 import { act } from '@testing-library/react-native';
 
+import { addDays } from '@haulbook/data';
+
 import { outdated, probe, useList } from '@app/api';
 import { dialogs } from '@app/components';
 import {
+  billingFor,
   eventually,
   issuedInvoice,
   newFirm,
@@ -307,4 +310,34 @@ test('signing out warns of unsent items, keeps them, and clears the cache', asyn
   await eventually(async () =>
     expect((await firm.admin.raw.getMe()).status).toBe(401),
   );
+});
+
+test('a payment dated in a period that has since closed waits for a new date', async () => {
+  const { firm, phone, pay } = await setUp();
+  const today = receipt(firm).date;
+  const date = addDays(today, -1);
+  await setDown(phone, true);
+  const { id } = await pay({ date });
+  await billingFor(firm, today).close(date);
+
+  await setDown(phone, false);
+  await flush(phone);
+  expect(queuedOn(phone)).toMatchObject([
+    { refusal: { detail: expect.stringMatching(/closed|reconciled/) } },
+  ]);
+  expect((await pay({ date: today }, id)).status).toBe('saved');
+  expect((await firm.admin.listPayments()).items).toMatchObject([
+    { id, date: today },
+  ]);
+});
+
+test('a long queue has the screens read again once, and not for each item', async () => {
+  const { phone, book } = await setUp();
+  server.faultFor = ({ name }) => (name === 'createShipment' ? 503 : undefined);
+  for (const freight of ['1', '2', '3', '4']) await book({ freight });
+  const { revision } = phone.state().connection;
+  server.faultFor = undefined;
+  await flush(phone);
+  expect(queuedOn(phone)).toEqual([]);
+  expect(phone.state().connection.revision).toBe(revision + 1);
 });

@@ -5,8 +5,9 @@ import {
   type PartyKind,
 } from '@haulbook/data';
 
-import { useAction } from '@app/api';
+import { useAction, useIsOnline } from '@app/api';
 import {
+  Banner,
   FormScreen,
   Group,
   NumberField,
@@ -29,6 +30,7 @@ interface Props {
 
 export function PartyForm({ kind, party, name = '', onSaved }: Props) {
   const canSetTerms = useCan('manageParties');
+  const isOnline = useIsOnline();
   const createParty = useAction('createParty');
   const updateParty = useAction('updateParty');
   const form = useSchemaForm(partyInput(useOrg().country), {
@@ -51,6 +53,13 @@ export function PartyForm({ kind, party, name = '', onSaved }: Props) {
       title={`${party ? 'Edit' : 'New'} ${KIND_WORDS[kind].one}`}
       form={form}
     >
+      {!isOnline && (
+        <Banner>
+          {party
+            ? 'Changes can be saved once you are back online.'
+            : `A new ${KIND_WORDS[kind].one.toLowerCase()} can be saved once you are back online.`}
+        </Banner>
+      )}
       <Group title="Contact">
         <TextField
           control={control}

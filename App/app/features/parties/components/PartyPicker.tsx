@@ -2,6 +2,7 @@ import { useState } from 'react';
 
 import type { Party, PartyKind } from '@haulbook/data';
 
+import { useIsOnline } from '@app/api';
 import { Group, PickerSheet, Row, Sheet } from '@app/components';
 
 import { useCanAdd, useParties } from '../hooks/useParties';
@@ -32,6 +33,7 @@ export function PartyPicker({
     active: includeInactive ? undefined : true,
   });
   const canAdd = useCanAdd(kind);
+  const isOnline = useIsOnline();
   const { one, none, purpose, icon } = KIND_WORDS[kind];
 
   function pickNew(party: Party) {
@@ -65,6 +67,10 @@ export function PartyPicker({
             icon="plus"
             tone="accent"
             title={`New ${one}`}
+            subtitle={
+              !isOnline && 'Needs a connection. Your form keeps what you typed.'
+            }
+            disabled={!isOnline}
             onPress={() => setIsAdding(true)}
           />
         </Group>
