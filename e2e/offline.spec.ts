@@ -300,7 +300,7 @@ test('a new customer needs a connection, and the booking waits', async ({
   await page.getByRole('textbox', { name: 'Phone' }).last().fill('9876543210');
   await button(page, 'Save').click();
   await expect(button(page, /^Customer/)).toContainText('Kaveri Foods');
-  await expect(freight).toHaveValue(/^250/);
+  await expect(freight).toHaveValue('₹250.00');
 });
 
 test('after a 401 the queue waits for its own user', async ({
@@ -372,7 +372,23 @@ test('a PDF call that answers 401 shows Sign-in, and saves no file', async ({
   page.on('download', download => downloads.push(download));
   await firm.admin.signOut();
   await button(page, 'Share PDF').click();
-  await button(page, 'OK').click();
   await expect(button(page, /^Sign in/)).toBeVisible();
+  await expect(page.getByRole('dialog')).toHaveCount(0);
   expect(downloads).toEqual([]);
+});
+
+test('a question left open ends with its session', async ({
+  page,
+  firm,
+  signIn,
+}) => {
+  await page.clock.install();
+  await signIn(firm.admin, `party/${firm.customer.id}`);
+  await button(page, 'More').click();
+  await page.getByRole('menuitem', { name: 'Delete' }).click();
+  await expect(text(page, 'Delete Lotus Textiles?')).toBeVisible();
+  await firm.admin.signOut();
+  await page.clock.fastForward('04:00');
+  await expect(button(page, /^Sign in/)).toBeVisible();
+  await expect(page.getByText('Lotus Textiles')).toHaveCount(0);
 });

@@ -1,11 +1,17 @@
-import { Fragment, type ReactNode } from 'react';
+import { type ReactNode, useEffect } from 'react';
 
-import { Screen, Spinner } from '@app/components';
+import { dialogs, Screen, Spinner } from '@app/components';
 import { useSession } from '@app/features/session';
 
 import { useSignIn } from './hooks/useSignIn';
 import { ArrivalScreen } from './screens/ArrivalScreen';
 import { SignInScreen } from './screens/SignInScreen';
+
+/** Nothing that is open, screen or dialog, carries over to another user or firm. */
+function Visit({ children }: { children: ReactNode }) {
+  useEffect(() => dialogs.dismissAll, []);
+  return children;
+}
 
 /** Shows its children to a signed-in member, and everyone else the way to become one. */
 export function SessionGate({ children }: { children: ReactNode }) {
@@ -20,6 +26,5 @@ export function SessionGate({ children }: { children: ReactNode }) {
   }
   if (!isSignedIn) return <SignInScreen {...signIn} />;
   if (!me?.org) return <ArrivalScreen />;
-  // Nothing that is open carries over to another user or firm.
-  return <Fragment key={me.membership?.id}>{children}</Fragment>;
+  return <Visit key={me.membership?.id}>{children}</Visit>;
 }

@@ -4,6 +4,7 @@ import { useAction, useListed, useRead } from '@app/api';
 import {
   FormScreen,
   Group,
+  onlyEdited,
   Screen,
   TextField,
   useSchemaForm,
@@ -30,12 +31,13 @@ function BranchForm({ branch }: { branch?: Branch }) {
     defaultValues: branch ?? { code: '', name: '', city: '' },
     async onSubmit(body) {
       await (branch
-        ? updateBranch({ id: branch.id, body })
+        ? updateBranch({ id: branch.id, body: onlyEdited(body, dirtyFields) })
         : createBranch({ body }));
       navigation.goBack();
     },
   });
   const { control } = form;
+  const { dirtyFields } = form.formState;
   return (
     <FormScreen title={branch ? 'Edit Branch' : 'New Branch'} form={form}>
       <Group footer="The code starts the number of each new waybill, as in DEL000123.">
