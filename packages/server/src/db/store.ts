@@ -1,3 +1,4 @@
+import { chunk } from 'es-toolkit';
 import type {
   DeleteQueryBuilder,
   DeleteResult,
@@ -17,6 +18,7 @@ import {
 } from '@haulbook/data';
 
 import type { Db } from './database';
+import { runRecurring } from './recurring';
 import type { Counters, OrgRow, OrgTables, Tables } from './tables';
 
 type Table = keyof OrgTables;
@@ -51,6 +53,14 @@ export class Store {
     readonly now: Instant,
   ) {
     this.today = todayIn(org.timeZone, now);
+  }
+
+  static async open(db: Db, org: number, user: Actor, now: Instant) {
+    const [row] = await runRecurring(db, 'find orgs', { org }, key =>
+      db.selectFrom('orgs').selectAll().where('key', '=', key.org),
+    );
+    if (!row) throw notFound('Organisation');
+    return new Store(db, row, user, now);
   }
 
   can(permission: Permission) {
@@ -92,20 +102,31 @@ export class Store {
     rows: NewRow<Name> | NewRow<Name>[],
   ) {
     const list = Array.isArray(rows) ? rows : [rows];
-    const scoped = list.map(row => ({ ...row, org: this.org.key }));
-    for (let start = 0; start < scoped.length; start += ROWS_PER_INSERT) {
-      await this.db
-        .insertInto(standIn(table))
-        .values(scoped.slice(start, start + ROWS_PER_INSERT) as never)
-        .execute();
+    const scoped = list.map(row => ({ org: this.org.key, ...row }));
+    const inserting = (values: object) =>
+      this.db.insertInto(standIn(table)).values(values as never);
+    const [first, second] = scoped;
+    if (first && !second) {
+      const shape = `insert ${table} ${Object.keys(first)}`;
+      await runRecurring(this.db, shape, first, inserting);
+      return;
+    }
+    for (const batch of chunk(scoped, ROWS_PER_INSERT)) {
+      await inserting(batch).execute();
     }
   }
 
   async find<Name extends TableWithId>(table: Name, id: string) {
-    const row = await this.from(standIn(table))
-      .selectAll()
-      .where('id', '=', id)
-      .executeTakeFirst();
+    const [row] = await runRecurring(
+      this.db,
+      `find ${table}`,
+      { org: this.org.key, id },
+      key =>
+        this.db
+          .selectFrom(standIn(table))
+          .selectAll()
+          .where(eb => eb.and(key)),
+    );
     return row as OrgTables[Name] | undefined;
   }
 
@@ -153,11 +174,13 @@ export class Store {
   async patchOrg(changes: Partial<OrgRow>) {
     const given = withoutUndefined(changes);
     if (Object.keys(given).length === 0) return;
-    await this.db
-      .updateTable('orgs')
-      .set(given)
-      .where('key', '=', this.org.key)
-      .execute();
+    await runRecurring(
+      this.db,
+      `update orgs ${Object.keys(given)}`,
+      { ...given, key: this.org.key },
+      ({ key, ...values }) =>
+        this.db.updateTable('orgs').set(values).where('key', '=', key),
+    );
     Object.assign(this.org, given);
   }
 

@@ -7,6 +7,8 @@ import {
   unauthorised,
 } from '@haulbook/data';
 
+import { runRecurring } from '../db';
+
 import type { ServerContext } from './context';
 import { digest } from './secrets';
 
@@ -28,20 +30,21 @@ async function findCaller(
   token: string,
 ): Promise<Caller | undefined> {
   const tokenHash = digest(token);
-  const found = await database.read(db =>
-    db
-      .selectFrom('sessions')
-      .innerJoin('users', 'users.id', 'sessions.userId')
-      .leftJoin('members', join =>
-        join
-          .onRef('members.userId', '=', 'users.id')
-          .on(eb => eb('members.active', '=', eb.lit(1))),
-      )
-      .leftJoin('orgs', 'orgs.key', 'members.org')
-      .select(['users.id', 'users.name', 'email', 'org', 'role', 'country'])
-      .where('tokenHash', '=', tokenHash)
-      .where('expiresAt', '>', now())
-      .executeTakeFirst(),
+  const [found] = await database.read(db =>
+    runRecurring(db, 'find caller', { tokenHash, now: now() }, session =>
+      db
+        .selectFrom('sessions')
+        .innerJoin('users', 'users.id', 'sessions.userId')
+        .leftJoin('members', join =>
+          join
+            .onRef('members.userId', '=', 'users.id')
+            .on(eb => eb('members.active', '=', eb.lit(1))),
+        )
+        .leftJoin('orgs', 'orgs.key', 'members.org')
+        .select(['users.id', 'users.name', 'email', 'org', 'role', 'country'])
+        .where('tokenHash', '=', session.tokenHash)
+        .where('expiresAt', '>', session.now),
+    ),
   );
   if (!found) return undefined;
   const { org, role, country, ...user } = found;

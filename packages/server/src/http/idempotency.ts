@@ -1,6 +1,6 @@
 import { field, invalid, type Route } from '@haulbook/data';
 
-import type { Store } from '../db';
+import { runRecurring, type Store } from '../db';
 
 import { digest, seal, unseal } from './secrets';
 
@@ -25,11 +25,16 @@ export async function answerOnce(
   if (!key) return write();
   const keyHash = digest(key);
   const requestHash = digest(JSON.stringify([route.method, route.path, input]));
-  const earlier = await store
-    .from('idempotencyKeys')
-    .select(['requestHash', 'answer'])
-    .where('keyHash', '=', keyHash)
-    .executeTakeFirst();
+  const [earlier] = await runRecurring(
+    store.db,
+    'find idempotencyKeys',
+    { org: store.org.key, keyHash },
+    wanted =>
+      store.db
+        .selectFrom('idempotencyKeys')
+        .select(['requestHash', 'answer'])
+        .where(eb => eb.and(wanted)),
+  );
   if (earlier?.requestHash === requestHash) {
     return route.secretAnswer ? unseal(earlier.answer, key) : earlier.answer;
   }

@@ -121,3 +121,14 @@ test('lists page by cursor, and refuse one that they didn’t give', async () =>
     422,
   );
 });
+
+test('a list searches by q, and refuses a filter that it doesn’t have', async () => {
+  const { admin, BOM } = await newFirm(server);
+  const list = query => admin.raw.listBranches({ query });
+  expect((await list({ q: 'MUMB' })).body.items).toEqual([BOM]);
+  expect((await list({ q: 'Pune' })).body.items).toEqual([]);
+  expect((await list({ town: 'Mumbai' })).body).toMatchObject({
+    status: 422,
+    detail: 'There is no filter called town',
+  });
+});

@@ -3,6 +3,8 @@ import type { FastifyRequest } from 'fastify';
 import {
   bodySchemaOf,
   field,
+  invalid,
+  listQuery,
   notFound,
   parseOrRefuse,
   type Route,
@@ -27,6 +29,16 @@ type AdmittedRequest = Pick<
 export const belongsToOrganisation = ({ permission }: Route) =>
   permission !== 'public' && permission !== 'signedIn';
 
+/** A mistyped filter is refused, or the whole list would pass for a filtered one. */
+function parseQuery(schema: NonNullable<Route['query']>, given: object) {
+  const query = parseOrRefuse(schema, given) as object;
+  const unknown = Object.keys(given).find(
+    name => !(name in query || name in listQuery.shape),
+  );
+  if (unknown) throw invalid(unknown, `There is no filter called ${unknown}`);
+  return query;
+}
+
 function validate(route: Route, request: AdmittedRequest) {
   const { id } = request.params as { id?: string };
   const pathId = id === undefined ? undefined : field.id.safeParse(id);
@@ -34,7 +46,7 @@ function validate(route: Route, request: AdmittedRequest) {
   const body = bodySchemaOf(route, request.caller?.membership?.country ?? '');
   return {
     id: pathId?.data,
-    query: route.query && parseOrRefuse(route.query, request.query),
+    query: route.query && parseQuery(route.query, request.query as object),
     body: body && parseOrRefuse(body, request.body ?? {}),
   };
 }
@@ -57,17 +69,8 @@ export async function run(
   }
 
   const { org, role } = caller.membership;
-  const openStore = async (db: Db) =>
-    new Store(
-      db,
-      await db
-        .selectFrom('orgs')
-        .selectAll()
-        .where('key', '=', org)
-        .executeTakeFirstOrThrow(),
-      { ...caller.user, role },
-      server.now(),
-    );
+  const openStore = (db: Db) =>
+    Store.open(db, org, { ...caller.user, role }, server.now());
 
   if (route.method === 'GET' || !subject) {
     const read: ReadAgain = work =>

@@ -1,4 +1,9 @@
-import { type Branch, type ListQuery, notFound } from '@haulbook/data';
+import {
+  type Branch,
+  type ListQuery,
+  matchesSearch,
+  notFound,
+} from '@haulbook/data';
 
 import {
   type BranchRow,
@@ -17,7 +22,14 @@ export const getBranch = async (store: Store, id: string) =>
   toBranch(store, await store.get('branches', id, 'Branch'));
 
 export async function listBranches(store: Store, query: ListQuery) {
-  const rows = store.from('branches').selectAll();
+  let rows = store.from('branches').selectAll();
+  const { q } = query;
+  if (q) {
+    const matching = (await rows.execute()).filter(({ code, name, city }) =>
+      matchesSearch(`${code} ${name} ${city}`, q),
+    );
+    rows = rows.where('id', 'in', ['', ...matching.map(({ id }) => id)]);
+  }
   return mapPage(await page(rows, { code: 'text' }, 'asc', query), row =>
     toBranch(store, row),
   );

@@ -5,31 +5,10 @@ import {
   newFirm,
   openSheet,
   pickUp,
-  startTestServer,
 } from '../../testing';
-import { openTestDatabase } from '../../testing/database';
+import { countingServerForTests } from '../../testing/query-counter';
 
-let server;
-let queries = 0;
-
-beforeAll(async () => {
-  const database = await openTestDatabase();
-  const counter = {
-    transformQuery: ({ node }) => node,
-    async transformResult({ result }) {
-      queries += 1;
-      return result;
-    },
-  };
-  server = await startTestServer({
-    database: {
-      ...database,
-      write: (org, work) =>
-        database.write(org, db => work(db.withPlugin(counter))),
-    },
-  });
-});
-afterAll(() => server.close());
+const server = countingServerForTests();
 
 async function sheetOf(size) {
   const firm = await newFirm(server);
@@ -43,9 +22,9 @@ async function sheetOf(size) {
 async function queriesOfEachStep(size) {
   const { admin, shipments, sheet } = await sheetOf(size);
   async function count(step) {
-    queries = 0;
+    server.queries = 0;
     await step();
-    return queries;
+    return server.queries;
   }
   const finalise = await count(() => admin.finaliseLoadingSheet(sheet));
   const { id } = await draftManifest(admin, [sheet]);

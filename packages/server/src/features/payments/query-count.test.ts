@@ -1,31 +1,15 @@
-import { billingFor, newFirm, startTestServer } from '../../testing';
-import { openTestDatabase } from '../../testing/database';
+import { billingFor, newFirm } from '../../testing';
+import { countingServerForTests } from '../../testing/query-counter';
 
-let server;
-let queries = 0;
-
-beforeAll(async () => {
-  const database = await openTestDatabase();
-  const counter = {
-    transformQuery({ node }) {
-      queries += 1;
-      return node;
-    },
-    transformResult: async ({ result }) => result,
-  };
-  const write = (org, work) =>
-    database.write(org, db => work(db.withPlugin(counter)));
-  server = await startTestServer({ database: { ...database, write } });
-});
-afterAll(() => server.close());
+const server = countingServerForTests();
 
 async function queriesFor(size) {
   const firm = billingFor(await newFirm(server));
   const counts = [];
   async function counted(step) {
-    queries = 0;
+    server.queries = 0;
     const answer = await step();
-    counts.push(queries);
+    counts.push(server.queries);
     return answer;
   }
 

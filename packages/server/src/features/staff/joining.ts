@@ -67,12 +67,7 @@ export async function acceptInvite(
   return database.write(key, async db => {
     // Read again under the firm's lock: it may have been revoked meanwhile.
     const { email, role } = await readInvite(db);
-    const org = await db
-      .selectFrom('orgs')
-      .selectAll()
-      .where('key', '=', key)
-      .executeTakeFirstOrThrow();
-    const store = new Store(db, org, { ...user, role }, now());
+    const store = await Store.open(db, key, { ...user, role }, now());
     const after = await addMember(store, { userId: user.id, email, role });
     await store
       .deleteFrom('invites')
