@@ -2,13 +2,21 @@ import { Fragment, type ReactNode } from 'react';
 import { StatusBar, View } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
-import { makeStyles, useIsDark } from '@app/theme';
+import { makeStyles, ThemeProvider, useIsDark } from '@app/theme';
 
 import { useDialogState } from './Dialogs/store';
 import { Toast } from './Dialogs/Toast';
 
-/** The root that the kit needs: safe areas, the status bar, dialogs and toasts. */
+/** The root that the kit needs: the theme, safe areas, the status bar, dialogs and toasts. */
 export function KitProvider({ children }: { children: ReactNode }) {
+  return (
+    <ThemeProvider>
+      <Root>{children}</Root>
+    </ThemeProvider>
+  );
+}
+
+function Root({ children }: { children: ReactNode }) {
   const styles = useStyles();
   const { dialogs, toast } = useDialogState();
   return (

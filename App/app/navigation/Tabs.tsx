@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { memo, useCallback, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
   type BottomTabScreenProps,
@@ -33,51 +33,72 @@ export function Tabs() {
   );
 }
 
+type TabProps = BottomTabScreenProps<TabParams>;
+type SectionName = Tab['sections'][number];
+
 function TabScreen({
   tab,
   route,
   navigation,
-}: Pick<BottomTabScreenProps<TabParams>, 'route' | 'navigation'> & {
-  tab: Tab;
-}) {
-  const options = tab.sections.map(label => ({
-    label,
-    value: label.toLowerCase(),
-  }));
-  const hasSections = options.length > 1;
+}: Pick<TabProps, 'route' | 'navigation'> & { tab: Tab }) {
   const asked = route.params?.section;
   // Choosing a tab names no section, so it reopens where it was left.
   const [last, setLast] = useState(tab.sections[0]);
-  const current = options.find(({ value }) => value === asked)?.label ?? last;
-  const section = current.toLowerCase();
+  const current =
+    tab.sections.find(name => name.toLowerCase() === asked) ?? last;
   const isShown = useNavigationState(
     ({ routes, index }) => routes[index]?.key === route.key,
   );
-  const Section = SECTIONS[current];
+
+  const open = useCallback(
+    (name: SectionName) =>
+      navigation.setParams({ section: name.toLowerCase() }),
+    [navigation],
+  );
 
   useEffect(() => {
     setLast(current);
-    if (hasSections && asked !== section) navigation.setParams({ section });
-  }, [hasSections, asked, current, section, navigation]);
+    if (tab.sections.length > 1 && asked !== current.toLowerCase())
+      open(current);
+  }, [tab, asked, current, open]);
 
-  const switcher = hasSections && (
-    <Segments
-      label={tab.name}
-      options={options}
-      value={section}
-      onChange={next => navigation.setParams({ section: next })}
-    />
-  );
   return (
     <View style={isShown ? styles.shown : styles.hidden}>
-      <PlacementContext value={{ tab: { title: tab.name, switcher } }}>
-        <ErrorBoundary key={section}>
-          <Section />
-        </ErrorBoundary>
-      </PlacementContext>
+      <TabSection tab={tab} current={current} onOpen={open} />
     </View>
   );
 }
+
+interface SectionProps {
+  tab: Tab;
+  current: SectionName;
+  onOpen: (name: SectionName) => void;
+}
+
+/** Memoised, since every navigation renders all the tabs that were ever opened. */
+const TabSection = memo(function Content({
+  tab,
+  current,
+  onOpen,
+}: SectionProps) {
+  const Section = SECTIONS[current];
+  const options = tab.sections.map(name => ({ label: name, value: name }));
+  const switcher = options.length > 1 && (
+    <Segments
+      label={tab.name}
+      options={options}
+      value={current}
+      onChange={onOpen}
+    />
+  );
+  return (
+    <PlacementContext value={{ tab: { title: tab.name, switcher } }}>
+      <ErrorBoundary key={current}>
+        <Section />
+      </ErrorBoundary>
+    </PlacementContext>
+  );
+});
 
 const styles = StyleSheet.create({
   shown: { flex: 1 },

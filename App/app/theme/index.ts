@@ -1,7 +1,9 @@
 export type { Colors, Tone } from './colors';
 export {
   makeStyles,
+  ThemeProvider,
   useColors,
+  useFontScale,
   useHasLargeText,
   useIsDark,
   useIsWide,

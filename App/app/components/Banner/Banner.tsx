@@ -1,7 +1,7 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { ReactNode } from 'react';
 
-import { sizes, space, type Tone, useColors } from '@app/theme';
+import { sizes, space, type Tone, useColors, useFontScale } from '@app/theme';
 
 import type { Action, Maybe } from '../action';
 import { Button } from '../Button/Button';
@@ -34,7 +34,7 @@ export function Banner({
   action,
 }: Props) {
   const backgroundColor = useColors().tones[tone].wash;
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   return (
     <View
       role={tone === 'danger' ? 'alert' : 'status'}

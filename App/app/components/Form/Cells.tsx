@@ -7,10 +7,10 @@ import {
   useEffect,
   useState,
 } from 'react';
-import { Pressable, TextInput, useWindowDimensions, View } from 'react-native';
+import { Pressable, TextInput, View } from 'react-native';
 import type { FieldValues } from 'react-hook-form';
 
-import { makeStyles, sizes, space } from '@app/theme';
+import { makeStyles, sizes, space, useFontScale } from '@app/theme';
 
 import { RowError } from '../Group/Row';
 import { Separator } from '../Group/Separator';
@@ -63,7 +63,7 @@ export function NumberCell<Values extends FieldValues, Output>({
 }: CellProps<Values, Output>) {
   const styles = useStyles();
   const inputStyles = useInputStyles();
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const { error, focused, focus, inputProps } = useNumberEntry(props, kind);
   const report = use(ReportError);
   const { label } = props;
@@ -115,7 +115,7 @@ export function AmountCell<Values extends FieldValues, Output>(
   const inputStyles = useInputStyles();
   const format = useFormat();
   const { error, focused, inputProps } = useNumberEntry(props, 'money');
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const note = error ?? props.hint;
   return (
     <View

@@ -1,8 +1,8 @@
-import { Pressable, useWindowDimensions, View } from 'react-native';
+import { Pressable, View } from 'react-native';
 import type { ReactNode } from 'react';
 import { Switch } from 'react-native-paper';
 
-import { makeStyles, sizes, space, useColors } from '@app/theme';
+import { makeStyles, sizes, space, useColors, useFontScale } from '@app/theme';
 
 import { type Action, type Maybe, present } from '../action';
 import { Button } from '../Button/Button';
@@ -59,7 +59,7 @@ export function Row({
     !content.pill &&
     !content.tone;
 
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const flexBasis = (buttons.length > 1 ? 280 : 190) * fontScale;
   const bodyStyle = [styles.body, { flexBasis }];
   const body = (

@@ -1,4 +1,9 @@
-import { type ReactElement, type ReactNode, useRef } from 'react';
+import {
+  type ReactElement,
+  type ReactNode,
+  useDeferredValue,
+  useRef,
+} from 'react';
 import {
   FlatList,
   type RefreshControlProps,
@@ -61,6 +66,8 @@ export function InsetList<T>({
     list.current?.scrollToOffset({ offset }),
   );
   const hasRows = items.length > 0;
+  // The tap that opens a list is answered first, and the rows follow.
+  const rowsWait = useDeferredValue(false, hasRows);
   const sectionAt = (index: number) => {
     const item = items[index];
     return item === undefined
@@ -72,7 +79,7 @@ export function InsetList<T>({
     <FlatList
       ref={list}
       {...reveal}
-      data={items}
+      data={rowsWait ? [] : items}
       keyExtractor={keyOf}
       renderItem={({ item, index }) => {
         const section = sectionAt(index);
@@ -100,14 +107,18 @@ export function InsetList<T>({
           />
         </>
       }
-      ListEmptyComponent={<View style={styles.empty}>{whenEmpty}</View>}
-      ListFooterComponent={
-        <>
-          {hasRows && listNote ? <GroupNote>{listNote}</GroupNote> : null}
-          {after ? <View style={styles.after}>{after}</View> : null}
-        </>
+      ListEmptyComponent={
+        <View style={styles.empty}>{!hasRows && whenEmpty}</View>
       }
-      onEndReached={() => hasRows && onEndReached?.()}
+      ListFooterComponent={
+        rowsWait ? null : (
+          <>
+            {hasRows && listNote ? <GroupNote>{listNote}</GroupNote> : null}
+            {after ? <View style={styles.after}>{after}</View> : null}
+          </>
+        )
+      }
+      onEndReached={() => hasRows && !rowsWait && onEndReached?.()}
       onEndReachedThreshold={1}
       initialNumToRender={20}
       maxToRenderPerBatch={20}
