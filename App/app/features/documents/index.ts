@@ -2,13 +2,13 @@ export { askToVoid } from './askToVoid';
 export { DocumentPills } from './components/DocumentPill';
 export { DocumentRow } from './components/DocumentRow';
 export { DueText } from './components/DueText';
-export { FirstRows } from './components/FirstRows';
 export { PostedRow, VoidBanner } from './components/Notices';
 export {
   BalanceRows,
   PayActions,
   PaymentsGroup,
 } from './components/Settlement';
+export { ShortList } from './components/ShortList';
 export { StatusFilter } from './components/StatusFilter';
 export {
   hasStanding,
@@ -16,3 +16,7 @@ export {
   latestCreatedFirst,
   parseFlag,
 } from './filters';
+export { useLineBreak } from './hooks/useLineBreak';
+export { useOpenRecord } from './hooks/useOpenRecord';
+export { useUnsentShares } from './hooks/useUnsentShares';
+export { outcomeOf } from './words';

@@ -5,6 +5,7 @@ import type { Screens } from '@app/navigation';
 import { OutstandingScreen } from './screens/OutstandingScreen';
 import { PartyLedgerScreen } from './screens/PartyLedgerScreen';
 
+export { PastDayMenu } from './components/PastDayMenu';
 export { OutstandingSection } from './screens/OutstandingScreen';
 
 declare global {
@@ -26,5 +27,3 @@ export const outstandingScreens: Screens = {
     permission: 'readBilling',
   },
 };
-export { PastDayMenu } from './components/PastDayMenu';
-export { useOpenRecord } from './hooks/useOpenRecord';

@@ -12,6 +12,7 @@ import {
 } from './screens/PaymentListScreen';
 import { RefundFormScreen } from './screens/RefundFormScreen';
 
+export { useAskToReverse } from './hooks/useAskToReverse';
 export { PaymentsSection } from './screens/PaymentListScreen';
 
 declare global {

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 import { type ItemOf, useList } from '@app/api';
-import { PickerSheet, useFormat } from '@app/components';
+import { dotted, PickerSheet, useFormat } from '@app/components';
 
 interface Props {
   /** Their trips are offered first. A search looks at every vendor's. */
@@ -27,11 +27,12 @@ export function ManifestPicker({ vendorId, selectedId, ...events }: Props) {
       rowOf={manifest => ({
         mono: true,
         title: manifest.number,
-        subtitle: [
+        subtitle: dotted(
           `${manifest.originCode} → ${manifest.destCode}`,
           format.dayOf(manifest.departAt),
-          manifest.vendorName ?? 'Own vehicle',
-        ].join(' · '),
+          manifest.vendorId !== vendorId &&
+            (manifest.vendorName ?? 'Own vehicle'),
+        ),
         value: format.money(manifest.vendorCost),
       })}
       onEndReached={loadMore}

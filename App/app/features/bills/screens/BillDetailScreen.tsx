@@ -1,27 +1,18 @@
 import { useState } from 'react';
 
 import { useAction, useListed, useRead } from '@app/api';
-import {
-  attempt,
-  Button,
-  Columns,
-  Group,
-  Row,
-  Screen,
-  useFormat,
-} from '@app/components';
+import { attempt, Button, Screen } from '@app/components';
 import {
   askToVoid,
-  BalanceRows,
   DocumentPills,
   PayActions,
   PaymentsGroup,
-  PostedRow,
   VoidBanner,
 } from '@app/features/documents';
 import { useCan } from '@app/features/session';
 import type { ScreenProps } from '@app/navigation';
 
+import { BillSummary } from '../components/BillSummary';
 import { ManifestPicker } from '../components/ManifestPicker';
 
 export function BillDetailScreen({
@@ -29,7 +20,6 @@ export function BillDetailScreen({
   navigation,
 }: ScreenProps<'BillDetail'>) {
   const { id } = route.params;
-  const format = useFormat();
   const canBill = useCan('bill');
   const { data: detail, state, stateOf } = useRead('getVendorBill', { id });
   const listed = useListed('listVendorBills', id);
@@ -94,33 +84,7 @@ export function BillDetailScreen({
         advance={detail?.advance}
         applyAdvance={() => applyAdvance({ id })}
       />
-      <Columns>
-        <Group title="Amounts">
-          <Row title="Total" value={format.money(bill.amount)} strong />
-          <BalanceRows {...bill} />
-        </Group>
-        <Group title="Details">
-          <Row
-            title="Vendor"
-            value={bill.vendorName}
-            onPress={() => navigation.push('PartyDetail', { id: vendorId })}
-          />
-          <Row title="Date" value={format.date(bill.date)} />
-          <Row title="Due date" value={format.date(bill.dueDate)} />
-          <PostedRow {...bill} />
-          {manifestId && detail?.manifestCost && (
-            <Row
-              title="Manifest"
-              subtitle={`Cost ${format.money(detail.manifestCost)}`}
-              value={detail.manifestNumber}
-              monoValue
-              onPress={() =>
-                navigation.push('ManifestDetail', { id: manifestId })
-              }
-            />
-          )}
-        </Group>
-      </Columns>
+      <BillSummary {...{ bill, detail }} />
       {detail && <PaymentsGroup payments={detail.payments} />}
       {isPicking && (
         <ManifestPicker

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 
-import { addDays, type Money, vendorBillInput } from '@haulbook/data';
+import { addDays, vendorBillInput } from '@haulbook/data';
 
-import { useAction, useRead } from '@app/api';
+import { type ItemOf, useAction, useRead } from '@app/api';
 import {
   DateField,
   FormScreen,
@@ -42,10 +42,13 @@ export function BillFormScreen({ route, navigation }: ScreenProps<'BillForm'>) {
     manifestId && { id: manifestId },
   ).data;
 
-  function link(id: string | null, cost?: Money) {
-    form.setValue('manifestId', id, { shouldDirty: true });
-    if (cost && !amount)
-      form.setValue('amount', cost, { shouldValidate: true });
+  /** A manifest fills in what hasn't been entered yet. */
+  function link(picked?: ItemOf<'listManifests'>) {
+    const options = { shouldDirty: true, shouldValidate: true };
+    form.setValue('manifestId', picked?.id ?? null, options);
+    if (picked && !amount) form.setValue('amount', picked.vendorCost, options);
+    if (picked?.vendorId && !vendorId)
+      form.setValue('vendorId', picked.vendorId, options);
   }
 
   return (
@@ -66,7 +69,7 @@ export function BillFormScreen({ route, navigation }: ScreenProps<'BillForm'>) {
         <DateField
           control={control}
           name="date"
-          label="Date"
+          label="Bill date"
           hint={
             vendor &&
             date &&
@@ -95,7 +98,7 @@ export function BillFormScreen({ route, navigation }: ScreenProps<'BillForm'>) {
             Boolean(manifestId) && {
               label: 'Clear',
               accessibilityLabel: 'Clear Manifest',
-              onPress: () => link(null),
+              onPress: () => link(),
             },
           ]}
           onPress={() => setIsPicking(true)}
@@ -105,7 +108,7 @@ export function BillFormScreen({ route, navigation }: ScreenProps<'BillForm'>) {
         <ManifestPicker
           vendorId={vendorId}
           selectedId={manifestId}
-          onPick={({ id, vendorCost }) => link(id, vendorCost)}
+          onPick={link}
           onClose={() => setIsPicking(false)}
         />
       )}

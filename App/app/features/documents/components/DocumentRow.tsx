@@ -2,6 +2,8 @@ import { type Day, isPositive, type Money } from '@haulbook/data';
 
 import { Row, useFormat } from '@app/components';
 
+import { useLineBreak } from '../hooks/useLineBreak';
+
 import { DocumentPill, type Standing } from './DocumentPill';
 import { DueText } from './DueText';
 
@@ -24,6 +26,7 @@ export function DocumentRow({
   onPress,
 }: Props) {
   const format = useFormat();
+  const lineBreak = useLineBreak();
   return (
     <Row
       mono={number !== null}
@@ -31,14 +34,15 @@ export function DocumentRow({
       subtitle={
         <>
           {partyName}
-          {date && ` · ${format.shortDate(date)}`}
+          {date && `${lineBreak}${format.shortDate(date)}`}
           {dueDate && isPositive(balance) && (
             <>
-              {'\n'}
+              {' · '}
               <DueText {...{ dueDate, balance }} />
             </>
           )}
-          {status === 'PART_PAID' && ` · ${format.money(balance)}\u00a0left`}
+          {status === 'PART_PAID' &&
+            `${lineBreak}${format.money(balance)}\u00a0left`}
         </>
       }
       value={format.money(total)}

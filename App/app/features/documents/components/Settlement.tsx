@@ -4,14 +4,25 @@ import {
   methodAndReference,
   minMoney,
   type Money,
+  NO_MONEY,
   type Settlement,
+  subtractMoney,
 } from '@haulbook/data';
 
-import { Banner, Button, Group, Row, useFormat } from '@app/components';
+import {
+  Banner,
+  Button,
+  dialogs,
+  Group,
+  Row,
+  useFormat,
+} from '@app/components';
 import { useCan } from '@app/features/session';
 import { useAppNavigation } from '@app/navigation';
 
-import { FirstRows } from './FirstRows';
+import { useUnsentShares } from '../hooks/useUnsentShares';
+
+import { ShortList } from './ShortList';
 
 interface Props {
   direction: Direction;
@@ -31,28 +42,45 @@ export function PayActions({
 }: Props) {
   const navigation = useAppNavigation();
   const format = useFormat();
+  const unsent = useUnsentShares().get(docId);
   if (!useCan('bill') || !isPositive(balance)) return null;
+  const left = subtractMoney(balance, unsent ?? NO_MONEY);
+  const usable = minMoney(advance ?? NO_MONEY, left);
+
+  async function payFromAdvance() {
+    await applyAdvance();
+    dialogs.toast('Paid from the advance');
+  }
+
   return (
     <>
-      {advance && isPositive(advance) && (
+      {unsent && (
+        <Banner
+          tone="warning"
+          icon="cloud-upload-outline"
+        >{`${format.money(unsent)} is recorded against this, and counts once it syncs.`}</Banner>
+      )}
+      {isPositive(usable) && (
         <Banner
           tone="info"
           icon="cash-plus"
-          action={{ label: 'Use advance', onPress: applyAdvance }}
+          action={{ label: 'Use advance', onPress: payFromAdvance }}
         >
-          {`An advance can pay ${format.money(minMoney(advance, balance))} of this.`}
+          {`An advance can pay ${format.money(usable)} of this.`}
         </Banner>
       )}
-      <Button
-        label="Record payment"
-        onPress={() =>
-          navigation.navigate('PaymentForm', {
-            direction,
-            partyId,
-            docId,
-          })
-        }
-      />
+      {isPositive(left) && (
+        <Button
+          label="Record payment"
+          onPress={() =>
+            navigation.navigate('PaymentForm', {
+              direction,
+              partyId,
+              docId,
+            })
+          }
+        />
+      )}
     </>
   );
 }
@@ -63,7 +91,7 @@ export function PaymentsGroup({ payments }: Pick<Settlement, 'payments'>) {
   if (payments.length === 0) return null;
   return (
     <Group title="Payments">
-      <FirstRows
+      <ShortList
         items={payments}
         renderItem={payment => (
           <Row

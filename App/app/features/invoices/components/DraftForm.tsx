@@ -1,5 +1,3 @@
-import { countOf } from '@haulbook/data';
-
 import {
   DateField,
   EmptyState,
@@ -15,6 +13,7 @@ import { useDraftForm } from '../hooks/useDraftForm';
 import { creditHint } from '../words';
 
 import { LineRow } from './LineRow';
+import { SelectSome } from './SelectSome';
 
 type Props = Parameters<typeof useDraftForm>[0] & {
   onChangeCustomer?: () => void;
@@ -39,13 +38,16 @@ export function DraftForm({ onChangeCustomer, ...options }: Props) {
           <LineRow
             line={line}
             checked={chosenIds.has(line.shipmentId)}
-            onPress={() => builder.toggle(line.shipmentId)}
+            onPress={builder.toggle}
           />
         ),
-        listTitle: `${chosenIds.size} of ${countOf(lines.length, 'shipment')}`,
+        listTitle: `${chosenIds.size} of ${lines.length} chosen`,
+        filters: !options.draft && lines.length > 1 && (
+          <SelectSome select={builder.select} />
+        ),
         listAction: lines.length > 0 && {
           label: builder.hasAll ? 'Select none' : 'Select all',
-          onPress: builder.toggleAll,
+          onPress: () => builder.select(() => !builder.hasAll),
         },
         listNote: builder.hasMore
           ? 'One invoice holds no more. Later shipments go on the next.'

@@ -1,8 +1,9 @@
+import useLatestCallback from 'use-latest-callback';
+
 import {
   type InvoiceDetail,
   type InvoiceInput,
   invoiceInput,
-  type InvoiceLine,
   invoiceTotals,
   Refusal,
 } from '@haulbook/data';
@@ -10,6 +11,8 @@ import {
 import { useAction, useRead } from '@app/api';
 import { useSchemaForm } from '@app/components';
 import { useOrg } from '@app/features/session';
+
+import type { Line } from '../components/LineRow';
 
 interface Options {
   customerId: string;
@@ -25,7 +28,7 @@ export function useDraftForm({ customerId, draft, onSaved }: Options) {
     query: { customerId },
   });
   const onDraft = new Set(draft?.shipmentIds);
-  const lines: InvoiceLine[] = [
+  const lines: Line[] = [
     ...(draft?.lines ?? []),
     ...(billable?.items ?? []).filter(line => !onDraft.has(line.shipmentId)),
   ];
@@ -68,26 +71,28 @@ export function useDraftForm({ customerId, draft, onSaved }: Options) {
     });
   const chosen = among(form.watch('shipmentIds'));
   const chosenIds = new Set(chosen.map(line => line.shipmentId));
-  const hasAll = chosen.length === lines.length;
+  const toggle = useLatestCallback((id: string) =>
+    choose(
+      chosenIds.has(id)
+        ? [...chosenIds].filter(other => other !== id)
+        : [...chosenIds, id],
+    ),
+  );
 
   return {
     form,
     state,
     lines,
     chosenIds,
-    hasAll,
+    hasAll: chosen.length === lines.length,
     hasMore: billable?.more,
     taxRatePct,
     totals: invoiceTotals(
       chosen.map(line => line.amount),
       taxRatePct,
     ),
-    toggle: (id: string) =>
-      choose(
-        chosenIds.has(id)
-          ? [...chosenIds].filter(other => other !== id)
-          : [...chosenIds, id],
-      ),
-    toggleAll: () => choose(hasAll ? [] : lines.map(line => line.shipmentId)),
+    toggle,
+    select: (passes: (line: Line) => boolean) =>
+      choose(lines.filter(passes).map(line => line.shipmentId)),
   };
 }

@@ -1,3 +1,5 @@
+import { useCallback } from 'react';
+
 import { countOf } from '@haulbook/data';
 
 import { useAction, useListed, useRead, useShareFile } from '@app/api';
@@ -38,6 +40,11 @@ export function InvoiceDetailScreen({
   const { main, edit, menu } = useInvoiceActions(invoice);
   const sharePdf = useShareFile('getInvoicePdf');
   const applyAdvance = useAction('applyAdvanceToInvoice');
+  const openShipment = useCallback(
+    (shipmentId: string) =>
+      navigation.push('ShipmentDetail', { id: shipmentId }),
+    [navigation],
+  );
   if (!invoice) return <Screen state={state} />;
   const { number, customerName, shipmentIds, opening } = invoice;
   const title = number ?? 'Draft invoice';
@@ -59,14 +66,7 @@ export function InvoiceDetailScreen({
       items={detail?.lines}
       keyOf={line => line.shipmentId}
       listTitle={countOf(shipmentIds.length, 'shipment')}
-      renderItem={line => (
-        <LineRow
-          line={line}
-          onPress={() =>
-            navigation.push('ShipmentDetail', { id: line.shipmentId })
-          }
-        />
-      )}
+      renderItem={line => <LineRow line={line} onPress={openShipment} />}
       empty={opening ? NO_LINES.opening : NO_LINES.draft}
     >
       <VoidBanner {...invoice} />

@@ -1,8 +1,7 @@
 import type { LedgerItem } from '@haulbook/data';
 
-import { Row, Text, useFormat } from '@app/components';
-
-import { useOpenRecord } from '../hooks/useOpenRecord';
+import { dotted, Row, Text, useFormat } from '@app/components';
+import { useOpenRecord } from '@app/features/documents';
 
 export function LedgerRow({ entry }: { entry: LedgerItem }) {
   const openRecord = useOpenRecord();
@@ -17,9 +16,11 @@ export function LedgerRow({ entry }: { entry: LedgerItem }) {
           {docId && <Text mono> {reference}</Text>}
         </>
       }
-      subtitle={[shortDate(entry.date), entry.detail, paymentId && reference]
-        .filter(Boolean)
-        .join(' · ')}
+      subtitle={dotted(
+        shortDate(entry.date),
+        entry.detail,
+        paymentId && reference,
+      )}
       value={money(entry.amount)}
       valueTone={entry.kind === 'PAYMENT' ? 'success' : undefined}
       subValue={`Balance ${money(entry.balance)}`}

@@ -3,10 +3,11 @@ import { useState } from 'react';
 import type { Day, PartyKind } from '@haulbook/data';
 
 import { useList, useShareFile } from '@app/api';
-import { AgeingBar, ListScreen, Row, useFormat } from '@app/components';
+import { ListScreen, useFormat } from '@app/components';
 import { type ScreenProps, useAppNavigation } from '@app/navigation';
 
 import { BalanceCard } from '../components/BalanceCard';
+import { BalanceRow } from '../components/BalanceRow';
 import { PastDayMenu } from '../components/PastDayMenu';
 
 const SIDES = {
@@ -57,7 +58,7 @@ function Outstanding({ title, first }: { title?: string; first: PartyKind }) {
       filters={title && asOfMenu}
       actions={[
         largest && {
-          label: 'Export CSV',
+          label: 'Export as CSV',
           icon: 'export-variant',
           onPress: () =>
             exportCsv({ query }, `${side.total} ${asOf ?? format.today}`),
@@ -67,24 +68,20 @@ function Outstanding({ title, first }: { title?: string; first: PartyKind }) {
       state={state}
       listTitle={side.parties}
       listAction={{
-        label: SIDES[side.other].parties,
-        accessibilityLabel: `Show ${SIDES[side.other].parties.toLowerCase()}`,
+        label: `Show ${SIDES[side.other].parties.toLowerCase()}`,
         onPress: () => setKind(side.other),
       }}
       listNote="Days are counted from the due date."
       items={items}
       keyOf={item => item.partyId}
       renderItem={item => (
-        <Row
-          strong
-          title={item.name}
-          value={format.money(item.balance)}
+        <BalanceRow
+          party={item}
+          fullAt={largest?.balance}
           onPress={() =>
             navigation.push('PartyLedger', { id: item.partyId, to: asOf })
           }
-        >
-          <AgeingBar ageing={item} fullAt={largest?.balance} />
-        </Row>
+        />
       )}
       onEndReached={loadMore}
       empty={{

@@ -4,6 +4,7 @@ import { formatDay } from '@haulbook/data';
 
 import { useList, useShareFile } from '@app/api';
 import {
+  Button,
   DateFilter,
   type DateRange,
   dialogs,
@@ -35,7 +36,7 @@ export function PartyLedgerScreen({
 
   const isRanged = Boolean(range.from || range.to);
   const file = { id, query: range };
-  const fileName = `${range.to ?? today} ${party?.name}`;
+  const fileName = `${range.to ?? today} ${party?.name ?? ''}`;
   const chooseExport = () =>
     dialogs.menu({
       items: [
@@ -61,9 +62,9 @@ export function PartyLedgerScreen({
 
   return (
     <ListScreen
-      title={party?.name ?? 'Ledger'}
+      title="Ledger"
+      subtitle={party?.name}
       actions={[
-        recordPayment,
         party && {
           label: 'Share',
           icon: 'export-variant',
@@ -71,7 +72,7 @@ export function PartyLedgerScreen({
         },
       ]}
       state={state}
-      pills={<DateFilter label="Period" value={range} onChange={setRange} />}
+      filters={<DateFilter label="Period" value={range} onChange={setRange} />}
       items={items}
       keyOf={entry => entry.id}
       sectionOf={entry => formatDay(entry.date, 'MMMM YYYY')}
@@ -85,6 +86,7 @@ export function PartyLedgerScreen({
           : 'Invoices, bills and payments show here, with the balance after each.',
       }}
     >
+      {recordPayment && <Button kind="tinted" {...recordPayment} />}
       {page && (isRanged || page.items.length > 0) && (
         <LedgerSummary ledger={page} {...range} />
       )}

@@ -1,13 +1,27 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 
-import { compareMoney, isPositive, NO_MONEY } from '@haulbook/data';
+import {
+  compareMoney,
+  isPositive,
+  matchesSearch,
+  NO_MONEY,
+} from '@haulbook/data';
 
-import { Footer, FormScreen, Text, useFormat } from '@app/components';
+import {
+  Button,
+  Footer,
+  FormScreen,
+  SearchField,
+  Text,
+  useFormat,
+} from '@app/components';
 
 import type { AllocatingForm } from '../hooks/useAllocatingForm';
 import { SIDE_WORDS } from '../words';
 
 import { ShareRow } from './ShareRow';
+
+const SEARCH_FROM = 10;
 
 interface Props {
   title: string;
@@ -17,54 +31,84 @@ interface Props {
 
 /** Fields, then the open documents, with what is unallocated always in sight. */
 export function AllocatingScreen({ title, allocating, children }: Props) {
-  const { money } = useFormat();
-  const { form, documents, state, allocated, unallocated } = allocating;
+  const { form, documents = [], state, allocated } = allocating;
   const { direction, partyId, shares } = form.watch();
   const words = SIDE_WORDS[direction];
-  const sign = compareMoney(unallocated, NO_MONEY);
-  const isExact = sign === 0 && isPositive(allocated);
+  const [search, setSearch] = useState({ partyId, q: '' });
+  const canSearch = documents.length >= SEARCH_FROM;
+  const q = canSearch && search.partyId === partyId ? search.q : '';
+
+  function whyEmpty() {
+    if (q) return `No open ${words.documents} have that number.`;
+    return partyId
+      ? `No open ${words.documents}, so this stays on the account as an advance.`
+      : `Choose a ${words.party.toLowerCase()} to see their open ${words.documents}.`;
+  }
 
   return (
     <FormScreen
       {...{ title, form, state }}
       list={{
-        items: documents,
+        items: q
+          ? documents.filter(({ number }) => matchesSearch(number, q))
+          : documents,
         keyOf: document => document.id,
         renderItem: document => (
           <ShareRow
             control={form.control}
             document={document}
             share={shares[document.id] || NO_MONEY}
-            onToggle={() => allocating.toggle(document)}
+            onToggle={allocating.toggle}
           />
         ),
         listTitle: `Open ${words.documents}`,
-        listAction: Boolean(documents?.length) && {
+        filters: documents.length > 1 && isPositive(allocated) && (
+          <Button
+            kind="plain"
+            size="callout"
+            label="Clear"
+            accessibilityLabel="Clear the allocations"
+            onPress={allocating.clear}
+          />
+        ),
+        listAction: documents.length > 0 && {
           label: 'Auto-allocate',
           onPress: allocating.autoAllocate,
         },
         listNote: 'Anything not allocated stays on the account as an advance.',
         whenEmpty: (
           <Text variant="caption" tone="muted" align="center">
-            {partyId
-              ? `No open ${words.documents}, so this stays on the account as an advance.`
-              : `Choose a ${words.party.toLowerCase()} to see their open ${words.documents}.`}
+            {whyEmpty()}
           </Text>
         ),
       }}
-      footer={
-        <Footer
-          label="Allocated"
-          value={money(allocated)}
-          aside={{
-            label: sign < 0 ? 'Over-allocated' : 'Unallocated',
-            value: money(unallocated),
-            tone: sign < 0 ? 'danger' : isExact ? 'success' : undefined,
-          }}
-        />
-      }
+      footer={<Totals {...allocating} />}
     >
       {children}
+      {canSearch && (
+        <SearchField
+          key={partyId}
+          placeholder={`Find among ${documents.length} ${words.documents}`}
+          onSearch={text => setSearch({ partyId, q: text })}
+        />
+      )}
     </FormScreen>
+  );
+}
+
+function Totals({ allocated, unallocated }: AllocatingForm) {
+  const { money } = useFormat();
+  const sign = compareMoney(unallocated, NO_MONEY);
+  const isExact = sign === 0 && isPositive(allocated);
+  return (
+    <Footer
+      label="Allocated"
+      value={money(allocated)}
+      aside={{
+        label: sign < 0 ? 'Over-allocated' : 'Unallocated',
+        value: money(unallocated),
+        tone: sign < 0 ? 'danger' : isExact ? 'success' : undefined,
+      }}
+    />
   );
 }

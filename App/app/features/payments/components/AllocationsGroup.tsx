@@ -2,12 +2,11 @@ import type { Payment } from '@haulbook/data';
 
 import { useAction } from '@app/api';
 import { dialogs, Group, Row, useFormat } from '@app/components';
-import { FirstRows } from '@app/features/documents';
+import { ShortList, useOpenRecord } from '@app/features/documents';
 import { useCan } from '@app/features/session';
-import { useAppNavigation } from '@app/navigation';
 
 export function AllocationsGroup({ id, allocations }: Payment) {
-  const navigation = useAppNavigation();
+  const openRecord = useOpenRecord();
   const format = useFormat();
   const canBill = useCan('bill');
   const unallocate = useAction('unallocatePayment');
@@ -29,7 +28,7 @@ export function AllocationsGroup({ id, allocations }: Payment) {
 
   return (
     <Group title="Allocated to">
-      <FirstRows
+      <ShortList
         items={allocations}
         renderItem={allocation => (
           <Row
@@ -38,14 +37,7 @@ export function AllocationsGroup({ id, allocations }: Payment) {
             title={allocation.number}
             value={format.money(allocation.amount)}
             valueTone="text"
-            onPress={() =>
-              navigation.push(
-                allocation.docType === 'INVOICE'
-                  ? 'InvoiceDetail'
-                  : 'BillDetail',
-                { id: allocation.docId },
-              )
-            }
+            onPress={() => openRecord(allocation)}
             actions={[
               canBill && {
                 label: 'Take back',

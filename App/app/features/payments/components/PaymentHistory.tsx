@@ -1,7 +1,7 @@
 import type { PaymentDetail } from '@haulbook/data';
 
 import { Group, TimelineRow, useFormat } from '@app/components';
-import { FirstRows } from '@app/features/documents';
+import { ShortList } from '@app/features/documents';
 
 const TITLES: Record<PaymentDetail['history'][number]['kind'], string> = {
   ALLOCATION: 'Allocated',
@@ -15,7 +15,7 @@ export function PaymentHistory({ payment }: { payment: PaymentDetail }) {
   const { history, createdAt, recordedBy } = payment;
   return (
     <Group title="History">
-      <FirstRows
+      <ShortList
         items={[...history].reverse()}
         renderItem={({ kind, amount, date, note }, index) => (
           <TimelineRow

@@ -1,6 +1,7 @@
-import { methodAndReference, type Payment } from '@haulbook/data';
+import { type Payment, PAYMENT_METHOD_LABELS } from '@haulbook/data';
 
 import { dialogs, Pill, Row, useFormat } from '@app/components';
+import { useLineBreak } from '@app/features/documents';
 import { type QueuedItem, queuePill, useMendActions } from '@app/features/sync';
 import { useAppNavigation } from '@app/navigation';
 
@@ -11,19 +12,17 @@ import { PaymentPill } from './PaymentPill';
 export function PaymentRow({ payment }: { payment: Payment }) {
   const navigation = useAppNavigation();
   const format = useFormat();
-  const { id, direction, partyName, amount, waybill } = payment;
+  const lineBreak = useLineBreak();
+  const { id, direction, partyName, amount, method } = payment;
+  const how = `${SIDE_WORDS[direction].done} · ${PAYMENT_METHOD_LABELS[method]}`;
   return (
     <Row
       icon={direction === 'IN' ? 'arrow-bottom-left' : 'arrow-top-right'}
       iconTone={direction === 'IN' ? 'success' : 'muted'}
       title={partyName}
-      subtitle={[
-        SIDE_WORDS[direction].done,
-        methodAndReference(payment),
-        waybill,
-      ]
+      subtitle={[how, payment.reference, payment.waybill]
         .filter(Boolean)
-        .join(' · ')}
+        .join(lineBreak)}
       value={format.money(amount)}
       pill={<PaymentPill payment={payment} />}
       dimmed={payment.reversedOn !== null}

@@ -33,10 +33,15 @@ export function useAllocatingForm({
     defaultValues: values,
     onSubmit: save,
   });
-  const { documents, state } = useOpenDocuments(
+  const { documents: oldestFirst, state } = useOpenDocuments(
     form.watch('partyId'),
     queuedId,
   );
+  // However many are older, the one that is being paid stays in sight.
+  const documents = oldestFirst && [
+    ...oldestFirst.filter(({ id }) => id === docId),
+    ...oldestFirst.filter(({ id }) => id !== docId),
+  ];
 
   async function save(entry: PaymentEntry): Promise<void> {
     const allocations = toAllocations(entry, documents);

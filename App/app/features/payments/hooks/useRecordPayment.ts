@@ -1,4 +1,11 @@
-import { type Allocation, checkOpenDay, firstOpenDay } from '@haulbook/data';
+import {
+  type Allocation,
+  checkOpenDay,
+  firstOpenDay,
+  isPositive,
+  subtractMoney,
+  sumMoney,
+} from '@haulbook/data';
 
 import { useIsOnline } from '@app/api';
 import { dialogs, useFormat } from '@app/components';
@@ -30,9 +37,17 @@ export function useRecordPayment(queuedId: string | undefined) {
       { body: { ...payment, allocations } },
       { summary: `${partyName} · ${what}`, queuedId },
     );
-    dialogs.toast(
-      status === 'saved' ? what : `${what}. Pending until it syncs`,
+    const left = subtractMoney(
+      payment.amount,
+      sumMoney(allocations.map(({ amount }) => amount)),
     );
+    const remarks = [
+      isPositive(left) &&
+        !payment.shipmentId &&
+        `${money(left)} is unallocated`,
+      status === 'queued' && 'Pending until it syncs',
+    ];
+    dialogs.toast([what, ...remarks].filter(Boolean).join('. '));
     navigation.goBack();
   };
 }

@@ -1,4 +1,5 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import useLatestCallback from 'use-latest-callback';
 
 import {
   allocateOldestFirst,
@@ -85,7 +86,7 @@ export function useShares(
   const balances = documents?.map(one => one.id + one.balance).join();
   useEffect(() => follow(), [following, amount, balances]);
 
-  function toggle({ id, balance }: OpenDocument) {
+  const toggle = useLatestCallback(({ id, balance }: OpenDocument) => {
     const isTicked = isPositive(shares[id] || NO_MONEY);
     isAmountFree.current ||= !amount;
     const room = isAmountFree.current ? balance : unallocated;
@@ -99,7 +100,7 @@ export function useShares(
     const sum = allocatedBy(next);
     setValue('amount', isPositive(sum) ? sum : '');
     clearErrors('amount');
-  }
+  });
 
   return {
     allocated,
@@ -109,7 +110,6 @@ export function useShares(
       if (!amount) form.setFocus('amount');
       setFollowing('oldest');
     },
-    /** For another party, whose documents are others. */
     clear() {
       setFollowing(undefined);
       setShares({}, false);

@@ -1,11 +1,10 @@
-import { isPositive, LIMITS } from '@haulbook/data';
+import { isPositive } from '@haulbook/data';
 
-import { useAction, useListed, useRead } from '@app/api';
+import { useListed, useRead } from '@app/api';
 import {
   Banner,
   Button,
   Columns,
-  dialogs,
   Screen,
   Stack,
   useFormat,
@@ -17,6 +16,7 @@ import { AllocationsGroup } from '../components/AllocationsGroup';
 import { PaymentFacts } from '../components/PaymentFacts';
 import { PaymentHistory } from '../components/PaymentHistory';
 import { PaymentPill } from '../components/PaymentPill';
+import { useAskToReverse } from '../hooks/useAskToReverse';
 
 export function PaymentDetailScreen({
   route,
@@ -27,7 +27,7 @@ export function PaymentDetailScreen({
   const canBill = useCan('bill');
   const { data: detail, state, stateOf } = useRead('getPayment', { id });
   const listed = useListed('listPayments', id);
-  const reverse = useAction('reversePayment');
+  const askToReverse = useAskToReverse();
   const payment = detail ?? listed;
   if (!payment) return <Screen state={state} />;
   const { direction, partyName, amount, reversedOn, waiting } = payment;
@@ -36,18 +36,6 @@ export function PaymentDetailScreen({
     label: 'Allocate',
     onPress: () => navigation.navigate('Allocate', { id }),
   };
-
-  const askToReverse = () =>
-    dialogs.prompt({
-      title: `Reverse this payment of ${format.money(amount)}?`,
-      message:
-        'For a bounced cheque or a typing error. What it paid is open again from today. This can’t be undone.',
-      label: 'Reason',
-      maxLength: LIMITS.noteLength,
-      confirmLabel: 'Reverse',
-      destructive: true,
-      submit: reason => reverse({ id, body: { reason } }),
-    });
 
   return (
     <Screen
@@ -65,7 +53,12 @@ export function PaymentDetailScreen({
           !reversedOn && {
             label: 'Reverse',
             destructive: true,
-            onPress: askToReverse,
+            onPress: () =>
+              askToReverse({
+                id,
+                amount,
+                why: 'For a bounced cheque or a typing error',
+              }),
           },
       ]}
     >

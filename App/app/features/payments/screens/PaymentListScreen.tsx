@@ -53,10 +53,11 @@ function PaymentList({ title, ...given }: PaymentListParams) {
   return (
     <ListScreen
       {...{ title, items, state }}
-      actions={[add && { ...add, icon: 'plus' }]}
-      menu={[
+      actions={[
+        add && { ...add, icon: 'plus' },
         {
           label: 'Export as CSV',
+          icon: 'export-variant',
           onPress: () => shareCsv({ query }, 'Payments'),
         },
       ]}

@@ -1,17 +1,21 @@
-import { type OpenDocument, subtractMoney } from '@haulbook/data';
+import type { OpenDocument } from '@haulbook/data';
 
 import { Group, Row, useFormat } from '@app/components';
-import { DueText } from '@app/features/documents';
-import { useOpenRecord } from '@app/features/outstanding';
+import {
+  DueText,
+  outcomeOf,
+  ShortList,
+  useOpenRecord,
+} from '@app/features/documents';
 import { useAppNavigation } from '@app/navigation';
 
+import { useIsSideBySide } from '../hooks/useIsSideBySide';
 import type { Matching } from '../hooks/useMatching';
-
-import { ShortList } from './ShortList';
 
 export function DocumentsToMatch({ matching }: { matching: Matching }) {
   const navigation = useAppNavigation();
   const openRecord = useOpenRecord();
+  const isSideBySide = useIsSideBySide();
   const { money } = useFormat();
   const { payment, documents, ticked, allocations } = matching;
   const shares = new Map(allocations.map(one => [one.docId, one.amount]));
@@ -19,22 +23,19 @@ export function DocumentsToMatch({ matching }: { matching: Matching }) {
     ? { IN: 'invoices', OUT: 'bills' }[payment.direction]
     : 'invoices and bills';
 
-  function outcomeOf({ id, balance }: OpenDocument) {
+  function effectOn({ id, balance }: OpenDocument) {
     const share = shares.get(id);
     if (!share) return ticked.has(id) && 'Nothing left for it';
-    return share === balance
-      ? 'Settles it'
-      : `${money(subtractMoney(balance, share))} left`;
+    return outcomeOf(share, balance, money);
   }
 
   return (
     <Group
-      title={`Open ${noun}${payment ? ` · ${payment.partyName}` : ''}`}
+      title={`Open ${noun}${payment && isSideBySide ? ` · ${payment.partyName}` : ''}`}
       action={
         payment &&
         documents.length > 0 && {
-          label: 'Split',
-          accessibilityLabel: 'Split the payment by hand',
+          label: 'Split by hand',
           onPress: () => navigation.navigate('Allocate', { id: payment.id }),
         }
       }
@@ -55,7 +56,7 @@ export function DocumentsToMatch({ matching }: { matching: Matching }) {
               </>
             }
             value={money(document.balance)}
-            subValue={outcomeOf(document)}
+            subValue={effectOn(document)}
             checked={payment && ticked.has(document.id)}
             onPress={() =>
               payment

@@ -6,10 +6,11 @@ import {
   subtractMoney,
 } from '@haulbook/data';
 
-import { Footer, useFormat } from '@app/components';
+import { dotted, Footer, useFormat } from '@app/components';
 import { useCan } from '@app/features/session';
 import { useIsWide } from '@app/theme';
 
+import { useIsSideBySide } from '../hooks/useIsSideBySide';
 import type { Matching } from '../hooks/useMatching';
 import type { Period } from '../hooks/usePeriod';
 
@@ -22,9 +23,10 @@ export function MatchFooter({
 }) {
   const { money } = useFormat();
   const { total, match, cancel } = matching;
+  const left = subtractMoney(payment.unallocated, total);
   return (
     <Footer
-      label={`${money(subtractMoney(payment.unallocated, total))} left`}
+      label={isPositive(left) ? `${money(left)} left over` : 'All of it'}
       value={money(total)}
       secondaryAction={{ label: 'Cancel', onPress: cancel }}
       action={{ label: 'Match', disabled: !isPositive(total), onPress: match }}
@@ -42,14 +44,16 @@ export function PeriodFooter({
   const { shortDate } = useFormat();
   const canBill = useCan('bill');
   const isWide = useIsWide();
-  const { closedThrough, suggestions } = preview;
-  const { openFlagCount, isOpen } = period;
-  const work = [
-    isWide &&
-      suggestions.length > 0 &&
-      `${countOf(suggestions.length, 'payment')} to match`,
-    openFlagCount > 0 && countOf(openFlagCount, 'mismatch', 'mismatches'),
-  ].filter(Boolean);
+  const isSideBySide = useIsSideBySide();
+  const { closedThrough } = preview;
+  const { openFlags, isOpen } = period;
+  const toMatch = openFlags.filter(({ kind }) => kind === 'UNALLOCATED').length;
+  const others = openFlags.length - toMatch;
+  const steps = [
+    toMatch > 0 && `${countOf(toMatch, 'payment')} to match`,
+    others > 0 && countOf(others, 'mismatch', 'mismatches'),
+  ];
+  const work = isSideBySide ? dotted(...steps) : steps.find(Boolean);
   return (
     <Footer
       label={
@@ -57,11 +61,11 @@ export function PeriodFooter({
           ? `Reconciled up to ${shortDate(closedThrough)}`
           : 'No period closed yet'
       }
-      value={work.join(' · ') || (isOpen ? 'Ready to close' : 'Up to date')}
+      value={work || (isOpen ? 'Ready to close' : 'Up to date')}
       action={
         canBill && {
           label: isWide ? 'Mark period reconciled' : 'Reconcile',
-          disabled: !isOpen || openFlagCount > 0,
+          disabled: !isOpen || openFlags.length > 0,
           onPress: period.close,
         }
       }

@@ -1,13 +1,18 @@
-import { type Flag, LIMITS, type ReconciliationPreview } from '@haulbook/data';
+import { useState } from 'react';
+
+import {
+  countOf,
+  type Flag,
+  LIMITS,
+  type ReconciliationPreview,
+} from '@haulbook/data';
 
 import { type Action, dialogs, Group, Row, Text } from '@app/components';
-import { useOpenRecord } from '@app/features/outstanding';
+import { ShortList, useOpenRecord } from '@app/features/documents';
 import { useCan } from '@app/features/session';
 
 import { useMend } from '../hooks/useMend';
 import type { Period } from '../hooks/usePeriod';
-
-import { ShortList } from './ShortList';
 
 interface Props extends Pick<Period, 'notes' | 'addNotes'> {
   preview: ReconciliationPreview;
@@ -17,12 +22,21 @@ export function Mismatches({ preview: { flags }, notes, addNotes }: Props) {
   const openRecord = useOpenRecord();
   const canBill = useCan('bill');
   const mendOf = useMend();
+  const [listsAll, setListsAll] = useState(false);
   const open = flags.filter(({ id }) => !notes[id]);
+  // These repeat the unallocated payments, and would bury what needs a decision.
+  const toMatch = open.filter(({ kind }) => kind === 'UNALLOCATED');
+  const isFolded = toMatch.length > 1 && !listsAll;
+  const listed = [
+    ...open.filter(({ kind }) => !isFolded || kind !== 'UNALLOCATED'),
+    ...flags.filter(({ id }) => notes[id]),
+  ];
 
-  async function accept(chosen: Flag[], title: string, message: string) {
+  async function accept(chosen: Flag[]) {
+    const only = chosen.length === 1 ? chosen[0] : undefined;
     const note = await dialogs.prompt({
-      title,
-      message,
+      title: only?.title ?? `Accept ${chosen.length} mismatches?`,
+      message: only?.detail ?? 'They stay as they are, and all get one note.',
       label: 'Note, kept with the period',
       confirmLabel: 'Accept',
       maxLength: LIMITS.noteLength,
@@ -30,20 +44,28 @@ export function Mismatches({ preview: { flags }, notes, addNotes }: Props) {
     if (note) addNotes(Object.fromEntries(chosen.map(({ id }) => [id, note])));
   }
 
+  const acceptOneKind = () =>
+    dialogs.menu({
+      title: 'Accept with one note',
+      items: [...new Set(open.map(({ title }) => title))].map(title => {
+        const alike = open.filter(flag => flag.title === title);
+        return {
+          label: `${title} (${alike.length})`,
+          onPress: () => accept(alike),
+        };
+      }),
+    });
+
   function actionsFor(flag: Flag): Action[] {
     const actions = notes[flag.id]
       ? [{ label: 'Undo', onPress: () => addNotes({ [flag.id]: undefined }) }]
-      : [
-          mendOf(flag),
-          {
-            label: 'Accept',
-            onPress: () => accept([flag], flag.title, flag.detail),
-          },
-        ].filter(action => action !== undefined);
-    return actions.map(action => ({
-      ...action,
-      accessibilityLabel: `${action.label}: ${flag.title}`,
-    }));
+      : [mendOf(flag), { label: 'Accept', onPress: () => accept([flag]) }];
+    return actions
+      .filter(action => action !== undefined)
+      .map(action => ({
+        ...action,
+        accessibilityLabel: `${action.label}: ${flag.title}`,
+      }));
   }
 
   return (
@@ -51,20 +73,31 @@ export function Mismatches({ preview: { flags }, notes, addNotes }: Props) {
       title="Mismatches"
       action={
         canBill &&
-        open.length > 2 && {
-          label: 'Accept with one note',
-          onPress: () =>
-            accept(
-              open,
-              `Accept ${open.length} mismatches?`,
-              'They stay as they are, and all get the same note.',
-            ),
-        }
+        open.length > 2 && { label: 'Accept several…', onPress: acceptOneKind }
+      }
+      footer={
+        open.length > 0 &&
+        'The period can close once each is mended, or accepted with a note.'
       }
     >
+      {isFolded && (
+        <Row
+          icon="flag"
+          iconTone="warning"
+          title="Money not allocated"
+          subtitle={`${countOf(toMatch.length, 'payment')} still to match`}
+          actions={[
+            {
+              label: 'List',
+              accessibilityLabel: 'List: Money not allocated',
+              onPress: () => setListsAll(true),
+            },
+          ]}
+        />
+      )}
       <ShortList
-        items={[...open, ...flags.filter(({ id }) => notes[id])]}
-        empty="No mismatches"
+        items={listed}
+        empty={isFolded ? undefined : 'No mismatches'}
         renderItem={flag => (
           <Row
             key={flag.id}

@@ -5,13 +5,12 @@ import {
 } from '@haulbook/data';
 
 import { Group, Row, useFormat } from '@app/components';
+import { ShortList, useLineBreak } from '@app/features/documents';
 import { useCan } from '@app/features/session';
 import { useAppNavigation } from '@app/navigation';
 
 import { useIsSideBySide } from '../hooks/useIsSideBySide';
 import type { Matching } from '../hooks/useMatching';
-
-import { ShortList } from './ShortList';
 
 interface Props {
   preview: ReconciliationPreview;
@@ -23,9 +22,12 @@ export function PaymentsToMatch({ preview, matching }: Props) {
   const { money, shortDate } = useFormat();
   const canBill = useCan('bill');
   const isSideBySide = useIsSideBySide();
+  const lineBreak = useLineBreak();
   const { payment: picked } = matching;
   const unlisted = preview.counts.payments - preview.payments.length;
   const open = ({ id }: Payment) => navigation.push('PaymentDetail', { id });
+  const howAndWhen = ({ direction, date, method }: Payment) =>
+    `${direction === 'OUT' ? 'Paid out ' : ''}${shortDate(date)} · ${PAYMENT_METHOD_LABELS[method]}`;
 
   return (
     <Group
@@ -47,14 +49,9 @@ export function PaymentsToMatch({ preview, matching }: Props) {
           <Row
             key={payment.id}
             title={payment.partyName}
-            subtitle={[
-              payment.direction === 'OUT' && 'Paid out',
-              shortDate(payment.date),
-              PAYMENT_METHOD_LABELS[payment.method],
-              payment.reference && `“${payment.reference}”`,
-            ]
+            subtitle={[howAndWhen(payment), payment.reference]
               .filter(Boolean)
-              .join(' · ')}
+              .join(lineBreak)}
             value={money(payment.unallocated)}
             subValue={
               payment.unallocated !== payment.amount &&

@@ -1,11 +1,16 @@
-import { countOf, type Suggestion } from '@haulbook/data';
+import type { ReconciliationPreview, Suggestion } from '@haulbook/data';
 
-import { useAction } from '@app/api';
-import { dialogs, Group, Row, Text, useFormat } from '@app/components';
+import { Group, Row, Text, useFormat } from '@app/components';
+import {
+  ShortList,
+  useLineBreak,
+  useOpenRecord,
+} from '@app/features/documents';
 import { useCan } from '@app/features/session';
 import { useIsWide } from '@app/theme';
 
-import { ShortList } from './ShortList';
+import type { Notes } from '../hooks/usePeriod';
+import { useSuggestions } from '../hooks/useSuggestions';
 
 const MOST_NAMED = 5;
 
@@ -15,32 +20,19 @@ function numbersOf({ allocations }: Suggestion) {
   return [...named, ...(others ? [`${others} more`] : [])].join(' + ');
 }
 
-export function Suggestions({ suggestions }: { suggestions: Suggestion[] }) {
+interface Props {
+  preview: ReconciliationPreview;
+  notes: Notes;
+}
+
+export function Suggestions({ preview, notes }: Props) {
   const { money } = useFormat();
   const canBill = useCan('bill');
   const isWide = useIsWide();
-  const matchPayments = useAction('matchPayments');
-
-  async function accept(chosen: Suggestion[]) {
-    const matches = chosen.map(({ paymentId, allocations }) => ({
-      paymentId,
-      allocations,
-    }));
-    await matchPayments({ body: { matches } });
-    dialogs.toast(`Matched ${countOf(chosen.length, 'payment')}`);
-  }
-
-  async function acceptAll() {
-    const guesses = suggestions.filter(({ rule }) => rule === 'OLDEST').length;
-    const isSure =
-      guesses === 0 ||
-      (await dialogs.confirm({
-        title: `Match ${suggestions.length} payments?`,
-        message: `For ${guesses} of them neither the reference nor the amount matches, so the oldest is paid first.`,
-        confirmLabel: 'Match all',
-      }));
-    if (isSure) await accept(suggestions);
-  }
+  const lineBreak = useLineBreak();
+  const openRecord = useOpenRecord();
+  const { accept, acceptAll, mayBeDuplicate } = useSuggestions(preview, notes);
+  const { suggestions } = preview;
 
   return (
     <Group
@@ -69,7 +61,8 @@ export function Suggestions({ suggestions }: { suggestions: Suggestion[] }) {
                 <Text mono>{numbersOf(suggestion)}</Text>
               </>
             }
-            subtitle={`${suggestion.partyName} · ${suggestion.reason}`}
+            subtitle={suggestion.partyName + lineBreak + suggestion.reason}
+            onPress={() => openRecord(suggestion)}
             actions={[
               canBill && {
                 label: 'Match',
@@ -77,7 +70,13 @@ export function Suggestions({ suggestions }: { suggestions: Suggestion[] }) {
                 onPress: () => accept([suggestion]),
               },
             ]}
-          />
+          >
+            {mayBeDuplicate(suggestion) && (
+              <Text variant="caption" tone="warning">
+                This payment may be a duplicate
+              </Text>
+            )}
+          </Row>
         )}
       />
     </Group>

@@ -1,16 +1,15 @@
 import { type Flag, type FlagKind, NO_MONEY } from '@haulbook/data';
 
 import { useAction } from '@app/api';
-import { type Action, dialogs, useFormat } from '@app/components';
+import { type Action, dialogs } from '@app/components';
+import { useAskToReverse } from '@app/features/payments';
 import { useAppNavigation } from '@app/navigation';
 
 /** Gives the action that removes the cause of a flag. */
 export function useMend() {
   const navigation = useAppNavigation();
-  const { money } = useFormat();
   const getPayment = useAction('getPayment');
-  const reversePayment = useAction('reversePayment');
-  const refundPayment = useAction('refundPayment');
+  const askToReverse = useAskToReverse();
   const unallocatePayment = useAction('unallocatePayment');
 
   async function takeBack(id: string, detail: string) {
@@ -27,19 +26,15 @@ export function useMend() {
 
   return (flag: Flag): Action | undefined => {
     const id = flag.paymentId ?? flag.docId ?? '';
-    const amount = flag.amount ?? NO_MONEY;
     const mends: Record<FlagKind, Action | undefined> = {
       DUPLICATE: {
         label: 'Reverse',
         onPress: () =>
-          dialogs.prompt({
-            title: `Reverse ${money(amount)}?`,
-            message: `${flag.detail}. The one recorded last is reversed, and what it paid reopens.`,
-            label: 'Reason',
-            initialValue: 'Recorded twice',
-            confirmLabel: 'Reverse',
-            destructive: true,
-            submit: reason => reversePayment({ id, body: { reason } }),
+          askToReverse({
+            id,
+            amount: flag.amount ?? NO_MONEY,
+            why: `${flag.detail}. The one recorded last is reversed`,
+            reason: 'Recorded twice',
           }),
       },
       WRONG_REFERENCE: {
@@ -61,14 +56,7 @@ export function useMend() {
       },
       ADVANCE: {
         label: 'Refund',
-        onPress: () =>
-          dialogs.prompt({
-            title: `Refund ${money(amount)}?`,
-            message: `${flag.detail}. To keep it on the account, accept it instead.`,
-            label: 'Reason',
-            confirmLabel: 'Refund',
-            submit: reason => refundPayment({ id, body: { amount, reason } }),
-          }),
+        onPress: () => navigation.navigate('RefundForm', { id }),
       },
       BILL_DIFFERS: {
         label: 'Open',

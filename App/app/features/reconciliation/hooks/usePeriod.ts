@@ -3,6 +3,7 @@ import { countOf, type Day, firstOpenDay, isClosable } from '@haulbook/data';
 import { useAction, useRead } from '@app/api';
 import { dialogs, useFormat } from '@app/components';
 import { usePreference } from '@app/features/session';
+import { useQueued } from '@app/features/sync';
 import { useAppNavigation } from '@app/navigation';
 
 export type Notes = Record<string, string | undefined>;
@@ -16,22 +17,27 @@ export function usePeriod() {
   const { data: preview, state } = useRead('previewReconciliation', {
     query: { periodEnd: chosenEnd },
   });
+  const queued = useQueued('createPayment');
   const createReconciliation = useAction('createReconciliation');
 
   const acceptedFlags = (preview?.flags ?? []).flatMap(({ id }) => {
     const note = notes[id];
     return note ? { id, note } : [];
   });
-  const openFlagCount = (preview?.flags.length ?? 0) - acceptedFlags.length;
+  const openFlags = (preview?.flags ?? []).filter(({ id }) => !notes[id]);
 
   async function close() {
     if (!preview) return;
     const { periodEnd, totals } = preview;
+    const unsent = queued.filter(({ input }) => input.body.date <= periodEnd);
     const isSure = await dialogs.confirm({
       title: `Reconcile up to ${date(periodEnd)}?`,
       message:
         `${countOf(totals.paymentCount, 'payment')}: ${money(totals.received)} received and ${money(totals.paidOut)} paid out. ` +
-        `Nothing can then be dated before ${date(firstOpenDay(periodEnd, today) ?? today)}.`,
+        `Nothing can then be dated before ${date(firstOpenDay(periodEnd, today) ?? today)}.` +
+        (unsent.length > 0
+          ? ` This leaves out ${countOf(unsent.length, 'payment')} that this device has not sent.`
+          : ''),
       confirmLabel: 'Mark reconciled',
     });
     if (!isSure) return;
@@ -50,7 +56,7 @@ export function usePeriod() {
     chooseEnd,
     notes,
     addNotes: (added: Notes) => setNotes(kept => ({ ...kept, ...added })),
-    openFlagCount,
+    openFlags,
     isOpen: Boolean(
       preview &&
       isClosable(

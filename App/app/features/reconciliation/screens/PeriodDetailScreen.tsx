@@ -9,10 +9,10 @@ import {
   Text,
   useFormat,
 } from '@app/components';
+import { ShortList } from '@app/features/documents';
 import { useCan } from '@app/features/session';
 import type { ScreenProps } from '@app/navigation';
 
-import { ShortList } from '../components/ShortList';
 import { periodName } from '../words';
 
 export function PeriodDetailScreen({ route }: ScreenProps<'PeriodDetail'>) {

@@ -11,7 +11,7 @@ export function PeriodListScreen({ navigation }: ScreenProps<'PeriodList'>) {
   const { items, state, loadMore } = useList('listReconciliations', {});
   return (
     <ListScreen
-      title="Closed periods"
+      title="Closed Periods"
       state={state}
       items={items}
       keyOf={period => period.id}

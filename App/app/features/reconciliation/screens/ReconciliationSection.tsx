@@ -7,6 +7,7 @@ import { useAppNavigation } from '@app/navigation';
 import { DocumentsToMatch } from '../components/DocumentsToMatch';
 import { MatchFooter, PeriodFooter } from '../components/Footers';
 import { Mismatches } from '../components/Mismatches';
+import { MonthEndBanner } from '../components/MonthEndBanner';
 import { PaymentsToMatch } from '../components/PaymentsToMatch';
 import { Suggestions } from '../components/Suggestions';
 import { useIsSideBySide } from '../hooks/useIsSideBySide';
@@ -21,6 +22,9 @@ export function ReconciliationSection() {
   const matching = useMatching(preview);
   const { payment } = matching;
   const hasWork = Boolean(preview?.payments.length || preview?.flags.length);
+  // A new firm that closed its empty books could no longer enter its past.
+  const hasBegun =
+    hasWork || Boolean(preview?.closedThrough || preview?.totals.paymentCount);
   // A phone has room for one job at a time.
   const showsReview = isSideBySide || !payment;
 
@@ -48,15 +52,21 @@ export function ReconciliationSection() {
         payment ? (
           <MatchFooter payment={payment} matching={matching} />
         ) : (
-          preview && <PeriodFooter preview={preview} period={period} />
+          preview &&
+          hasBegun && <PeriodFooter preview={preview} period={period} />
         )
       }
     >
+      {preview && showsReview && (
+        <MonthEndBanner preview={preview} chooseEnd={period.chooseEnd} />
+      )}
       {preview && hasWork && (
         <Columns>
           <>
             <PaymentsToMatch preview={preview} matching={matching} />
-            {showsReview && <Suggestions suggestions={preview.suggestions} />}
+            {showsReview && (
+              <Suggestions preview={preview} notes={period.notes} />
+            )}
           </>
           <>
             {(isSideBySide || payment) && (

@@ -3,29 +3,32 @@ import { type ReactNode, useState } from 'react';
 import { Row } from '@app/components';
 
 const AT_FIRST = 5;
-const AT_A_TIME = 30;
+const AT_A_TIME = 50;
+/** A link that hides no more than this saves too little room. */
+const FEW = 2;
 
 interface Props<Item> {
   items: Item[];
   /** Returns a Row with a key. */
-  renderItem: (item: Item) => ReactNode;
-  empty: string;
+  renderItem: (item: Item, index: number) => ReactNode;
+  empty?: string;
 }
 
 /** The rows of one of several groups on a screen, which a long list would bury. */
 export function ShortList<Item>({ items, renderItem, empty }: Props<Item>) {
-  const [shown, setShown] = useState(AT_FIRST);
+  const [wanted, setWanted] = useState(AT_FIRST);
+  const shown = items.length - wanted > FEW ? wanted : items.length;
   const hidden = items.length - shown;
   return (
     <>
-      {items.length === 0 && <Row dimmed title={empty} />}
+      {items.length === 0 && empty && <Row dimmed title={empty} />}
       {items.slice(0, shown).map(renderItem)}
       {hidden > 0 && (
         <Row
           tone="accent"
-          title={`Show ${Math.min(hidden, AT_A_TIME)} more`}
+          title="Show more"
           value={`${shown} of ${items.length}`}
-          onPress={() => setShown(shown + AT_A_TIME)}
+          onPress={() => setWanted(shown + AT_A_TIME)}
         />
       )}
     </>
