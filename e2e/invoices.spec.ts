@@ -1,4 +1,4 @@
-import { billingFor, paying } from '../packages/server/src/testing';
+import { billingFor, deliver, paying } from '../packages/server/src/testing';
 
 import { expect, test } from './support';
 import { button, field, fromMenu, heading, text } from './support/billing';
@@ -96,6 +96,29 @@ test('a draft needs a shipment and dates in order, and can be deleted', async ({
   await button(page, 'Delete').click();
   await expect(heading(page, 'Draft invoice')).toBeHidden();
   expect((await firm.admin.listInvoices()).items).toEqual([]);
+});
+
+test('the builder selects only last month’s bookings, or only the delivered', async ({
+  page,
+  server,
+  firm,
+  signIn,
+}) => {
+  server.setNow('2026-12-31T18:00:00Z');
+  await firm.book({ freight: '100' });
+  const now = '2026-12-31T18:45:00Z';
+  server.setNow(now);
+  await page.clock.setSystemTime(now);
+  await deliver(firm.admin, [await firm.book({ freight: '20' })]);
+  await signIn(firm.admin, `invoices/form?customerId=${firm.customer.id}`);
+  for (const [name, subtotal] of [
+    ['Booked up to 31 Dec 2026', '₹100.00'],
+    ['Delivered', '₹20.00'],
+  ]) {
+    await button(page, 'Select only some').click();
+    await page.getByRole('menuitem', { name }).click();
+    await expect(text(page, `Subtotal ${subtotal}`)).toBeVisible();
+  }
 });
 
 test('an opening invoice is entered, and found among the overdue', async ({

@@ -95,7 +95,8 @@ test('a month end, from loose receipts to the close', async ({
   await test.step('a part payment is matched, and a duplicate reversed', async () => {
     await tab(page, 'Billing').click();
     await tab(page, 'Reconciliation').click();
-    await choose(page, 'Period end', 'End of last month');
+    await expect(text(page, 'December is still open')).toBeVisible();
+    await button(page, 'Up to 31 Dec').click();
     await expect(text(page, '4 mismatches')).toBeVisible();
     await expect(button(page, 'Reconcile')).toBeDisabled();
     await expect(text(page, 'The reference names this invoice')).toBeVisible();
@@ -166,7 +167,7 @@ test('the figures on screen add up, and export as they are', async ({
       'Less unallocated−₹200.00',
   );
   expect(
-    await downloaded(page, () => button(page, 'Export CSV').click()),
+    await downloaded(page, () => button(page, 'Export as CSV').click()),
   ).toContain('Lotus Textiles,500.00,0.00,0.00,0.00,0.00,200.00,300.00');
 
   await row(page, /^Lotus Textiles/).click();
@@ -197,7 +198,7 @@ test('a payment is matched by hand, and a wrong one is taken back', async ({
   for (const name of [/INV-1/, /INV-2/]) {
     await page.getByRole('checkbox', { name, checked: true }).click();
   }
-  await expect(text(page, '₹46.00 left')).toBeVisible();
+  await expect(text(page, '₹46.00 left over')).toBeVisible();
   await button(page, 'Match').click();
   await expect(text(page, 'of ₹400.00')).toBeVisible();
   expect((await firm.admin.getInvoice(invoices[2])).status).toBe('PAID');
@@ -210,6 +211,34 @@ test('a payment is matched by hand, and a wrong one is taken back', async ({
   await button(page, 'Take back: Reference names another invoice').click();
   await inDialog(page, 'Take back').click();
   await expect(button(page, 'Match ₹100.00 to INV-2')).toBeVisible();
+});
+
+test('accepting in bulk keeps the doubtful apart', async ({
+  page,
+  firm,
+  signIn,
+}) => {
+  const books = december(firm, '10');
+  for (const freight of ['100', '100', '200']) await books.invoice(freight);
+  for (const amount of ['118', '118', '236']) await books.receive(amount);
+  for (const name of ['Kaveri Foods', 'Summit Pharma']) {
+    const { id } = await firm.addParty('CUSTOMER', name);
+    await books.receive('50', { partyId: id });
+  }
+  await signIn(firm.admin, 'billing/reconciliation');
+  await expect(text(page, '3 payments still to match')).toBeVisible();
+  await expect(text(page, 'This payment may be a duplicate')).toBeVisible();
+  await choose(page, 'Accept all 3', 'Match the other 2');
+  await expect(text(page, 'Matched 2 payments')).toBeVisible();
+  await expect(text(page, '4 mismatches')).toBeVisible();
+
+  await choose(page, 'Accept several', 'Advance (2)');
+  await answer(page, 'Deposits', 'Accept');
+  await expect(text(page, 'Accepted: Deposits')).toHaveCount(2);
+  await expect(
+    button(page, 'Reverse: Possible duplicate receipt'),
+  ).toBeVisible();
+  await expect(button(page, 'Reconcile')).toBeDisabled();
 });
 
 test.describe('on a tablet', () => {

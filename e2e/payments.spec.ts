@@ -153,6 +153,38 @@ test('ticking invoices adds up an amount that wasn’t typed', async ({
   await expect(field(page, 'Amount for INV-1')).toHaveValue('');
 });
 
+test('among many invoices, the one being paid is first and others are found', async ({
+  page,
+  firm,
+  signIn,
+}) => {
+  const books = booksOf(firm);
+  const invoices = [];
+  while (invoices.length < 12) invoices.push(await books.invoice(['100']));
+  await signIn(firm.admin, `invoices/${invoices[11].id}`);
+  await button(page, 'Record payment').click();
+  const rows = page.getByRole('checkbox');
+  await expect(rows.first()).toHaveAccessibleName(/^INV-12/);
+  await expect(rows.first()).toBeChecked();
+
+  await amount(page).fill('250');
+  await button(page, 'Auto-allocate').click();
+  await expect(field(page, 'Amount for INV-3')).toHaveValue('₹14.00');
+  await button(page, 'Clear the allocations').click();
+  for (const number of ['INV-7', 'INV-9']) {
+    await page.getByRole('searchbox').last().fill(number);
+    await page.getByRole('checkbox', { name: number }).click();
+    await expect(rows).toHaveCount(1);
+  }
+  await button(page, 'Save').click();
+  await expect(text(page, '₹14.00 is unallocated')).toBeVisible();
+  const [{ allocations }] = await payments(firm);
+  expect(allocations.map(({ number }) => number).sort()).toEqual([
+    'INV-7',
+    'INV-9',
+  ]);
+});
+
 test('an advance is allocated, taken back, refunded and reversed', async ({
   page,
   firm,
@@ -262,11 +294,10 @@ test('a vendor’s bill is entered against a manifest, and paid', async ({
   await openPayments(page);
   await button(page, 'Vendor bills').click();
   await button(page, 'New Bill').click();
-  await button(page, /^Vendor/).click();
-  await button(page, /^Northline/).click();
   await field(page, 'Bill number').fill('NC-2210');
   await button(page, /^Manifest/).click();
   await button(page, /^MF000001/).click();
+  await expect(button(page, /^Vendor.*Northline/)).toBeVisible();
   await expect(amount(page)).toHaveValue('₹900.00');
   await amount(page).fill('912,50');
   await button(page, 'Save').click();
