@@ -1,7 +1,7 @@
 import { billingFor, deliver, paying } from '../packages/server/src/testing';
 
 import { expect, test } from './support';
-import { button, field, fromMenu, heading, text } from './support/billing';
+import { button, field, fromMenu, heading, text } from './support/locators';
 import { input } from './support/controls';
 
 async function issue(page) {

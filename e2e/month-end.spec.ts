@@ -97,7 +97,7 @@ test('a month end, from loose receipts to the close', async ({
     await tab(page, 'Reconciliation').click();
     await expect(text(page, 'December is still open')).toBeVisible();
     await button(page, 'Up to 31 Dec').click();
-    await expect(text(page, '4 mismatches')).toBeVisible();
+    await expect(text(page, '1 payment to match')).toBeVisible();
     await expect(button(page, 'Reconcile')).toBeDisabled();
     await expect(text(page, 'The reference names this invoice')).toBeVisible();
     await button(page, 'Match ₹3,000.00 to INV-1').click();
@@ -228,9 +228,9 @@ test('accepting in bulk keeps the doubtful apart', async ({
   await signIn(firm.admin, 'billing/reconciliation');
   await expect(text(page, '3 payments still to match')).toBeVisible();
   await expect(text(page, 'This payment may be a duplicate')).toBeVisible();
-  await choose(page, 'Accept all 3', 'Match the other 2');
+  await choose(page, 'Accept all 3', 'Match the 2 sure ones');
   await expect(text(page, 'Matched 2 payments')).toBeVisible();
-  await expect(text(page, '4 mismatches')).toBeVisible();
+  await expect(text(page, '1 payment to match')).toBeVisible();
 
   await choose(page, 'Accept several', 'Advance (2)');
   await answer(page, 'Deposits', 'Accept');

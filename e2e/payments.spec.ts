@@ -3,7 +3,7 @@ import { todayIn } from '@haulbook/data';
 import { billingFor, paying, sendOff } from '../packages/server/src/testing';
 
 import { expect, test } from './support';
-import { button, field, fromMenu, heading, text } from './support/billing';
+import { button, field, fromMenu, heading, text } from './support/locators';
 
 const amount = page => field(page, /^Amount$/);
 
@@ -249,6 +249,25 @@ test('offline, a payment is pending, and a refused one is mended', async ({
     .poll(async () => (await firm.admin.getInvoice(second)).status)
     .toBe('PAID');
   await expect(button(page, /^Pending/)).toBeHidden();
+});
+
+test('offline, an invoice shows its unsent payment and isn’t paid twice', async ({
+  page,
+  context,
+  firm,
+  signIn,
+}) => {
+  const invoice = await booksOf(firm).invoice(['100']);
+  await signIn(firm.admin, `invoices/${invoice.id}`);
+  await button(page, 'Record payment').click();
+  await expect(text(page, 'Settles it')).toBeVisible();
+  await context.setOffline(true);
+  await button(page, 'Save').click();
+  await expect(text(page, '₹118.00 is recorded against this')).toBeVisible();
+  await expect(button(page, 'Record payment')).toBeHidden();
+  await context.setOffline(false);
+  await expect(text(page, 'Left to pay')).toBeVisible();
+  await expect(text(page, 'is recorded against this')).toBeHidden();
 });
 
 test('OPS collects for a shipment, online and offline', async ({
