@@ -1,8 +1,8 @@
 import { billingFor, deliver, paying } from '../packages/server/src/testing';
 
 import { expect, test } from './support';
-import { button, field, fromMenu, heading, text } from './support/locators';
 import { input } from './support/controls';
+import { button, field, fromMenu, heading, text } from './support/locators';
 
 async function issue(page) {
   await button(page, 'Issue…').click();
