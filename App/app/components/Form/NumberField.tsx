@@ -1,7 +1,10 @@
 import { TextInput } from 'react-native';
 import type { FieldValues } from 'react-hook-form';
 
+import { typeScale, useHasLargeText } from '@app/theme';
+
 import { useFormat } from '../Region/RegionProvider';
+import { scaleThatFits } from '../Text/fit';
 
 import { FieldRow, useInputStyles } from './FieldRow';
 import type { FieldProps } from './useField';
@@ -29,6 +32,8 @@ export function NumberField<Values extends FieldValues, Output>({
   ...props
 }: Props<Values, Output>) {
   const styles = useInputStyles();
+  const stacked = useHasLargeText();
+  const { fontSize } = typeScale[prominent ? 'title' : 'body'];
   const format = useFormat();
   const { error, focused, focus, inputProps } = useNumberEntry(
     props,
@@ -41,10 +46,12 @@ export function NumberField<Values extends FieldValues, Output>({
       hint={props.hint}
       error={error}
       focused={focused}
+      stacked={stacked}
       onPressLabel={focus}
     >
       <TextInput
         {...inputProps}
+        maxFontSizeMultiplier={scaleThatFits(inputProps.value, fontSize)}
         placeholder={
           placeholder ??
           (kind === 'money' ? format.number('0.00') : (unit ?? '0'))
@@ -52,7 +59,7 @@ export function NumberField<Values extends FieldValues, Output>({
         autoFocus={autoFocus}
         style={[
           styles.input,
-          styles.beside,
+          !stacked && styles.beside,
           prominent && styles.prominent,
           props.disabled && styles.disabled,
         ]}

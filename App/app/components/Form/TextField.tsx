@@ -1,6 +1,8 @@
 import { TextInput, type TextInputProps } from 'react-native';
 import type { FieldValues } from 'react-hook-form';
 
+import { useHasLargeText } from '@app/theme';
+
 import { FieldRow, useInputStyles } from './FieldRow';
 import type { FieldProps } from './useField';
 import { useTextEntry } from './useTextEntry';
@@ -45,11 +47,12 @@ interface Props<Values extends FieldValues, Output> extends FieldProps<
 export function TextField<Values extends FieldValues, Output>({
   kind = 'text',
   placeholder = 'Add',
-  stacked = kind === 'multiline',
+  stacked: isLong = kind === 'multiline',
   autoFocus,
   ...props
 }: Props<Values, Output>) {
   const styles = useInputStyles();
+  const stacked = useHasLargeText() || isLong;
   const { field, focused, focus, inputProps } = useTextEntry(props);
   return (
     <FieldRow

@@ -2,6 +2,9 @@ import { render, screen, userEvent } from '@testing-library/react-native';
 
 import { KitProvider, ListScreen, Row } from '..';
 
+// A list draws more rows on a timer, which would fire between the steps of a test.
+jest.useFakeTimers();
+
 const showList = props =>
   render(
     <KitProvider>

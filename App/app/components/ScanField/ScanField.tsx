@@ -1,5 +1,7 @@
-import { useRef } from 'react';
+import { useEffect, useRef } from 'react';
 import type { TextInput } from 'react-native';
+
+import { catchStrayKeys } from '@app/platform/stray-keys';
 
 import { InputBox } from '../SearchField/InputBox';
 
@@ -19,6 +21,7 @@ export function ScanField({
   autoFocus,
 }: Props) {
   const input = useRef<TextInput>(null);
+  useEffect(() => catchStrayKeys(input.current), []);
   return (
     <InputBox
       ref={input}
