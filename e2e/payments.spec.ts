@@ -214,6 +214,15 @@ test('an advance is allocated, taken back, refunded and reversed', async ({
   await button(page, 'Reverse').click();
   await expect(text(page, 'Reversed ₹187.50')).toBeVisible();
   expect(await books.balanceOf(firm.customer)).toBe('130.50');
+
+  await page.goto('invoices');
+  await button(page, /^Refund \d+ owed/).click();
+  await expect(text(page, 'Debit note')).toBeVisible();
+  await fromMenu(page, 'Void');
+  await field(page, 'Reason').fill('Never paid out');
+  await button(page, 'Void').click();
+  await expect(text(page, /Voided.*Never paid out/)).toBeVisible();
+  await expect(button(page, 'Reissue')).toBeHidden();
 });
 
 test('offline, a payment is pending, and a refused one is mended', async ({

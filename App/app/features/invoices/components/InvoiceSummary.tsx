@@ -4,6 +4,8 @@ import { Columns, Group, Row, useFormat } from '@app/components';
 import { BalanceRows, PostedRow } from '@app/features/documents';
 import { useAppNavigation } from '@app/navigation';
 
+import { isPlainDebt } from '../words';
+
 export function InvoiceSummary({ invoice }: { invoice: Invoice }) {
   const navigation = useAppNavigation();
   const format = useFormat();
@@ -11,7 +13,7 @@ export function InvoiceSummary({ invoice }: { invoice: Invoice }) {
   return (
     <Columns>
       <Group title="Amounts">
-        {!invoice.opening && (
+        {!isPlainDebt(invoice) && (
           <>
             <Row title="Subtotal" value={format.money(invoice.subtotal)} />
             <Row

@@ -6,6 +6,8 @@ import { askToVoid } from '@app/features/documents';
 import { useCan } from '@app/features/session';
 import { useAppNavigation } from '@app/navigation';
 
+import { isPlainDebt } from '../words';
+
 interface Actions {
   /** The next step, apart from paying. */
   main?: Maybe<Action>;
@@ -23,7 +25,7 @@ export function useInvoiceActions(invoice: Invoice | undefined): Actions {
   const voidInvoice = useAction('voidInvoice');
   const reissue = useAction('reissueInvoice');
   if (!invoice || !canBill) return {};
-  const { id, status, opening, customerName, total } = invoice;
+  const { id, status, customerName, total } = invoice;
 
   async function askToIssue() {
     const isSure = await dialogs.confirm({
@@ -60,7 +62,7 @@ export function useInvoiceActions(invoice: Invoice | undefined): Actions {
   }
   if (status === 'VOID') {
     return {
-      main: !opening && {
+      main: !isPlainDebt(invoice) && {
         label: 'Reissue',
         onPress: async () =>
           navigation.replace('InvoiceDetail', {
@@ -69,7 +71,7 @@ export function useInvoiceActions(invoice: Invoice | undefined): Actions {
       },
     };
   }
-  const afterVoid = opening
+  const afterVoid = isPlainDebt(invoice)
     ? 'It leaves the customer’s balance today, and can be entered again.'
     : 'It keeps its number, and its shipments can be invoiced again.';
   return {

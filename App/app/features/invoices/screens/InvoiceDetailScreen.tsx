@@ -15,12 +15,19 @@ import type { ScreenProps } from '@app/navigation';
 import { InvoiceSummary } from '../components/InvoiceSummary';
 import { LineRow } from '../components/LineRow';
 import { useInvoiceActions } from '../hooks/useInvoiceActions';
+import { isPlainDebt } from '../words';
 
 const NO_LINES = {
   opening: {
     icon: 'book-arrow-right',
     title: 'Opening invoice',
     message: 'It came from your old books, so it has no shipments here.',
+  },
+  debitNote: {
+    icon: 'cash-refund',
+    title: 'Debit note',
+    message:
+      'This was refunded from a payment that was later reversed, so it is owed back.',
   },
   draft: {
     icon: 'package-variant',
@@ -47,6 +54,7 @@ export function InvoiceDetailScreen({
   );
   if (!invoice) return <Screen state={state} />;
   const { number, customerName, shipmentIds, opening } = invoice;
+  const kindIfEmpty = isPlainDebt(invoice) ? 'debitNote' : 'draft';
   const title = number ?? 'Draft invoice';
 
   return (
@@ -67,7 +75,7 @@ export function InvoiceDetailScreen({
       keyOf={line => line.shipmentId}
       listTitle={countOf(shipmentIds.length, 'shipment')}
       renderItem={line => <LineRow line={line} onPress={openShipment} />}
-      empty={opening ? NO_LINES.opening : NO_LINES.draft}
+      empty={NO_LINES[opening ? 'opening' : kindIfEmpty]}
     >
       <VoidBanner {...invoice} />
       {main && <Button {...main} />}

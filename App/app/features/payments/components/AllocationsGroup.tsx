@@ -35,8 +35,8 @@ export function AllocationsGroup({ id, allocations }: Payment) {
             key={allocation.docId}
             mono
             title={allocation.number}
+            subtitle={allocation.docType === 'INVOICE' ? 'Invoice' : 'Bill'}
             value={format.money(allocation.amount)}
-            valueTone="text"
             onPress={() => openRecord(allocation)}
             actions={[
               canBill && {

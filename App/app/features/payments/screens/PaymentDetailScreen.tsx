@@ -36,6 +36,9 @@ export function PaymentDetailScreen({
     label: 'Allocate',
     onPress: () => navigation.navigate('Allocate', { id }),
   };
+  const whyReverse = isPositive(payment.refunded)
+    ? `The ${format.money(payment.refunded)} that was refunded will be owed back`
+    : 'For a bounced cheque or a typing error';
 
   return (
     <Screen
@@ -57,7 +60,7 @@ export function PaymentDetailScreen({
               askToReverse({
                 id,
                 amount,
-                why: 'For a bounced cheque or a typing error',
+                why: whyReverse,
               }),
           },
       ]}
