@@ -1,6 +1,6 @@
 import { formatPhone, type Party, type PartyKind } from '@haulbook/data';
 
-import type { IconName } from '@app/components';
+import { dotted, type IconName } from '@app/components';
 
 export const KIND_WORDS: Record<
   PartyKind,
@@ -22,5 +22,7 @@ export const KIND_WORDS: Record<
 
 export const PARTY_SEARCH_HINT = 'Name, phone or tax ID';
 
+const NO_BREAK = '\u00a0';
+
 export const partySummary = ({ city, phone }: Party) =>
-  [city, formatPhone(phone)].filter(Boolean).join(' · ');
+  dotted(city, formatPhone(phone).replaceAll(' ', NO_BREAK));

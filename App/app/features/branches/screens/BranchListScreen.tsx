@@ -21,7 +21,7 @@ export function BranchListScreen({ navigation }: ScreenProps<'BranchList'>) {
       renderItem={({ id, code, name, city }) => (
         <Row
           title={name}
-          subtitle={city}
+          subtitle={city !== name && city}
           value={code}
           monoValue
           onPress={canEdit && (() => navigation.navigate('BranchForm', { id }))}

@@ -48,6 +48,8 @@ export function InviteFormScreen({ navigation }: ScreenProps<'InviteForm'>) {
           name="email"
           label="Email"
           kind="email"
+          placeholder="name@example.com"
+          stacked
           autoFocus
         />
       </Group>
