@@ -77,6 +77,21 @@ test('a scan ticks its row and keeps the focus, or says why not', async ({
     .toEqual(idsOf([first, second, further, booked]));
 });
 
+test('a scan after a click goes to the field, not to the clicked row', async ({
+  page,
+  firm,
+  signIn,
+}) => {
+  const [clicked, scanned] = await pickedUp(firm, 2);
+  const { id } = await emptySheet(firm);
+  const dock = atTheDock(page);
+  await signIn(firm.admin, `loading-sheets/${id}`);
+
+  await dock.tickBox(clicked).click();
+  await page.keyboard.type(`${scanned.waybill}\n`);
+  await dock.sees('2 of 2 loaded');
+});
+
 test('scans don’t wait for a slow server, and Finalise waits for them', async ({
   page,
   firm,

@@ -41,7 +41,7 @@ export function DayTiles({ dashboard, lists }: Figures) {
       {invoicesOverdue !== undefined && (
         <Tile
           icon="alert-circle"
-          tone="danger"
+          tone={invoicesOverdue > 0 ? 'danger' : 'muted'}
           label="Invoices overdue"
           value={invoicesOverdue}
           onPress={() =>
