@@ -8,6 +8,11 @@ const GRACE_MS = 10_000;
 
 const stopSignal = () =>
   new Promise(resolve => {
+    // npm passes a signal only to its shell, which may die and leave us running.
+    if (process.env.npm_lifecycle_event) {
+      const shell = process.ppid;
+      setInterval(() => process.ppid !== shell && resolve(null), 250).unref();
+    }
     // Not `once`: under npm, one Ctrl+C arrives twice.
     process.on('SIGINT', resolve).on('SIGTERM', resolve);
   });
