@@ -1,3 +1,4 @@
+import { type ReactNode, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
   getFocusedRouteNameFromRoute,
@@ -5,7 +6,6 @@ import {
   type NavigationState,
   StackActions,
 } from '@react-navigation/native';
-import type { ReactNode } from 'react';
 import {
   SafeAreaInsetsContext,
   useSafeAreaInsets,
@@ -29,6 +29,12 @@ export function Shell({ state, navigation, children }: Props) {
   const [home] = state.routes;
   const top = SCREENS[state.routes[state.index]?.name ?? ''];
   const hasBottomBar = !isWide && !top?.modal && !top?.hideTabs;
+  const left = isWide ? 0 : insets.left;
+  const bottom = hasBottomBar ? 0 : insets.bottom;
+  const innerInsets = useMemo(
+    () => ({ ...insets, left, bottom }),
+    [insets, left, bottom],
+  );
   const tabBar = (
     <TabBar
       isSidebar={isWide}
@@ -43,13 +49,7 @@ export function Shell({ state, navigation, children }: Props) {
     <View style={[styles.fill, isWide && styles.row]}>
       {isWide && tabBar}
       <View role="main" style={styles.fill}>
-        <SafeAreaInsetsContext
-          value={{
-            ...insets,
-            left: isWide ? 0 : insets.left,
-            bottom: hasBottomBar ? 0 : insets.bottom,
-          }}
-        >
+        <SafeAreaInsetsContext value={innerInsets}>
           {children}
         </SafeAreaInsetsContext>
       </View>

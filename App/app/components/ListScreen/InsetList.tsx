@@ -14,10 +14,12 @@ import {
 import { space } from '@app/theme';
 
 import type { Action, Maybe } from '../action';
-import { CardSlice, GroupNote } from '../Group/Group';
+import { GroupNote } from '../Group/Group';
 import { GroupHeader } from '../Group/GroupHeader';
 import { useBodyStyle } from '../Screen/Frame';
 import { useRevealFocus } from '../Screen/useRevealFocus';
+
+import { Cell } from './Cell';
 
 export interface ListProps<T> {
   items: readonly T[] | undefined;
@@ -83,18 +85,12 @@ export function InsetList<T>({
       keyExtractor={keyOf}
       renderItem={({ item, index }) => {
         const section = sectionAt(index);
-        const first = section !== sectionAt(index - 1);
         return (
-          <>
-            {first && index > 0 && (
-              <View style={styles.section}>
-                <GroupHeader title={section} />
-              </View>
-            )}
-            <CardSlice first={first} last={section !== sectionAt(index + 1)}>
-              {renderItem(item, index)}
-            </CardSlice>
-          </>
+          <Cell
+            {...{ item, index, renderItem, section }}
+            first={section !== sectionAt(index - 1)}
+            last={section !== sectionAt(index + 1)}
+          />
         );
       }}
       ListHeaderComponent={
@@ -134,7 +130,6 @@ export function InsetList<T>({
 
 const styles = StyleSheet.create({
   before: { gap: space.m, paddingBottom: space.m },
-  section: { paddingTop: space.m },
   empty: { flexGrow: 1 },
   after: { gap: space.m, paddingTop: space.l },
 });
