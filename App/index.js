@@ -2,7 +2,7 @@ import './app/platform/polyfills';
 
 import { AppRegistry } from 'react-native';
 
-import { App } from './app/App';
 import { name } from './app.json';
+import { App } from './app/App';
 
 AppRegistry.registerComponent(name, () => App);

@@ -8,8 +8,8 @@ import {
 } from '../packages/server/src/testing';
 
 import { expect, test } from './support';
-import { button, heading, text } from './support/locators';
 import { tab } from './support/controls';
+import { button, heading, text } from './support/locators';
 
 const waybillRows = page => page.getByRole('button', { name: /^DEL\d+/ });
 

@@ -7,9 +7,9 @@ import { expect, test } from '@playwright/test';
 import { newAccount } from '../packages/server/src/testing';
 import { startServerProcess } from '../packages/server/src/testing/processes';
 
-import { button, field, heading, text } from './support/locators';
 import { input, tab } from './support/controls';
 import { atTheDock } from './support/dock';
+import { button, field, heading, text } from './support/locators';
 
 // What `npm start` runs, on a database file, where other tests run the source in memory.
 const COMMAND = path.join(__dirname, '../packages/server/dist/haulbook.js');

@@ -1,8 +1,8 @@
 import { z } from 'zod';
 
 import { field, listQuery, pageOf } from '../core';
-import { PARTY_KINDS } from '../parties';
 import { DOC_TYPES } from '../documents';
+import { PARTY_KINDS } from '../parties';
 
 import { LEDGER_KINDS } from './terms';
 
