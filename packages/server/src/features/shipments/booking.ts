@@ -147,13 +147,13 @@ export async function createShipment(
   };
   const toCollect = toCollectOnBooking(body, store.org.taxRatePct);
   return {
-    ...toSummary(store, row, names, toCollect),
-    events: [toEvent({ ...event, userName: store.user.name }, names)],
+    events: [toEvent({ userName: store.user.name, ...event }, names)],
     pickup: null,
     sheet: null,
     manifest: null,
     invoice: null,
     returnOf: returned && { id: returned.id, waybill: returned.waybill },
     returnedBy: null,
+    ...toSummary(store, row, names, toCollect),
   };
 }

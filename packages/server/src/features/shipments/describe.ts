@@ -54,7 +54,6 @@ export const toSummary = (
   names: Names,
   toCollect: Money | null,
 ): ShipmentSummary => ({
-  ...sharedFields(row, names),
   orgId: store.org.id,
   customerId: row.customerId,
   consignor: JSON.parse(row.consignor),
@@ -77,6 +76,8 @@ export const toSummary = (
   movedAt: row.movedAt,
   createdAt: row.createdAt,
   updatedAt: row.updatedAt,
+  // Last, because V8 is very slow to add fields to an object that began as a spread.
+  ...sharedFields(row, names),
 });
 
 export async function describeShipments(store: Store, rows: ShipmentRow[]) {
@@ -96,6 +97,6 @@ export async function briefShipments(
   const names = await loadNames(store, rows);
   return rows.map(row => {
     const { name, city }: ShipmentContact = JSON.parse(row.consignee);
-    return { ...sharedFields(row, names), consignee: { name, city } };
+    return { consignee: { name, city }, ...sharedFields(row, names) };
   });
 }
