@@ -16,7 +16,7 @@ declare global {
   interface ScreenParams {
     InvoiceList: InvoiceListParams;
     InvoiceDetail: { id: string };
-    InvoiceBuilder: { id?: string; customerId?: string };
+    InvoiceBuilder: { id?: string; customerId?: string; shipmentId?: string };
     OpeningInvoiceForm: { customerId?: string };
   }
 }

@@ -4,8 +4,10 @@ import type { z } from 'zod';
 import {
   type BookingInput,
   type bookingInput,
+  freightForReturn,
   isPositive,
   type Party,
+  type Shipment,
   type ShipmentContact,
   type ShipmentSummary,
 } from '@haulbook/data';
@@ -69,12 +71,12 @@ export const copyOfBooking = (shipment: ShipmentSummary): BookingStart => ({
 });
 
 /** A returned shipment can't be invoiced, so its return starts with the freight still unbilled. */
-export const returnOfBooking = (shipment: ShipmentSummary): BookingStart => ({
+export const returnOfBooking = (shipment: Shipment): BookingStart => ({
   ...copyOfBooking(shipment),
   returnOfId: shipment.id,
   consignor: shipment.consignee,
   consignee: shipment.consignor,
   originBranchId: shipment.destBranchId,
   destBranchId: shipment.originBranchId,
-  freight: shipment.invoiceId ? '0.00' : shipment.freight,
+  freight: freightForReturn(shipment),
 });

@@ -33,6 +33,7 @@ export function CustomerFilter({ value, onChange }: Props) {
         <PartyPicker
           kind="CUSTOMER"
           includeInactive
+          existingOnly
           selectedId={value}
           onPick={party => onChange(party.id)}
           onClose={() => setIsChoosing(false)}

@@ -16,11 +16,18 @@ import type { Line } from '../components/LineRow';
 
 interface Options {
   customerId: string;
+  /** Starts ticked. */
+  shipmentId?: string;
   draft?: InvoiceDetail;
   onSaved: (id: string) => void;
 }
 
-export function useDraftForm({ customerId, draft, onSaved }: Options) {
+export function useDraftForm({
+  customerId,
+  shipmentId,
+  draft,
+  onSaved,
+}: Options) {
   const { taxRatePct } = useOrg();
   const create = useAction('createInvoice');
   const update = useAction('updateInvoice');
@@ -58,7 +65,7 @@ export function useDraftForm({ customerId, draft, onSaved }: Options) {
   const form = useSchemaForm(invoiceInput, {
     defaultValues: {
       customerId,
-      shipmentIds: draft?.shipmentIds ?? [],
+      shipmentIds: draft?.shipmentIds ?? (shipmentId ? [shipmentId] : []),
       issueDate: draft?.issueDate ?? '',
       dueDate: draft?.dueDate ?? '',
     },

@@ -9,10 +9,10 @@ export function InvoiceBuilderScreen({
   route,
   navigation,
 }: ScreenProps<'InvoiceBuilder'>) {
-  const { id, customerId } = route.params ?? {};
+  const { id, customerId, shipmentId } = route.params ?? {};
   const { data: draft, state } = useRead('getInvoice', id && { id });
   const chooseCustomer = (chosen?: string) =>
-    navigation.setParams({ customerId: chosen });
+    navigation.setParams({ customerId: chosen, shipmentId: undefined });
 
   if (draft) {
     return (
@@ -29,6 +29,7 @@ export function InvoiceBuilderScreen({
     <DraftForm
       key={customerId}
       customerId={customerId}
+      shipmentId={shipmentId}
       onChangeCustomer={() => chooseCustomer()}
       onSaved={saved => navigation.replace('InvoiceDetail', { id: saved })}
     />

@@ -13,6 +13,8 @@ import { PartyForm } from './PartyForm';
 interface Props {
   kind: PartyKind;
   includeInactive?: boolean;
+  /** For a filter, where a new party would match nothing. */
+  existingOnly?: boolean;
   selectedId?: string;
   onPick: (party: Party) => void;
   onClose: () => void;
@@ -21,6 +23,7 @@ interface Props {
 export function PartyPicker({
   kind,
   includeInactive,
+  existingOnly,
   selectedId,
   onPick,
   onClose,
@@ -61,7 +64,7 @@ export function PartyPicker({
       }}
       {...{ onPick, onClose }}
     >
-      {canAdd && (
+      {canAdd && !existingOnly && (
         <Group>
           <Row
             icon="plus"

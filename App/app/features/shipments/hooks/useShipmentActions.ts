@@ -57,7 +57,8 @@ export function useShipmentActions(shipment: ShownShipment) {
     status === 'DELIVERED' &&
     !shipment.invoiceId && {
       label: 'Create invoice',
-      onPress: () => navigation.navigate('InvoiceBuilder', { customerId }),
+      onPress: () =>
+        navigation.navigate('InvoiceBuilder', { customerId, shipmentId: id }),
     };
 
   const { main, others } = shipmentActions(shipment, useMe().role);

@@ -4,7 +4,8 @@ import { getPayment } from './queries';
 
 export const paymentSubject = auditSubject({
   read: getPayment,
-  label: ({ partyName, amount }) => `${partyName}, ${amount}`,
+  label: ({ direction, partyName }) =>
+    `${direction === 'IN' ? 'from' : 'to'} ${partyName}`,
   fields: [
     'direction',
     'date',

@@ -17,6 +17,17 @@ beforeEach(async () => {
 const record = (...args) =>
   admin.raw.createPayment({ body: firm.receiptBody(...args) });
 
+it('names a payment in the audit trail by its party, with the amount as a change', async () => {
+  const { id } = await firm.receive('150000');
+  const { items } = await admin.listAuditEntries({ query: { recordId: id } });
+  expect(items).toMatchObject([{ label: 'from Lotus Textiles' }]);
+  expect(items[0].changes).toContainEqual({
+    field: 'amount',
+    from: null,
+    to: '150000.00',
+  });
+});
+
 it('part pays an invoice', async () => {
   const invoice = await firm.invoice(['1000', '500']);
   const payment = await firm.receive('1000', { autoAllocate: true });
