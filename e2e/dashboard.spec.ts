@@ -1,22 +1,32 @@
-import { addDays, todayIn } from '@haulbook/data';
+import { addDays } from '@haulbook/data';
 
 import {
-  billingFor,
   deliver,
   schedulePickup,
   sendOff,
 } from '../packages/server/src/testing';
 
-import { expect, test } from './support';
-import { tab } from './support/controls';
-import { button, heading, text } from './support/locators';
+import {
+  booksOf,
+  button,
+  checkbox,
+  choose,
+  expect,
+  heading,
+  press,
+  row,
+  sees,
+  tab,
+  test,
+  todayOf,
+} from './support';
 
-const waybillRows = page => page.getByRole('button', { name: /^DEL\d+/ });
+const waybillRows = page => row(page, /^DEL\d+/);
 
 /** Something behind every tile, and behind every line of "Needs attention" but one. */
 async function workADay(firm) {
   const { admin, book, MAA } = firm;
-  const today = todayIn(firm.org.timeZone, new Date());
+  const today = todayOf(firm);
   const [short, arrived] = [await book(), await book()];
   const { id } = await sendOff(admin, [short, arrived]);
   await admin.receiveManifest({ id, body: { shortShipmentIds: [short.id] } });
@@ -31,7 +41,7 @@ async function workADay(firm) {
       amount: '900',
     },
   });
-  await billingFor(firm, today).receive('200');
+  await booksOf(firm).receive('200');
 }
 
 test('each figure opens the list that it counted', async ({
@@ -43,26 +53,18 @@ test('each figure opens the list that it counted', async ({
   await signIn(firm.admin);
   for (const [figure, rows, count] of [
     ['Today’s bookings: 5', waybillRows(page), 5],
-    ['Pickups due: 1', page.getByRole('button', { name: /Van 2/ }), 1],
+    ['Pickups due: 1', row(page, /Van 2/), 1],
     ['In transit: 2', waybillRows(page), 2],
-    ['Invoices overdue: 1', page.getByRole('button', { name: /^OLD-7/ }), 1],
-    [
-      'Receivable: ₹700.00',
-      page.getByRole('button', { name: /Lotus.*₹700.00/ }),
-      1,
-    ],
+    ['Invoices overdue: 1', row(page, /^OLD-7/), 1],
+    ['Receivable: ₹700.00', row(page, /Lotus.*₹700.00/), 1],
     ['1 shipment short', waybillRows(page), 1],
-    [
-      '₹200.00 unallocated',
-      page.getByRole('button', { name: /Lotus.*₹200.00/ }),
-      1,
-    ],
+    ['₹200.00 unallocated', row(page, /Lotus.*₹200.00/), 1],
     ['1 shipment not invoiced', waybillRows(page), 1],
   ]) {
-    await button(page, figure).click();
+    await press(page, figure);
     await expect(button(page, 'Back')).toBeVisible();
     await expect(rows, figure).toHaveCount(count);
-    await button(page, 'Back').click();
+    await press(page, 'Back');
   }
 });
 
@@ -73,16 +75,15 @@ test('what needs attention has its fix beside it', async ({
 }) => {
   await workADay(firm);
   await signIn(firm.admin);
-  await button(page, '1 shipment short').click();
-  await button(page, 'Found… DEL000001').click();
-  await page.getByRole('menuitem', { name: 'BOM' }).click();
-  await expect(text(page, 'Nothing is left to do here')).toBeVisible();
-  await button(page, 'Back').click();
-  await expect(button(page, '1 shipment short')).toBeHidden();
+  await press(page, '1 shipment short');
+  await choose(page, 'Found… DEL000001', 'BOM');
+  await sees(page, 'Nothing is left to do here');
+  await press(page, 'Back');
+  await expect(row(page, '1 shipment short')).toBeHidden();
 
-  await button(page, '1 shipment not invoiced').click();
-  await button(page, 'Create invoice DEL000004').click();
-  await expect(page.getByRole('checkbox', { name: 'DEL000004' })).toBeVisible();
+  await press(page, '1 shipment not invoiced');
+  await press(page, 'Create invoice DEL000004');
+  await expect(checkbox(page, 'DEL000004')).toBeChecked();
 });
 
 test('a desk’s branch holds for every list of Operations, but not for a tile’s', async ({
@@ -92,12 +93,11 @@ test('a desk’s branch holds for every list of Operations, but not for a tile�
 }) => {
   await workADay(firm);
   await signIn(firm.admin, 'operations/manifests');
-  await button(page, 'All branches').click();
-  await page.getByRole('menuitem', { name: 'MAA' }).click();
+  await choose(page, 'All branches', 'MAA');
   await tab(page, 'Shipments').click();
   await expect(waybillRows(page)).toHaveText([/DEL000003/]);
   await tab(page, 'Dashboard').click();
-  await button(page, 'In transit: 2').click();
+  await press(page, 'In transit: 2');
   await expect(button(page, 'Back')).toBeVisible();
   await expect(waybillRows(page)).toHaveCount(2);
 });
@@ -109,11 +109,10 @@ test('a branch narrows the work, and leaves the money whole', async ({
 }) => {
   await workADay(firm);
   await signIn(firm.admin);
-  await button(page, 'All branches').click();
-  await page.getByRole('menuitem', { name: 'MAA' }).click();
+  await choose(page, 'All branches', 'MAA');
   await expect(button(page, 'Today’s bookings: 0')).toBeVisible();
   await expect(button(page, 'Receivable: ₹700.00')).toBeVisible();
-  await button(page, 'In transit: 1').click();
+  await press(page, 'In transit: 1');
   await expect(button(page, 'Back')).toBeVisible();
   await expect(waybillRows(page)).toHaveText([/DEL000003/]);
 });
@@ -132,15 +131,15 @@ test('one search finds a waybill, an invoice, a manifest or a party', async ({
     ['NORTHLINE', 'Northline Carriers'],
   ]) {
     await page.getByRole('searchbox').fill(typed);
-    await expect(button(page, 'In transit:')).toBeHidden();
-    await button(page, new RegExp(`^${found}`)).click();
+    await expect(row(page, 'In transit:')).toBeHidden();
+    await press(page, new RegExp(`^${found}`));
     await expect(
       page.getByText(found).filter({ visible: true }).first(),
     ).toBeVisible();
-    await button(page, 'Back').click();
+    await press(page, 'Back');
   }
   await page.getByRole('searchbox').fill('%');
-  await expect(text(page, 'Nothing found')).toBeVisible();
+  await sees(page, 'Nothing found');
 });
 
 test('the figures refresh while the screen stays open', async ({
@@ -196,7 +195,7 @@ for (const [role, seesMoney, offered] of [
     );
     await signIn(await firm.addMember(role));
     await expect(button(page, 'In transit: 2')).toBeVisible();
-    await expect(button(page, 'Receivable')).toBeVisible({
+    await expect(row(page, 'Receivable')).toBeVisible({
       visible: seesMoney,
     });
     await expect(tab(page, 'Billing')).toBeVisible({ visible: seesMoney });
@@ -206,7 +205,11 @@ for (const [role, seesMoney, offered] of [
       await expect(heading(page, title)).toBeVisible();
       await expect(page.getByRole('progressbar')).toHaveCount(0);
       for (const offer of OFFERS) {
-        if (await button(page, new RegExp(`^${offer}`)).isVisible())
+        if (
+          await button(page, new RegExp(`^${offer}`))
+            .last()
+            .isVisible()
+        )
           seen.add(offer);
       }
     }

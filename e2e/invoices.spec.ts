@@ -1,25 +1,38 @@
 import { billingFor, deliver, paying } from '../packages/server/src/testing';
 
-import { expect, test } from './support';
-import { input } from './support/controls';
-import { button, field, fromMenu, heading, text } from './support/locators';
+import {
+  button,
+  checkbox,
+  choose,
+  chooseCustomer,
+  expect,
+  field,
+  fromMenu,
+  heading,
+  input,
+  press,
+  row,
+  sees,
+  tab,
+  test,
+} from './support';
 
 async function issue(page) {
-  await button(page, 'Issue…').click();
-  await button(page, /^Issue$/).click();
+  await press(page, 'Issue…');
+  await press(page, /^Issue$/);
 }
 
 test('check 7: invoice totals', async ({ page, firm, signIn }) => {
   await billingFor(firm).bookEach(['1000', '500']);
   await signIn(await firm.addMember('ACCOUNTS'));
-  await page.getByRole('tab', { name: 'Billing' }).click();
-  await button(page, 'New Invoice').click();
-  await button(page, /Lotus Textiles.*2 shipments.*₹1,500.00/).click();
-  await button(page, 'Select all').click();
-  await expect(text(page, 'Subtotal ₹1,500.00')).toBeVisible();
-  await expect(text(page, 'Tax at 18% ₹270.00')).toBeVisible();
-  await expect(text(page, '₹1,770.00')).toBeVisible();
-  await button(page, 'Save').click();
+  await tab(page, 'Billing').click();
+  await press(page, 'New Invoice');
+  await press(page, /Lotus Textiles.*2 shipments.*₹1,500.00/);
+  await press(page, 'Select all');
+  await sees(page, 'Subtotal ₹1,500.00');
+  await sees(page, 'Tax at 18% ₹270.00');
+  await sees(page, '₹1,770.00');
+  await press(page, 'Save');
 
   await expect(heading(page, 'Draft invoice')).toBeVisible();
   await issue(page);
@@ -27,9 +40,9 @@ test('check 7: invoice totals', async ({ page, firm, signIn }) => {
   expect((await firm.admin.getOrganisation(firm.org)).nextInvoiceNo).toBe(2);
 
   const download = page.waitForEvent('download');
-  await button(page, 'Share PDF').click();
+  await press(page, 'Share PDF');
   expect((await download).suggestedFilename()).toBe('INV-1.pdf');
-  await button(page, 'Back').click();
+  await press(page, 'Back');
   await expect(button(page, /^INV-1.*₹1,770.00.*Issued/)).toBeVisible();
 
   const csv = page.waitForEvent('download');
@@ -46,7 +59,7 @@ test('check 10: void rule', async ({ page, firm, signIn }) => {
   });
   await signIn(firm.admin, `invoices/${invoice.id}`);
   await fromMenu(page, 'Void');
-  await expect(text(page, /INV-1 has payments against it/)).toBeVisible();
+  await sees(page, /INV-1 has payments against it/);
   expect((await firm.admin.getInvoice(invoice)).status).toBe('PAID');
 });
 
@@ -59,17 +72,17 @@ test('an invoice is voided, reissued and corrected', async ({
   await signIn(firm.admin, `invoices/${id}`);
   await fromMenu(page, 'Void');
   await field(page, 'Reason').fill('One line was disputed');
-  await button(page, 'Void').click();
-  await expect(text(page, /Voided.*One line was disputed/)).toBeVisible();
+  await press(page, 'Void');
+  await sees(page, /Voided.*One line was disputed/);
 
-  await button(page, 'Reissue').click();
-  await button(page, 'Edit').click();
-  await page.getByRole('checkbox', { name: /DEL000002/ }).click();
-  await expect(text(page, 'Tax at 18% ₹20.03')).toBeVisible();
-  await button(page, 'Save').click();
+  await press(page, 'Reissue');
+  await press(page, 'Edit');
+  await checkbox(page, /DEL000002/).click();
+  await sees(page, 'Tax at 18% ₹20.03');
+  await press(page, 'Save');
   await issue(page);
   await expect(heading(page, 'INV-2')).toBeVisible();
-  await expect(text(page, '₹131.28')).toBeVisible();
+  await sees(page, '₹131.28');
 });
 
 test('a draft needs a shipment and dates in order, and can be deleted', async ({
@@ -80,20 +93,18 @@ test('a draft needs a shipment and dates in order, and can be deleted', async ({
   await firm.book();
   await signIn(firm.admin, `invoices/form?customerId=${firm.customer.id}`);
   await expect(page.getByRole('checkbox')).not.toBeChecked();
-  await button(page, 'Save').click();
-  await expect(text(page, 'Choose at least one shipment')).toBeVisible();
+  await press(page, 'Save');
+  await sees(page, 'Choose at least one shipment');
   await page.getByRole('checkbox').click();
   await input(page, 'Due date').fill('2020-01-01');
-  await button(page, 'Save').click();
-  await expect(
-    text(page, 'The due date can’t be before the issue date'),
-  ).toBeVisible();
-  await button(page, 'Clear').click();
-  await button(page, 'Save').click();
+  await press(page, 'Save');
+  await sees(page, 'The due date can’t be before the issue date');
+  await press(page, 'Clear');
+  await press(page, 'Save');
 
   await expect(heading(page, 'Draft invoice')).toBeVisible();
   await fromMenu(page, 'Delete draft');
-  await button(page, 'Delete').click();
+  await press(page, 'Delete');
   await expect(heading(page, 'Draft invoice')).toBeHidden();
   expect((await firm.admin.listInvoices()).items).toEqual([]);
 });
@@ -115,9 +126,9 @@ test('the builder selects only last month’s bookings, or only the delivered', 
     ['Booked up to 31 Dec 2026', '₹100.00'],
     ['Delivered', '₹20.00'],
   ]) {
-    await button(page, 'Select only some').click();
+    await press(page, 'Select only some');
     await page.getByRole('menuitem', { name }).click();
-    await expect(text(page, `Subtotal ${subtotal}`)).toBeVisible();
+    await sees(page, `Subtotal ${subtotal}`);
   }
 });
 
@@ -129,19 +140,29 @@ test('an opening invoice is entered, and found among the overdue', async ({
   await billingFor(firm).invoice(['1']);
   await signIn(firm.admin, 'invoices');
   await fromMenu(page, 'Enter an opening invoice');
-  await button(page, /^Customer/).click();
-  await button(page, /^Lotus Textiles/).click();
+  await chooseCustomer(page);
   await field(page, 'Old number').fill('OLD/77');
   await input(page, 'Issue date').fill('2024-05-01');
   await field(page, 'Amount').fill('12,50');
-  await button(page, 'Save').click();
+  await press(page, 'Save');
   await expect(heading(page, 'OLD/77')).toBeVisible();
 
-  await button(page, 'Back').click();
-  await button(page, /^Status/).click();
-  await page.getByRole('menuitem', { name: 'Overdue' }).click();
+  await press(page, 'Back');
+  await choose(page, /^Status/, 'Overdue');
   await expect(button(page, /^OLD\/77.*days overdue.*₹12.50/)).toBeVisible();
   await expect(button(page, /^INV-1/)).toBeHidden();
+});
+
+test('the customer filter offers no new customer', async ({
+  page,
+  firm,
+  signIn,
+}) => {
+  await billingFor(firm).invoice(['1']);
+  await signIn(firm.admin, 'invoices');
+  await choose(page, /^Customer/, 'Choose a customer');
+  await expect(button(page, /^Lotus Textiles/)).toBeVisible();
+  await expect(row(page, 'New Customer')).toBeHidden();
 });
 
 test('a viewer reads an invoice, and is offered no change', async ({
@@ -167,10 +188,10 @@ test.describe('from Los Angeles', () => {
     const { id } = await billingFor(firm).draft(['1'], { dueDate });
     await signIn(firm.admin, `invoices/${id}`);
     for (let saves = 0; saves < 3; saves++) {
-      await button(page, 'Edit').click();
+      await press(page, 'Edit');
       await expect(input(page, 'Due date')).toHaveValue(dueDate);
-      await button(page, 'Save').click();
-      await expect(text(page, '1 Mar 2099')).toBeVisible();
+      await press(page, 'Save');
+      await sees(page, '1 Mar 2099');
     }
     expect((await firm.admin.getInvoice({ id })).dueDate).toBe(dueDate);
   });

@@ -7,9 +7,25 @@ import { expect, test } from '@playwright/test';
 import { newAccount } from '../packages/server/src/testing';
 import { startServerProcess } from '../packages/server/src/testing/processes';
 
-import { input, tab } from './support/controls';
-import { atTheDock } from './support/dock';
-import { button, field, heading, text } from './support/locators';
+import {
+  addressToMumbai,
+  BOX,
+  button,
+  chooseCustomer,
+  confirm,
+  field,
+  fillIn,
+  fromMenu,
+  heading,
+  input,
+  press,
+  pressAndConfirm,
+  register,
+  row,
+  scan,
+  sees,
+  tab,
+} from './support';
 
 // What `npm start` runs, on a database file, where other tests run the source in memory.
 const COMMAND = path.join(__dirname, '../packages/server/dist/haulbook.js');
@@ -31,16 +47,9 @@ test('from registering to a balance of 770.00, and a restart', async ({
   page,
 }) => {
   test.slow();
-  const dock = atTheDock(page);
-  const press = name => button(page, name).click();
-
-  async function fillIn(values) {
-    for (const [name, value] of Object.entries(values))
-      await input(page, name).last().fill(value);
-  }
 
   async function open(...tabs) {
-    const [firstTab, back] = [tab(page, tabs[0]), button(page, /^Back/)];
+    const [firstTab, back] = [tab(page, tabs[0]), button(page, /^Back/).last()];
     await expect(async () => {
       if (await back.isVisible()) await back.click({ timeout: 2000 });
       await expect(back).toBeHidden({ timeout: 500 });
@@ -51,140 +60,120 @@ test('from registering to a balance of 770.00, and a restart', async ({
 
   async function tilesShow(...figures) {
     await open('Dashboard');
-    for (const figure of figures)
-      await expect(button(page, figure)).toBeVisible();
+    for (const figure of figures) await expect(row(page, figure)).toBeVisible();
   }
 
   await test.step('register, and create the organisation', async () => {
-    const { name, email, password } = newAccount({ name: 'Head office' });
     await page.goto(server.origin);
-    await press('Create an account');
-    await fillIn({ Name: name, Email: email, Password: password });
-    await press('Create account');
+    await press(page, 'Create an account');
+    await register(page, newAccount({ name: 'Head office' }));
     await input(page, 'Tax rate').fill('18');
-    await fillIn({
-      Name: 'Meridian Couriers',
+    await input(page, 'Name').fill('Meridian Couriers');
+    await fillIn(page, {
       'Branch name': 'Delhi',
       City: 'Delhi',
       Code: 'DEL',
     });
-    await press(/^Create$/);
+    await press(page, /^Create$/);
     await tilesShow('Today’s bookings: 0', 'Receivable: ₹0.00');
   });
 
   await test.step('add a second branch and a customer', async () => {
     await open('Settings');
-    await press(/^Branches/);
-    await press('New Branch');
-    await fillIn({ Name: 'Mumbai', City: 'Mumbai', Code: 'BOM' });
-    await press('Save');
+    await press(page, /^Branches/);
+    await press(page, 'New Branch');
+    await fillIn(page, { Name: 'Mumbai', City: 'Mumbai', Code: 'BOM' });
+    await press(page, 'Save');
     await expect(button(page, /Mumbai.*BOM/)).toBeVisible();
     await open('Parties');
-    await press('New Customer');
-    await fillIn({
+    await press(page, 'New Customer');
+    await fillIn(page, {
       Name: 'Lotus Textiles',
       Phone: '098765 43210',
       Address: '12 Market Road',
       City: 'Delhi',
     });
-    await press('Save');
+    await press(page, 'Save');
     await expect(heading(page, 'Lotus Textiles')).toBeVisible();
   });
 
   await test.step('book two shipments', async () => {
     await open('Operations');
-    await press('New Booking');
-    await press(/^Customer/);
-    await press(/^Lotus Textiles/);
-    await press(/^Consignee/);
-    await fillIn({
-      Name: 'Marine Drapery',
-      Phone: '098111 22333',
-      Address: '4 Dock Road',
-      City: 'Mumbai',
-    });
-    await press('Done');
-    await page.getByLabel('From').selectOption({ label: 'DEL · Delhi' });
-    for (const [name, value] of Object.entries({
-      Weight: '2',
-      Length: '50',
-      Width: '40',
-      Height: '30',
-      Freight: '1,000',
-    })) {
-      await field(page, name).fill(value);
-    }
-    await press('Save');
+    await press(page, 'New Booking');
+    await chooseCustomer(page);
+    await addressToMumbai(page, { Phone: '098111 22333' });
+    await fillIn(page, { Weight: '2', ...BOX, Freight: '1,000' });
+    await press(page, 'Save');
     await expect(heading(page, WAYBILLS[0])).toBeVisible();
-    await dock.fromMenu('Book again');
+    await fromMenu(page, 'Book again');
     await field(page, 'Freight').fill('500');
-    await press('Save');
+    await press(page, 'Save');
     await expect(heading(page, WAYBILLS[1])).toBeVisible();
   });
 
   await test.step('schedule and complete a pickup', async () => {
     await open('Operations', 'Pickups');
-    await press('Schedule Pickup');
-    await dock.field('Driver or vehicle').fill('Van 2');
-    await press('Select all');
-    await press('Save');
-    await expect(dock.button('Completed')).toBeVisible();
+    await press(page, 'Schedule Pickup');
+    await input(page, 'Driver or vehicle').fill('Van 2');
+    await press(page, 'Select all');
+    await press(page, 'Save');
+    await expect(button(page, 'Completed')).toBeVisible();
     await tilesShow('Today’s bookings: 2', 'Pickups due: 1');
-    await press('Pickups due');
-    await press(/Lotus Textiles/);
-    await dock.pressAndConfirm('Completed', 'Complete');
-    await expect(dock.row('Picked up')).toHaveCount(2);
+    await press(page, 'Pickups due');
+    await press(page, /Lotus Textiles/);
+    await pressAndConfirm(page, 'Completed', 'Complete');
+    await expect(row(page, 'Picked up')).toHaveCount(2);
   });
 
   await test.step('load, dispatch and receive', async () => {
     await open('Operations', 'Loading');
-    await press('New Loading Sheet');
+    await press(page, 'New Loading Sheet');
     await page
       .getByRole('combobox', { name: 'To' })
       .selectOption({ label: 'BOM · Mumbai' });
-    await dock.field('Vehicle number').fill('HR55 AB 4821');
-    await press('Save');
-    await dock.sees('0 of 2 loaded');
-    await dock.scan(...WAYBILLS);
-    await dock.pressAndConfirm('Finalise');
-    await press('Create manifest');
-    await press('Save');
-    await dock.pressAndConfirm('Dispatch');
-    await expect(dock.button('Receive')).toBeVisible();
+    await input(page, 'Vehicle number').fill('HR55 AB 4821');
+    await press(page, 'Save');
+    await sees(page, '0 of 2 loaded');
+    await scan(page, ...WAYBILLS);
+    await pressAndConfirm(page, 'Finalise');
+    await press(page, 'Create manifest');
+    await press(page, 'Save');
+    await pressAndConfirm(page, 'Dispatch');
+    await expect(button(page, 'Receive')).toBeVisible();
     await tilesShow('Pickups due: 0', 'In transit: 2');
 
     await open('Operations', 'Manifests');
-    await press(/^MF000001/);
-    await dock.button('Receive').click();
-    await dock.scan(...WAYBILLS);
-    await dock.pressAndConfirm('Receive');
-    await dock.sees('Freight carried');
+    await press(page, /^MF000001/);
+    await button(page, 'Receive').click();
+    await scan(page, ...WAYBILLS);
+    await pressAndConfirm(page, 'Receive');
+    await sees(page, 'Freight carried');
   });
 
   await test.step('deliver', async () => {
     for (const waybill of WAYBILLS) {
       await open('Operations', 'Shipments');
-      await press(waybill);
-      await dock.button('Out for delivery').click();
-      await press('Delivered…');
+      await press(page, waybill);
+      await button(page, 'Out for delivery').click();
+      await press(page, 'Delivered…');
       await page.getByRole('textbox').last().fill('Stores desk');
-      await dock.confirm('Mark delivered');
-      await dock.sees('Stores desk');
+      await confirm(page, 'Mark delivered');
+      await sees(page, 'Stores desk');
     }
     await tilesShow('In transit: 0', '2 shipments not invoiced');
   });
 
   await test.step('issue an invoice, and open its PDF', async () => {
     await open('Billing');
-    await press('New Invoice');
-    await press(/^Lotus Textiles/);
-    await press('Select all');
-    await press('Save');
-    await press('Issue…');
-    await press(/^Issue$/);
+    await press(page, 'New Invoice');
+    await press(page, /^Lotus Textiles/);
+    await press(page, 'Select all');
+    await press(page, 'Save');
+    await press(page, 'Issue…');
+    await press(page, /^Issue$/);
     await expect(heading(page, 'INV-1')).toBeVisible();
     const download = page.waitForEvent('download');
-    await press('Share PDF');
+    await press(page, 'Share PDF');
     const pdf = readFileSync(await (await download).path(), 'latin1');
     expect(pdf).toMatch(/^%PDF/);
     await tilesShow('Receivable: ₹1,770.00');
@@ -192,13 +181,12 @@ test('from registering to a balance of 770.00, and a restart', async ({
 
   await test.step('record a receipt with auto-allocate', async () => {
     await open('Billing', 'Payments');
-    await press('New Payment');
-    await press(/^Customer/);
-    await press(/^Lotus Textiles/);
+    await press(page, 'New Payment');
+    await chooseCustomer(page);
     await field(page, /^Amount$/).fill('1000');
-    await press('Auto-allocate');
-    await expect(text(page, '₹770.00 left')).toBeVisible();
-    await press('Save');
+    await press(page, 'Auto-allocate');
+    await sees(page, '₹770.00 left');
+    await press(page, 'Save');
     await open('Billing', 'Outstanding');
     await expect(button(page, /Lotus Textiles.*₹770.00/)).toBeVisible();
     await tilesShow(
@@ -215,8 +203,8 @@ test('from registering to a balance of 770.00, and a restart', async ({
       PORT: new URL(server.origin).port,
     });
     await page.reload();
-    await press('Receivable');
-    await press(/Lotus Textiles.*₹770.00/);
+    await press(page, 'Receivable');
+    await press(page, /Lotus Textiles.*₹770.00/);
     await expect(button(page, /INV-1.*₹1,770.00/)).toBeVisible();
   });
 });

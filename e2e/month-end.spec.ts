@@ -2,22 +2,21 @@ import { readFile } from 'node:fs/promises';
 
 import { billingFor, paying, sendOff } from '../packages/server/src/testing';
 
-import { expect, TABLET, test } from './support';
-import { button, tab } from './support/controls';
-
-const row = (page, name) => page.getByRole('button', { name });
-const text = (page, words) => page.getByText(words).filter({ visible: true });
-const inDialog = (page, name) => button(page.getByRole('dialog'), name);
-
-async function choose(page, menu, item) {
-  await row(page, menu).click();
-  await page.getByRole('menuitem', { name: item }).click();
-}
-
-async function answer(page, words, confirm) {
-  await page.getByRole('dialog').getByRole('textbox').fill(words);
-  await inDialog(page, confirm).click();
-}
+import {
+  answer,
+  button,
+  checkbox,
+  choose,
+  confirm,
+  expect,
+  fromMenu,
+  heading,
+  row,
+  tab,
+  TABLET,
+  test,
+  text,
+} from './support';
 
 async function downloaded(page, start) {
   const download = page.waitForEvent('download');
@@ -77,19 +76,19 @@ test('a month end, from loose receipts to the close', async ({
 
   await test.step('a cheque bounces', async () => {
     await signIn(accounts, `payments/${cheque.id}`);
-    await choose(page, 'More', 'Reverse');
-    await answer(page, 'Cheque bounced', 'Reverse');
+    await fromMenu(page, 'Reverse');
+    await answer(page, 'Reason', 'Cheque bounced', 'Reverse');
     await expect(text(page, 'Reversed ₹5,900.00')).toBeVisible();
   });
 
   await test.step('an invoice is voided and reissued', async () => {
     await page.goto(`invoices/${disputed.id}`);
-    await choose(page, 'More', 'Void');
-    await answer(page, 'Wrong address', 'Void');
+    await fromMenu(page, 'Void');
+    await answer(page, 'Reason', 'Wrong address', 'Void');
     await button(page, 'Reissue').click();
     await button(page, 'Issue…').click();
-    await inDialog(page, 'Issue').click();
-    await expect(page.getByRole('heading', { name: 'INV-5' })).toBeVisible();
+    await confirm(page, 'Issue');
+    await expect(heading(page, 'INV-5')).toBeVisible();
   });
 
   await test.step('a part payment is matched, and a duplicate reversed', async () => {
@@ -102,25 +101,25 @@ test('a month end, from loose receipts to the close', async ({
     await expect(text(page, 'The reference names this invoice')).toBeVisible();
     await button(page, 'Match ₹3,000.00 to INV-1').click();
     await button(page, 'Reverse: Possible duplicate receipt').click();
-    await inDialog(page, 'Reverse').click();
+    await confirm(page, 'Reverse');
     await expect(text(page, '2 mismatches')).toBeVisible();
   });
 
   await test.step('the advance and the bill are accepted', async () => {
     await button(page, 'Accept: Advance').click();
-    await answer(page, 'For January’s bookings', 'Accept');
+    await answer(page, /^Note/, 'For January’s bookings', 'Accept');
     await button(page, 'Open: Bill differs from the manifest').click();
-    await expect(page.getByRole('heading', { name: 'NC-2210' })).toBeVisible();
+    await expect(heading(page, 'NC-2210')).toBeVisible();
     await page.goto('billing/reconciliation');
     await expect(text(page, 'Accepted: For January’s bookings')).toBeVisible();
     await button(page, 'Accept: Bill differs from the manifest').click();
-    await answer(page, 'Toll agreed by phone', 'Accept');
+    await answer(page, /^Note/, 'Toll agreed by phone', 'Accept');
   });
 
   await test.step('December closes', async () => {
     await button(page, 'Reconcile').click();
     await expect(text(page, '6 payments: ₹11,500.00 received')).toBeVisible();
-    await inDialog(page, 'Mark reconciled').click();
+    await confirm(page, 'Mark reconciled');
     await expect(text(page, 'Closed by Accounts')).toBeVisible();
     await expect(text(page, 'Toll agreed by phone')).toBeVisible();
     await expect(text(page, '₹11,280.00')).toBeVisible();
@@ -177,7 +176,7 @@ test('the figures on screen add up, and export as they are', async ({
   expect(await share('Statement (PDF)')).toMatch(/^%PDF/);
   expect(await share('Ledger (CSV)')).toContain('-200.00,300.00');
   await row(page, /^Invoice OLD-1/).click();
-  await expect(page.getByRole('heading', { name: 'OLD-1' })).toBeVisible();
+  await expect(heading(page, 'OLD-1')).toBeVisible();
 });
 
 test('a payment is matched by hand, and a wrong one is taken back', async ({
@@ -193,7 +192,7 @@ test('a payment is matched by hand, and a wrong one is taken back', async ({
   ];
   await books.receive('400');
   await signIn(firm.admin, 'billing/reconciliation');
-  await page.getByRole('checkbox', { name: /Lotus Textiles/ }).click();
+  await checkbox(page, /Lotus Textiles/).click();
   // The suggestion starts ticked: all three, oldest first.
   for (const name of [/INV-1/, /INV-2/]) {
     await page.getByRole('checkbox', { name, checked: true }).click();
@@ -209,7 +208,7 @@ test('a payment is matched by hand, and a wrong one is taken back', async ({
   });
   await page.reload();
   await button(page, 'Take back: Reference names another invoice').click();
-  await inDialog(page, 'Take back').click();
+  await confirm(page, 'Take back');
   await expect(button(page, 'Match ₹100.00 to INV-2')).toBeVisible();
 });
 
@@ -233,7 +232,7 @@ test('accepting in bulk keeps the doubtful apart', async ({
   await expect(text(page, '1 payment to match')).toBeVisible();
 
   await choose(page, 'Accept several', 'Advance (2)');
-  await answer(page, 'Deposits', 'Accept');
+  await answer(page, /^Note/, 'Deposits', 'Accept');
   await expect(text(page, 'Accepted: Deposits')).toHaveCount(2);
   await expect(
     button(page, 'Reverse: Possible duplicate receipt'),
@@ -264,9 +263,9 @@ test.describe('on a tablet', () => {
     await button(page, 'Accept both').click();
     await expect(text(page, 'This period holds 2 payments')).toBeVisible();
     await button(page, 'Mark period reconciled').click();
-    await inDialog(page, 'Mark reconciled').click();
+    await confirm(page, 'Mark reconciled');
     await row(page, 'Reopen period').click();
-    await inDialog(page, 'Reopen').click();
+    await confirm(page, 'Reopen');
     await expect(text(page, 'Reopened by Head office')).toBeVisible();
     await button(page, 'Back').click();
     await expect(text(page, 'No period closed yet')).toBeVisible();

@@ -1,5 +1,4 @@
-import { expect, TABLET, test } from './support';
-import { button, input, tab } from './support/controls';
+import { button, expect, input, row, tab, TABLET, test } from './support';
 
 test('every screen has an address, and Back retraces them', async ({
   page,
@@ -10,7 +9,7 @@ test('every screen has an address, and Back retraces them', async ({
   await signIn(firm.admin, 'billing/payments');
   await expect(tab(page, 'Payments')).toHaveAttribute('aria-selected', 'true');
   await tab(page, 'Operations').click();
-  await page.getByRole('button', { name: waybill }).click();
+  await row(page, waybill).click();
   await expect(page).toHaveURL(new RegExp(`/app/shipments/${id}$`));
   await expect(page).toHaveTitle(`${waybill} · Haulbook`);
   await expect(page.getByRole('searchbox')).toHaveCount(0);

@@ -1,18 +1,28 @@
-import { todayIn } from '@haulbook/data';
-
 import {
   billingFor,
   paying,
   shipmentStates,
 } from '../packages/server/src/testing';
 
-import { expect, test } from './support';
-import { input, tab } from './support/controls';
+import {
+  addressToMumbai,
+  booksOf,
+  BOX,
+  button,
+  chooseCustomer,
+  expect,
+  fillIn,
+  fromMenu,
+  heading,
+  input,
+  press,
+  row,
+  sees,
+  tab,
+  test,
+} from './support';
 
-const button = (page, name) => page.getByRole('button', { name }).last();
-const text = (page, words) =>
-  page.getByText(words).filter({ visible: true }).last();
-const pendingRows = page => page.getByRole('button', { name: /^Pending/ });
+const pendingRows = page => row(page, /^Pending/);
 const waybills = async firm =>
   (await firm.admin.listShipments()).items.map(({ waybill }) => waybill);
 
@@ -42,34 +52,14 @@ async function cutOffApi(context) {
 /** From the Bookings list and back to it. */
 async function book(page) {
   await page.bringToFront();
-  const fillIn = async values => {
-    for (const [name, typed] of Object.entries(values)) {
-      await page.getByRole('textbox', { name }).last().fill(typed);
-    }
-  };
-  await button(page, 'New Booking').click();
-  await button(page, /^Customer/).click();
-  await button(page, /^Lotus Textiles/).click();
-  await button(page, /^Consignee/).click();
-  await fillIn({
-    Name: 'Marine Drapery',
-    Phone: '098765 43210',
-    Address: '4 Dock Road',
-    City: 'Mumbai',
-  });
-  await button(page, 'Done').click();
-  await input(page, 'From').selectOption({ label: 'DEL · Delhi' });
+  await press(page, 'New Booking');
+  await chooseCustomer(page);
+  await addressToMumbai(page);
   await input(page, 'To').selectOption({ label: 'BOM · Mumbai' });
-  await fillIn({
-    Weight: '2',
-    Length: '50',
-    Width: '40',
-    Height: '30',
-    Freight: '1000',
-  });
-  await button(page, 'Save').click();
-  await expect(page.getByRole('heading', { name: 'Pending' })).toBeVisible();
-  await button(page, 'Back').click();
+  await fillIn(page, { Weight: '2', ...BOX, Freight: '1000' });
+  await press(page, 'Save');
+  await expect(heading(page, 'Pending')).toBeVisible();
+  await press(page, 'Back');
 }
 
 test('check 11: offline booking', async ({ page, context, firm, signIn }) => {
@@ -77,10 +67,10 @@ test('check 11: offline booking', async ({ page, context, firm, signIn }) => {
   await hasFetchedAhead(page);
   await context.setOffline(true);
   await tab(page, 'Operations').click();
-  await expect(text(page, 'Offline')).toBeVisible();
+  await sees(page, 'Offline');
   await book(page);
   await expect(pendingRows(page)).toContainText('Lotus Textiles');
-  await expect(text(page, '1 waiting to sync')).toBeVisible();
+  await sees(page, '1 waiting to sync');
   expect(await waybills(firm)).toEqual([]);
 
   await context.setOffline(false);
@@ -107,9 +97,7 @@ test('a reload keeps the queue and the cache, with no server', async ({
   await page.reload();
   await expect(pendingRows(page)).toHaveCount(2);
   await expect(button(page, /^DEL000001/)).toBeVisible();
-  await expect(
-    text(page, /Offline · as of \d\d:\d\d · 2 waiting/),
-  ).toBeVisible();
+  await sees(page, /Offline · as of \d\d:\d\d · 2 waiting/);
 
   await restore();
   await expect(button(page, /^DEL000003/)).toBeVisible({ timeout: 15_000 });
@@ -148,20 +136,18 @@ test('a queued delivery in conflict says why, and is kept as a note', async ({
   await hasCached(page, 'OUT_FOR_DELIVERY');
   await context.setOffline(true);
   await tab(page, 'Operations').click();
-  await button(page, /^DEL000001/).click();
-  await button(page, 'Delivered…').click();
+  await press(page, /^DEL000001/);
+  await press(page, 'Delivered…');
   await input(page, 'Receiver’s name').fill('Stores desk');
-  await button(page, 'Mark delivered').click();
-  await button(page, 'Back').click();
+  await press(page, 'Mark delivered');
+  await press(page, 'Back');
 
   await states.tryMove(shipment, 'RETURNED');
   await context.setOffline(false);
-  await button(page, 'Review').click();
-  await expect(
-    text(page, 'Head office marked DEL000001 “Returned”'),
-  ).toBeVisible();
-  await button(page, 'Save as a note').click();
-  await expect(text(page, 'Everything is sent')).toBeVisible();
+  await press(page, 'Review');
+  await sees(page, 'Head office marked DEL000001 “Returned”');
+  await press(page, 'Save as a note');
+  await sees(page, 'Everything is sent');
   const { status, events } = await firm.admin.getShipment(shipment);
   expect([status, events.at(-1).note]).toEqual([
     'RETURNED',
@@ -170,58 +156,54 @@ test('a queued delivery in conflict says why, and is kept as a note', async ({
 });
 
 test.describe('a receipt queued for an invoice of 118.00', () => {
-  const booksOf = firm =>
-    billingFor(firm, todayIn(firm.org.timeZone, new Date()));
-
   test.beforeEach(async ({ page, context, firm, signIn }) => {
     const invoice = await booksOf(firm).invoice(['100']);
     await signIn(await firm.addMember('ACCOUNTS'), 'billing/payments');
     await hasCached(page, '/open-documents', '/parties?');
     await context.setOffline(true);
-    await button(page, 'New Payment').click();
-    await button(page, /^Customer/).click();
-    await button(page, /^Lotus Textiles/).click();
+    await press(page, 'New Payment');
+    await chooseCustomer(page);
     await input(page, 'Amount').fill('118');
-    await button(page, 'Auto-allocate').click();
-    await button(page, 'Save').click();
+    await press(page, 'Auto-allocate');
+    await press(page, 'Save');
     await expect(pendingRows(page)).toHaveCount(1);
 
     await booksOf(firm).receive('100', paying(invoice, '100'));
     await context.setOffline(false);
-    await button(page, 'Sync: 1 refused').click();
-    await expect(text(page, 'INV-1 has only ₹18.00 open')).toBeVisible();
+    await press(page, 'Sync: 1 refused');
+    await sees(page, 'INV-1 has only ₹18.00 open');
   });
 
   async function savedReceipts(page, firm) {
-    await expect(text(page, 'Everything is sent')).toBeVisible();
+    await sees(page, 'Everything is sent');
     const { items } = await firm.admin.listPayments();
     return items.filter(({ amount }) => amount === '118.00');
   }
 
   test('is refused, and mended by hand', async ({ page, firm }) => {
-    await button(page, 'Edit').click();
+    await press(page, 'Edit');
     await input(page, 'Amount for INV-1').fill('18');
-    await button(page, /^Save$/).click();
+    await press(page, /^Save$/);
     expect(await savedReceipts(page, firm)).toMatchObject([
       { unallocated: '100.00' },
     ]);
   });
 
   test('is saved unallocated in one tap', async ({ page, firm }) => {
-    await button(page, 'Save unallocated').click();
+    await press(page, 'Save unallocated');
     expect(await savedReceipts(page, firm)).toMatchObject([
       { unallocated: '118.00' },
     ]);
   });
 
   test('is discarded only after a question', async ({ page, firm }) => {
-    await button(page, 'Discard').click();
-    await button(page, 'Cancel').click();
-    await button(page, 'Retry').click();
-    await button(page, 'OK').click();
+    await press(page, 'Discard');
+    await press(page, 'Cancel');
+    await press(page, 'Retry');
+    await press(page, 'OK');
     expect(await storedKeys(page, 'queue:')).toHaveLength(1);
-    await button(page, 'Discard').click();
-    await button(page, 'Discard').click();
+    await press(page, 'Discard');
+    await press(page, 'Discard');
     expect(await savedReceipts(page, firm)).toEqual([]);
   });
 });
@@ -236,7 +218,7 @@ test('two tabs lose none of each other’s bookings', async ({
   await hasFetchedAhead(page);
   const other = await context.newPage();
   await other.goto('operations/bookings');
-  await expect(text(other, 'No bookings yet')).toBeVisible();
+  await sees(other, 'No bookings yet');
   await context.setOffline(true);
   await book(page);
   await book(other);
@@ -271,7 +253,7 @@ test('every tab follows a change of user, and a sign-out', async ({
   await other.reload();
 
   await context.setOffline(true);
-  await button(other, 'Sign out').click();
+  await press(other, 'Sign out');
   await expect(button(page, /^Sign in/)).toBeVisible();
   await expect.poll(() => storedKeys(page, 'cache:')).toEqual([]);
 });
@@ -284,21 +266,21 @@ test('a new customer needs a connection, and the booking waits', async ({
 }) => {
   await signIn(firm.admin, 'operations/bookings');
   await hasFetchedAhead(page);
-  await button(page, 'New Booking').click();
+  await press(page, 'New Booking');
   const freight = page.getByRole('textbox', { name: 'Freight' });
   await freight.fill('250');
   await context.setOffline(true);
-  await button(page, /^Customer/).click();
+  await press(page, /^Customer/);
   await expect(button(page, /^New Customer/)).toContainText(
     'Needs a connection',
   );
   await expect(button(page, /^New Customer/)).toBeDisabled();
 
   await context.setOffline(false);
-  await button(page, /^New Customer/).click();
+  await press(page, /^New Customer/);
   await page.getByRole('textbox', { name: 'Name' }).last().fill('Kaveri Foods');
   await page.getByRole('textbox', { name: 'Phone' }).last().fill('9876543210');
-  await button(page, 'Save').click();
+  await press(page, 'Save');
   await expect(button(page, /^Customer/)).toContainText('Kaveri Foods');
   await expect(freight).toHaveValue('₹250.00');
 });
@@ -333,7 +315,7 @@ test('after a 401 the queue waits for its own user', async ({
   await page.unrouteAll();
 
   await returnAs(firm.admin);
-  await expect(text(page, 'No bookings yet')).toBeVisible();
+  await sees(page, 'No bookings yet');
   await expect(button(page, 'Sync: all sent')).toBeVisible();
   expect(await waybills(firm)).toEqual([]);
 
@@ -349,14 +331,14 @@ test('issuing needs a connection, and Retry does it once', async ({
 }) => {
   const { id } = await billingFor(firm).draft(['100']);
   await signIn(firm.admin, `invoices/${id}`);
-  await button(page, 'Issue…').click();
+  await press(page, 'Issue…');
   await context.setOffline(true);
-  await button(page, /^Issue$/).click();
-  await expect(text(page, 'Connection needed')).toBeVisible();
+  await press(page, /^Issue$/);
+  await sees(page, 'Connection needed');
   await context.setOffline(false);
-  await button(page, 'Retry').click();
-  await button(page, /^Issue$/).click();
-  await expect(page.getByRole('heading', { name: 'INV-1' })).toBeVisible();
+  await press(page, 'Retry');
+  await press(page, /^Issue$/);
+  await expect(heading(page, 'INV-1')).toBeVisible();
 });
 
 test('a PDF call that answers 401 shows Sign-in, and saves no file', async ({
@@ -371,7 +353,7 @@ test('a PDF call that answers 401 shows Sign-in, and saves no file', async ({
   const downloads = [];
   page.on('download', download => downloads.push(download));
   await firm.admin.signOut();
-  await button(page, 'Share PDF').click();
+  await press(page, 'Share PDF');
   await expect(button(page, /^Sign in/)).toBeVisible();
   await expect(page.getByRole('dialog')).toHaveCount(0);
   expect(downloads).toEqual([]);
@@ -384,9 +366,8 @@ test('a question left open ends with its session', async ({
 }) => {
   await page.clock.install();
   await signIn(firm.admin, `party/${firm.customer.id}`);
-  await button(page, 'More').click();
-  await page.getByRole('menuitem', { name: 'Delete' }).click();
-  await expect(text(page, 'Delete Lotus Textiles?')).toBeVisible();
+  await fromMenu(page, 'Delete');
+  await sees(page, 'Delete Lotus Textiles?');
   await firm.admin.signOut();
   await page.clock.fastForward('04:00');
   await expect(button(page, /^Sign in/)).toBeVisible();

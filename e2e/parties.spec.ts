@@ -1,7 +1,4 @@
-import { expect, test } from './support';
-import { button, input, tab } from './support/controls';
-
-const shown = (page, text) => page.getByText(text).filter({ visible: true });
+import { button, expect, fromMenu, input, tab, test, text } from './support';
 
 test('a customer is added, edited, found, deactivated and deleted', async ({
   page,
@@ -21,17 +18,15 @@ test('a customer is added, edited, found, deactivated and deleted', async ({
   await button(page, 'Edit').click();
   await input(page, 'Credit days').fill('30');
   await button(page, 'Save').click();
-  await expect(shown(page, '30 days')).toBeVisible();
-  await button(page, 'More').click();
-  await page.getByText('Deactivate', { exact: true }).click();
+  await expect(text(page, '30 days')).toBeVisible();
+  await fromMenu(page, 'Deactivate');
   await button(page, 'Deactivate').click();
   await button(page, 'Back').click();
 
   await page.getByPlaceholder('Name, phone or tax ID').fill('emile');
   await expect(button(page, /Lotus Textiles/)).toBeHidden();
   await button(page, /Émile Café.*Deactivated/).click();
-  await button(page, 'More').click();
-  await page.getByText('Delete', { exact: true }).click();
+  await fromMenu(page, 'Delete');
   await button(page, 'Delete').click();
   await expect(page.getByText('No matches')).toBeVisible();
 });
@@ -43,8 +38,7 @@ test('a customer with records can’t be deleted', async ({
 }) => {
   await firm.book();
   await signIn(firm.admin, `party/${firm.customer.id}`);
-  await button(page, 'More').click();
-  await page.getByText('Delete', { exact: true }).click();
+  await fromMenu(page, 'Delete');
   await button(page, 'Delete').click();
   await expect(page.getByText('can only be deactivated')).toBeVisible();
 });
@@ -83,7 +77,7 @@ test('a party’s page leads to what the role may see and do', async ({
     ['Shipments', 'DEL000001'],
   ]) {
     await button(page, link).click();
-    await expect(shown(page, record).first()).toBeVisible();
+    await expect(text(page, record).first()).toBeVisible();
     await button(page, 'Back').click();
   }
   await page.goto(`party/${vendor.id}`);

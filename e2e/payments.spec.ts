@@ -1,25 +1,35 @@
-import { todayIn } from '@haulbook/data';
+import { paying, sendOff } from '../packages/server/src/testing';
 
-import { billingFor, paying, sendOff } from '../packages/server/src/testing';
-
-import { expect, test } from './support';
-import { button, field, fromMenu, heading, text } from './support/locators';
+import {
+  booksOf,
+  button,
+  checkbox,
+  choose,
+  chooseCustomer,
+  expect,
+  field,
+  fromMenu,
+  heading,
+  press,
+  row,
+  sees,
+  tab,
+  test,
+  text,
+} from './support';
 
 const amount = page => field(page, /^Amount$/);
 
-const booksOf = firm =>
-  billingFor(firm, todayIn(firm.org.timeZone, new Date()));
 const payments = async firm => (await firm.admin.listPayments()).items;
 
 async function openPayments(page) {
-  await page.getByRole('tab', { name: 'Billing' }).click();
-  await page.getByRole('tab', { name: 'Payments' }).click();
+  await tab(page, 'Billing').click();
+  await tab(page, 'Payments').click();
 }
 
 async function startReceipt(page, typed) {
-  await button(page, 'New Payment').click();
-  await button(page, /^Customer/).click();
-  await button(page, /^Lotus Textiles/).click();
+  await press(page, 'New Payment');
+  await chooseCustomer(page);
   await amount(page).fill(typed);
 }
 
@@ -29,15 +39,15 @@ test('check 8: part payment', async ({ page, firm, signIn }) => {
   await signIn(await firm.addMember('ACCOUNTS'));
   await openPayments(page);
   await startReceipt(page, '1000');
-  await expect(text(page, 'Owes ₹1,770.00')).toBeVisible();
-  await button(page, 'Auto-allocate').click();
-  await expect(text(page, '₹770.00 left')).toBeVisible();
-  await button(page, 'Save').click();
+  await sees(page, 'Owes ₹1,770.00');
+  await press(page, 'Auto-allocate');
+  await sees(page, '₹770.00 left');
+  await press(page, 'Save');
   await expect(
     button(page, /Lotus Textiles.*Received.*₹1,000.00/),
   ).toBeVisible();
 
-  await page.getByRole('tab', { name: 'Invoices' }).click();
+  await tab(page, 'Invoices').click();
   await expect(button(page, /^INV-1.*₹770.00.left.*Part paid/)).toBeVisible();
   expect(await books.balanceOf(firm.customer)).toBe('770.00');
 });
@@ -47,15 +57,13 @@ test('check 9: over-allocation', async ({ page, firm, signIn }) => {
   await signIn(firm.admin, 'payments');
   await startReceipt(page, '100');
   await field(page, 'Amount for INV-1').fill('150');
-  await expect(text(page, 'Over-allocated')).toBeVisible();
-  await button(page, 'Save').click();
-  await expect(
-    text(page, 'The payment has only ₹100.00 left to allocate'),
-  ).toBeVisible();
+  await sees(page, 'Over-allocated');
+  await press(page, 'Save');
+  await sees(page, 'The payment has only ₹100.00 left to allocate');
   expect(await payments(firm)).toEqual([]);
 
   await amount(page).fill('150');
-  await button(page, 'Save').click();
+  await press(page, 'Save');
   await expect(button(page, /Lotus Textiles.*₹150.00/)).toBeVisible();
 });
 
@@ -67,11 +75,11 @@ test('the form shows the server’s refusal, and saves nothing', async ({
   const books = booksOf(firm);
   const invoice = await books.invoice(['100']);
   await signIn(firm.admin, `invoices/${invoice.id}`);
-  await button(page, 'Record payment').click();
-  await expect(text(page, 'Settles it')).toBeVisible();
+  await press(page, 'Record payment');
+  await sees(page, 'Settles it');
   await books.receive('100', paying(invoice, '100'));
-  await button(page, 'Save').click();
-  await expect(text(page, 'INV-1 has only ₹18.00 open')).toBeVisible();
+  await press(page, 'Save');
+  await sees(page, 'INV-1 has only ₹18.00 open');
   expect(await payments(firm)).toHaveLength(1);
 });
 
@@ -84,20 +92,20 @@ test('a payment from an invoice follows an amount typed on a comma keypad', asyn
   await books.invoice(['100']);
   const { id } = await books.invoice(['100']);
   await signIn(firm.admin, `invoices/${id}`);
-  await button(page, 'Record payment').click();
+  await press(page, 'Record payment');
   await expect(amount(page)).toHaveValue('₹118.00');
   await amount(page).fill('12,50');
   await expect(field(page, 'Amount for INV-2')).toHaveValue('₹12.50');
   await field(page, 'Amount for INV-2').fill('2,5');
   await amount(page).fill('20,50');
-  await button(page, 'Save').click();
-  await expect(text(page, 'Part paid')).toBeVisible();
+  await press(page, 'Save');
+  await sees(page, 'Part paid');
   expect(await payments(firm)).toMatchObject([
     { amount: '20.50', allocations: [{ docId: id, amount: '2.50' }] },
   ]);
 
-  await button(page, 'Use advance').click();
-  await expect(text(page, '₹97.50')).toBeVisible();
+  await press(page, 'Use advance');
+  await sees(page, '₹97.50');
 });
 
 test('leaving a payment asks only once something was typed', async ({
@@ -107,12 +115,12 @@ test('leaving a payment asks only once something was typed', async ({
 }) => {
   const { id } = await booksOf(firm).invoice(['100']);
   await signIn(firm.admin, `invoices/${id}`);
-  await button(page, 'Record payment').click();
-  await expect(text(page, 'Settles it')).toBeVisible();
-  await button(page, 'Cancel').click();
-  await button(page, 'Record payment').click();
+  await press(page, 'Record payment');
+  await sees(page, 'Settles it');
+  await press(page, 'Cancel');
+  await press(page, 'Record payment');
   await field(page, 'Reference').fill('UTR 88412');
-  await button(page, 'Cancel').click();
+  await press(page, 'Cancel');
   await expect(button(page, /^Discard/)).toBeVisible();
 });
 
@@ -124,12 +132,12 @@ test('a payment that turns to a vendor leaves the customer’s invoices', async 
   await booksOf(firm).invoice(['100']);
   await signIn(firm.admin, 'payments');
   await startReceipt(page, '50');
-  await button(page, 'Auto-allocate').click();
+  await press(page, 'Auto-allocate');
   await page.getByRole('radio', { name: 'Paid to vendor' }).click();
   await expect(page.getByRole('checkbox')).toBeHidden();
-  await button(page, /^Vendor/).click();
-  await button(page, /^Northline/).click();
-  await button(page, 'Save').click();
+  await press(page, /^Vendor/);
+  await press(page, /^Northline/);
+  await press(page, 'Save');
   await expect
     .poll(() => payments(firm))
     .toMatchObject([
@@ -145,10 +153,10 @@ test('ticking invoices adds up an amount that wasn’t typed', async ({
   const books = booksOf(firm);
   for (const freight of ['100', '200', '400']) await books.invoice([freight]);
   await signIn(firm.admin, `payments/form?partyId=${firm.customer.id}`);
-  await page.getByRole('checkbox', { name: /INV-1/ }).click();
-  await page.getByRole('checkbox', { name: /INV-3/ }).click();
+  await checkbox(page, /INV-1/).click();
+  await checkbox(page, /INV-3/).click();
   await expect(amount(page)).toHaveValue('₹590.00');
-  await page.getByRole('checkbox', { name: /INV-1/ }).click();
+  await checkbox(page, /INV-1/).click();
   await expect(amount(page)).toHaveValue('₹472.00');
   await expect(field(page, 'Amount for INV-1')).toHaveValue('');
 });
@@ -162,22 +170,22 @@ test('among many invoices, the one being paid is first and others are found', as
   const invoices = [];
   while (invoices.length < 12) invoices.push(await books.invoice(['100']));
   await signIn(firm.admin, `invoices/${invoices[11].id}`);
-  await button(page, 'Record payment').click();
+  await press(page, 'Record payment');
   const rows = page.getByRole('checkbox');
   await expect(rows.first()).toHaveAccessibleName(/^INV-12/);
   await expect(rows.first()).toBeChecked();
 
   await amount(page).fill('250');
-  await button(page, 'Auto-allocate').click();
+  await press(page, 'Auto-allocate');
   await expect(field(page, 'Amount for INV-3')).toHaveValue('₹14.00');
-  await button(page, 'Clear the allocations').click();
+  await press(page, 'Clear the allocations');
   for (const number of ['INV-7', 'INV-9']) {
     await page.getByRole('searchbox').last().fill(number);
-    await page.getByRole('checkbox', { name: number }).click();
+    await checkbox(page, number).click();
     await expect(rows).toHaveCount(1);
   }
-  await button(page, 'Save').click();
-  await expect(text(page, '₹14.00 is unallocated')).toBeVisible();
+  await press(page, 'Save');
+  await sees(page, '₹14.00 is unallocated');
   const [{ allocations }] = await payments(firm);
   expect(allocations.map(({ number }) => number).sort()).toEqual([
     'INV-7',
@@ -194,35 +202,35 @@ test('an advance is allocated, taken back, refunded and reversed', async ({
   await books.invoice(['100']);
   const { id } = await books.receive('200');
   await signIn(firm.admin, `payments/${id}`);
-  await button(page, 'Allocate').click();
-  await page.getByRole('checkbox', { name: /INV-1/ }).click();
-  await button(page, 'Save').click();
-  await expect(text(page, 'Part allocated')).toBeVisible();
+  await press(page, 'Allocate');
+  await checkbox(page, /INV-1/).click();
+  await press(page, 'Save');
+  await sees(page, 'Part allocated');
 
-  await button(page, 'Take back from INV-1').click();
-  await button(page, /^Take back$/).click();
-  await expect(text(page, 'Taken back ₹118.00')).toBeVisible();
+  await press(page, 'Take back from INV-1');
+  await press(page, /^Take back$/);
+  await sees(page, 'Taken back ₹118.00');
 
   await fromMenu(page, 'Refund');
   await amount(page).fill('12,50');
   await field(page, 'Reason').fill('Paid twice');
-  await button(page, 'Save').click();
-  await expect(text(page, 'Refunded ₹12.50')).toBeVisible();
+  await press(page, 'Save');
+  await sees(page, 'Refunded ₹12.50');
 
   await fromMenu(page, 'Reverse');
   await field(page, 'Reason').fill('Cheque bounced');
-  await button(page, 'Reverse').click();
-  await expect(text(page, 'Reversed ₹187.50')).toBeVisible();
+  await press(page, 'Reverse');
+  await sees(page, 'Reversed ₹187.50');
   expect(await books.balanceOf(firm.customer)).toBe('130.50');
 
   await page.goto('invoices');
-  await button(page, /^Refund \d+ owed/).click();
-  await expect(text(page, 'Debit note')).toBeVisible();
+  await press(page, /^Refund \d+ owed/);
+  await sees(page, 'Debit note');
   await fromMenu(page, 'Void');
   await field(page, 'Reason').fill('Never paid out');
-  await button(page, 'Void').click();
-  await expect(text(page, /Voided.*Never paid out/)).toBeVisible();
-  await expect(button(page, 'Reissue')).toBeHidden();
+  await press(page, 'Void');
+  await sees(page, /Voided.*Never paid out/);
+  await expect(row(page, 'Reissue')).toBeHidden();
 });
 
 test('offline, a payment is pending, and a refused one is mended', async ({
@@ -240,20 +248,19 @@ test('offline, a payment is pending, and a refused one is mended', async ({
   await signIn(firm.admin);
   await fetchedAhead;
   await openPayments(page);
-  await expect(text(page, 'No payments yet')).toBeVisible();
+  await sees(page, 'No payments yet');
   await context.setOffline(true);
   await startReceipt(page, '118');
-  await button(page, 'Auto-allocate').click();
-  await button(page, 'Save').click();
+  await press(page, 'Auto-allocate');
+  await press(page, 'Save');
   await expect(button(page, /^Pending.*Lotus Textiles.*₹118.00/)).toBeVisible();
 
   await books.receive('118', paying(first, '118'));
   await context.setOffline(false);
-  await expect(text(page, 'INV-1 is already paid')).toBeVisible();
-  await button(page, /^Pending/).click();
-  await page.getByRole('menuitem', { name: 'Edit' }).click();
-  await page.getByRole('checkbox', { name: /INV-2/ }).click();
-  await button(page, 'Save').click();
+  await sees(page, 'INV-1 is already paid');
+  await choose(page, /^Pending/, 'Edit');
+  await checkbox(page, /INV-2/).click();
+  await press(page, 'Save');
   await expect
     .poll(async () => (await firm.admin.getInvoice(second)).status)
     .toBe('PAID');
@@ -268,14 +275,14 @@ test('offline, an invoice shows its unsent payment and isn’t paid twice', asyn
 }) => {
   const invoice = await booksOf(firm).invoice(['100']);
   await signIn(firm.admin, `invoices/${invoice.id}`);
-  await button(page, 'Record payment').click();
-  await expect(text(page, 'Settles it')).toBeVisible();
+  await press(page, 'Record payment');
+  await sees(page, 'Settles it');
   await context.setOffline(true);
-  await button(page, 'Save').click();
-  await expect(text(page, '₹118.00 is recorded against this')).toBeVisible();
-  await expect(button(page, 'Record payment')).toBeHidden();
+  await press(page, 'Save');
+  await sees(page, '₹118.00 is recorded against this');
+  await expect(row(page, 'Record payment')).toBeHidden();
   await context.setOffline(false);
-  await expect(text(page, 'Left to pay')).toBeVisible();
+  await sees(page, 'Left to pay');
   await expect(text(page, 'is recorded against this')).toBeHidden();
 });
 
@@ -287,19 +294,19 @@ test('OPS collects for a shipment, online and offline', async ({
 }) => {
   const shipment = await firm.book({ paymentMode: 'TO_PAY', freight: '100' });
   await signIn(await firm.addMember('OPS'), `shipments/${shipment.id}`);
-  await button(page, /^Collect/).click();
+  await press(page, /^Collect/);
   await expect(amount(page)).toHaveValue('₹118.00');
   await amount(page).fill('200');
-  await button(page, 'Save').click();
-  await expect(text(page, 'Only ₹118.00 is left to collect')).toBeVisible();
+  await press(page, 'Save');
+  await sees(page, 'Only ₹118.00 is left to collect');
   await amount(page).fill('12,50');
-  await button(page, 'Save').click();
-  await expect(text(page, /collect ₹105.50/i)).toBeVisible();
+  await press(page, 'Save');
+  await sees(page, /collect ₹105.50/i);
 
   await context.setOffline(true);
-  await button(page, /^Collect/).click();
-  await button(page, 'Record').click();
-  await expect(text(page, /₹105.50. Pending/)).toBeVisible();
+  await press(page, /^Collect/);
+  await press(page, 'Record');
+  await sees(page, /₹105.50. Pending/);
   await context.setOffline(false);
   await expect
     .poll(() => payments(firm))
@@ -320,22 +327,22 @@ test('a vendor’s bill is entered against a manifest, and paid', async ({
   });
   await signIn(await firm.addMember('ACCOUNTS'));
   await openPayments(page);
-  await button(page, 'Vendor bills').click();
-  await button(page, 'New Bill').click();
+  await press(page, 'Vendor bills');
+  await press(page, 'New Bill');
   await field(page, 'Bill number').fill('NC-2210');
-  await button(page, /^Manifest/).click();
-  await button(page, /^MF000001/).click();
+  await press(page, /^Manifest/);
+  await press(page, /^MF000001/);
   await expect(button(page, /^Vendor.*Northline/)).toBeVisible();
   await expect(amount(page)).toHaveValue('₹900.00');
   await amount(page).fill('912,50');
-  await button(page, 'Save').click();
+  await press(page, 'Save');
 
   await expect(heading(page, 'NC-2210')).toBeVisible();
-  await button(page, 'Record payment').click();
-  await expect(text(page, 'You owe ₹912.50')).toBeVisible();
-  await expect(text(page, 'Settles it')).toBeVisible();
-  await button(page, 'Save').click();
-  await button(page, 'Back').click();
+  await press(page, 'Record payment');
+  await sees(page, 'You owe ₹912.50');
+  await sees(page, 'Settles it');
+  await press(page, 'Save');
+  await press(page, 'Back');
   await expect(button(page, /^NC-2210.*₹912.50.*Paid/)).toBeVisible();
 });
 
@@ -353,7 +360,7 @@ test.describe('on a phone that is still on 31 March', () => {
     await page.clock.setSystemTime(now);
     await signIn(firm.admin, 'payments');
     await startReceipt(page, '1');
-    await button(page, 'Save').click();
+    await press(page, 'Save');
     await expect
       .poll(() => payments(firm))
       .toMatchObject([{ date: '2027-04-01' }]);

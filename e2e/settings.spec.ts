@@ -1,5 +1,4 @@
-import { expect, test } from './support';
-import { button, input } from './support/controls';
+import { button, checkbox, expect, input, test } from './support';
 
 test('a changed setting shows at once, and in the audit trail', async ({
   page,
@@ -83,9 +82,9 @@ test('an admin changes a role and removes a member, but not the last admin', asy
   const clerk = await firm.addMember('OPS', 'DEL desk');
   await signIn(firm.admin, 'staff');
   await button(page, /DEL desk/).click();
-  await page.getByRole('checkbox', { name: /^Viewer/ }).click();
+  await checkbox(page, /^Viewer/).click();
   await button(page, 'Change role').click();
-  await expect(page.getByRole('checkbox', { name: /^Viewer/ })).toBeChecked();
+  await expect(checkbox(page, /^Viewer/)).toBeChecked();
   await button(page, 'Remove from staff').click();
   await button(page, 'Remove').click();
   await expect(button(page, 'Restore as Viewer')).toBeVisible();

@@ -1,19 +1,22 @@
-import { shipmentStates } from '../packages/server/src/testing';
+import {
+  carryToDestination,
+  shipmentStates,
+} from '../packages/server/src/testing';
 
-import { expect, test } from './support';
+import {
+  answer,
+  button,
+  choose,
+  expect,
+  field,
+  fromMenu,
+  press,
+  row,
+  tab,
+  test,
+} from './support';
 
-const button = (page, name) => page.getByRole('button', { name }).last();
 const timeline = page => page.getByRole('group', { name: 'Timeline' }).last();
-
-async function choose(page, item) {
-  await button(page, 'More').click();
-  await page.getByRole('menuitem', { name: item }).click();
-}
-
-async function answer(page, label, text, confirm) {
-  await page.getByRole('textbox', { name: label }).fill(text);
-  await button(page, confirm).click();
-}
 
 test('check 12: viewer role', async ({ page, firm, signIn }) => {
   const { id } = await shipmentStates(firm).shipmentThatIs('outForDelivery', {
@@ -37,11 +40,11 @@ test('out for delivery, a failed attempt, and delivered', async ({
 }) => {
   const { id } = await shipmentStates(firm).shipmentThatIs('atDestination');
   await signIn(await firm.addMember('OPS', 'BOM desk'), `shipments/${id}`);
-  await button(page, 'Out for delivery').click();
+  await press(page, 'Out for delivery');
   await expect(timeline(page)).toContainText('Mumbai · BOM desk');
-  await choose(page, 'Failed attempt');
+  await fromMenu(page, 'Failed attempt');
   await answer(page, 'Reason', 'Shop closed', 'Save');
-  await button(page, 'Delivered…').click();
+  await press(page, 'Delivered…');
   await answer(page, 'Receiver’s name', 'Stores desk', 'Mark delivered');
   await expect(timeline(page)).toContainText('Received by Stores desk');
   await expect(timeline(page)).toContainText(
@@ -62,20 +65,20 @@ test('a conflict says who moved it, and the screen refreshes', async ({
   await expect(timeline(page)).toContainText('Head office');
   await shipmentStates(firm).tryMove(shipment, 'CANCELLED');
 
-  await button(page, 'Received at counter').click();
+  await press(page, 'Received at counter');
   await expect(
     page.getByText('Head office marked DEL000001 “Cancelled”'),
   ).toBeVisible();
-  await button(page, 'OK').click();
+  await press(page, 'OK');
   await expect(timeline(page)).toContainText('Cancelled');
-  await expect(button(page, 'Received at counter')).toBeHidden();
+  await expect(row(page, 'Received at counter')).toBeHidden();
 });
 
 test('cancelling asks for a reason', async ({ page, firm, signIn }) => {
   const { id } = await firm.book();
   await signIn(firm.admin, `shipments/${id}`);
-  await choose(page, 'Cancel booking');
-  await button(page, 'Cancel booking').click();
+  await fromMenu(page, 'Cancel booking');
+  await press(page, 'Cancel booking');
   await expect(page.getByText('Fill this in')).toBeVisible();
   await answer(page, 'Reason', 'Booked twice', 'Cancel booking');
   await expect(timeline(page)).toContainText(
@@ -90,13 +93,12 @@ test('a short shipment is found, returned and booked back', async ({
 }) => {
   const { id } = await shipmentStates(firm).shipmentThatIs('short');
   await signIn(await firm.addMember('OPS'), `shipments/${id}`);
-  await button(page, 'Found…').click();
-  await page.getByRole('menuitem', { name: 'BOM · Mumbai' }).click();
+  await choose(page, 'Found…', 'BOM · Mumbai');
   await expect(button(page, 'Out for delivery')).toBeVisible();
-  await choose(page, 'Returned');
+  await fromMenu(page, 'Returned');
   await answer(page, 'Reason', 'Refused at the door', 'Mark returned');
-  await button(page, 'Book the return').click();
-  await button(page, 'Save').click();
+  await press(page, 'Book the return');
+  await press(page, 'Save');
 
   await expect(button(page, /^Return of/)).toContainText('DEL000001');
   expect((await firm.admin.listShipments()).items[0]).toMatchObject({
@@ -105,9 +107,26 @@ test('a short shipment is found, returned and booked back', async ({
     consignee: { name: 'Lotus Textiles' },
     freight: '1000.00',
   });
-  await button(page, 'Back').click();
+  await press(page, 'Back');
   await expect(button(page, /^Going back as/)).toContainText('BOM000002');
-  await expect(button(page, 'Book the return')).toBeHidden();
+  await expect(row(page, 'Book the return')).toBeHidden();
+});
+
+test('a return carries the freight that only a draft holds', async ({
+  page,
+  firm,
+  signIn,
+}) => {
+  const states = shipmentStates(firm);
+  const shipment = await firm.book();
+  await firm.admin.createInvoice({
+    body: { customerId: firm.customer.id, shipmentIds: [shipment.id] },
+  });
+  await carryToDestination(firm.admin, [shipment]);
+  await states.tryMove(await firm.admin.getShipment(shipment), 'RETURNED');
+  await signIn(firm.admin, `shipments/${shipment.id}`);
+  await press(page, 'Book the return');
+  await expect(field(page, 'Freight')).toHaveValue('₹1,000.00');
 });
 
 test('Accounts corrects the freight of a delivered shipment', async ({
@@ -117,7 +136,7 @@ test('Accounts corrects the freight of a delivered shipment', async ({
 }) => {
   const { id } = await shipmentStates(firm).shipmentThatIs('delivered');
   await signIn(await firm.addMember('ACCOUNTS'), `shipments/${id}`);
-  await choose(page, 'Correct freight');
+  await fromMenu(page, 'Correct freight');
   await answer(page, 'Freight', '1,250', 'Save');
   await expect(page.getByRole('group', { name: 'Charges' })).toContainText(
     '₹1,250.00',
@@ -134,8 +153,8 @@ test('the list is searched and filtered, online and from the cache', async ({
   await firm.book({ customerId: cafe.id });
   await shipmentStates(firm).shipmentThatIs('outForDelivery');
   await signIn(await firm.addMember('OPS'));
-  await page.getByRole('tab', { name: 'Operations' }).click();
-  const rows = page.getByRole('button', { name: /^DEL\d/ });
+  await tab(page, 'Operations').click();
+  const rows = row(page, /^DEL\d/);
   const search = page.getByPlaceholder('Waybill, customer or date');
   await expect(rows).toHaveCount(2);
 
@@ -147,13 +166,13 @@ test('the list is searched and filtered, online and from the cache', async ({
     await expect(rows).toHaveText([/DEL000002/]);
   }
   await search.fill('');
-  await button(page, /^Status/).click();
+  await press(page, /^Status/);
   await page.getByRole('dialog').getByText('Out for delivery').click();
   await expect(rows).toHaveText([/DEL000002/]);
 
   // Its detail was never opened, and it can still be delivered.
   await rows.click();
-  await button(page, 'Delivered…').click();
+  await press(page, 'Delivered…');
   await answer(page, 'Receiver’s name', 'Stores desk', 'Mark delivered');
   await expect(timeline(page)).toContainText(/Delivered.*Waiting/);
   await context.setOffline(false);

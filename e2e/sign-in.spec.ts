@@ -4,9 +4,19 @@ import {
   PASSWORD,
 } from '../packages/server/src/testing';
 
-import { expect, test } from './support';
-import { button, fillIn, input, tab } from './support/controls';
-import { register, signInWith } from './support/hosted-pages';
+import {
+  addressToMumbai,
+  BOX,
+  button,
+  expect,
+  fillIn,
+  heading,
+  input,
+  register,
+  row,
+  tab,
+  test,
+} from './support';
 
 async function joined(server, { admin }, account = newAccount()) {
   const invite = await admin.createInvite({
@@ -15,6 +25,12 @@ async function joined(server, { admin }, account = newAccount()) {
   const client = await newVisitor(server).enter(invite.url, account);
   await client.acceptInvite({ body: { inviteId: invite.id } });
   return { account, client };
+}
+
+async function signInWith(page, { email, password }) {
+  await input(page, 'Email').fill(email);
+  await input(page, 'Password').fill(password);
+  await button(page, 'Sign in').click();
 }
 
 const EMPTY_STATES = {
@@ -39,9 +55,7 @@ test('check 1: new organisation', async ({ page }) => {
   await button(page, 'Create an account').click();
   await register(page, newAccount({ name: 'Head office' }));
 
-  await expect(page.getByRole('button', { name: /^Currency/ })).toContainText(
-    'INR',
-  );
+  await expect(row(page, /^Currency/)).toContainText('INR');
   await input(page, 'Name').fill('Meridian Couriers');
   await input(page, 'Tax rate').fill('18');
   await input(page, 'Branch name').fill('Delhi');
@@ -85,7 +99,7 @@ test('signing in works under localhost too, and lasts until signing out', async 
   await signInWith(page, account);
   await tab(page, 'Settings').click();
   await page.reload();
-  await page.getByRole('button', { name: /Sign out/ }).click();
+  await row(page, /Sign out/).click();
   await expect(button(page, 'Create an account')).toBeVisible();
   await page.reload();
   await expect(button(page, 'Create an account')).toBeVisible();
@@ -114,7 +128,7 @@ test('an invite leads from its link to a first booking', async ({
   signIn,
 }) => {
   await signIn(firm.admin, 'staff');
-  await page.getByRole('button', { name: /Invite staff/ }).click();
+  await row(page, /Invite staff/).click();
   await input(page, 'Email').fill('del.desk@example.com');
   await button(page, 'Invite').click();
   const url = await page.getByText('/auth/register?invite=').innerText();
@@ -145,24 +159,10 @@ test('an invite leads from its link to a first booking', async ({
   });
   await button(clerk, 'Save').last().click();
   await expect(button(clerk, /^Customer/)).toContainText('Kaveri Foods');
-  await button(clerk, /^Consignee/).click();
-  await fillIn(clerk, {
-    Name: 'Marine Drapery',
-    Phone: '098765 43210',
-    Address: '4 Dock Road',
-    City: 'Mumbai',
-  });
-  await button(clerk, 'Done').click();
-  await clerk.getByLabel('From').selectOption({ label: 'DEL · Delhi' });
-  await fillIn(clerk, {
-    Weight: '2',
-    Length: '50',
-    Width: '40',
-    Height: '30',
-    Freight: '1000',
-  });
+  await addressToMumbai(clerk);
+  await fillIn(clerk, { Weight: '2', ...BOX, Freight: '1000' });
   await button(clerk, 'Save').click();
-  await expect(clerk.getByRole('heading', { name: 'DEL000001' })).toBeVisible();
+  await expect(heading(clerk, 'DEL000001')).toBeVisible();
   await clerk.close();
 });
 
@@ -175,7 +175,7 @@ test('a changed password signs the other devices out', async ({
   const { account, client } = await joined(server, firm);
   const other = await newVisitor(server).enter('/auth/login', account);
   await signIn(client, 'settings');
-  await page.getByRole('button', { name: /Change password/ }).click();
+  await row(page, /Change password/).click();
   await input(page, 'Current password').fill('not this one');
   await input(page, 'New password').fill('battery staple');
   await input(page, 'Repeat it').fill('battery staple');
@@ -195,7 +195,7 @@ test('an admin’s reset link sets a password and signs in, over an ended sessio
 }) => {
   const { account, client } = await joined(server, firm);
   await signIn(firm.admin, 'staff');
-  await page.getByRole('button', { name: account.name }).click();
+  await row(page, account.name).click();
   await button(page, 'Make a password reset link').click();
   const url = await page.getByText('/auth/reset?token=').innerText();
 

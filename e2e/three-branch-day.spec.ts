@@ -1,64 +1,69 @@
-import { expect, test } from './support';
-import { atTheDock } from './support/dock';
+import {
+  answer,
+  button,
+  chooseBranch,
+  expect,
+  fromMenu,
+  input,
+  pressAndConfirm,
+  row,
+  scan,
+  sees,
+  test,
+} from './support';
 
 const waybillsOf = shipments => shipments.map(({ waybill }) => waybill);
 
 /** The steps of the day, each from the Operations tab as a clerk would take it. */
 function desk(page) {
-  const dock = atTheDock(page);
   const section = name => page.goto(`operations/${name}`);
 
   async function openShipment({ waybill }) {
     await section('bookings');
     await page.getByPlaceholder('Waybill').fill(waybill);
-    await dock.row(waybill).click();
-  }
-
-  async function answer(label, text, confirmName) {
-    await dock.field(label).fill(text);
-    await dock.confirm(confirmName);
+    await row(page, waybill).click();
   }
 
   async function schedulePickup(search) {
     await section('pickups');
-    await dock.button('Schedule Pickup').first().click();
-    await dock.field('Driver or vehicle').fill('Van 2');
+    await button(page, 'Schedule Pickup').first().click();
+    await input(page, 'Driver or vehicle').fill('Van 2');
     if (search) {
       await page.getByPlaceholder('Waybill or customer').fill(search);
       await expect(page.getByRole('checkbox')).toHaveCount(1);
     }
-    await dock.button('Select all').click();
-    await dock.button('Save').click();
+    await button(page, 'Select all').click();
+    await button(page, 'Save').click();
   }
 
   async function send(from, to, shipments, { via = false } = {}) {
     await section('loading');
-    await dock.button('New Loading Sheet').first().click();
-    await dock.chooseBranch('From', from);
-    await dock.chooseBranch('To', to);
-    await dock.field('Vehicle number').fill(`${from.code} 4821`);
-    await dock.button('Save').click();
+    await button(page, 'New Loading Sheet').first().click();
+    await chooseBranch(page, 'From', from);
+    await chooseBranch(page, 'To', to);
+    await input(page, 'Vehicle number').fill(`${from.code} 4821`);
+    await button(page, 'Save').click();
     if (via)
       await page.getByRole('switch', { name: 'Via this branch' }).click();
-    await dock.sees(`0 of ${shipments.length} loaded`);
-    await dock.scan(...waybillsOf(shipments));
-    await dock.pressAndConfirm('Finalise');
-    await dock.button('Create manifest').click();
-    await dock.button('Save').click();
-    await dock.pressAndConfirm('Dispatch');
-    await expect(dock.button('Receive')).toBeVisible();
+    await sees(page, `0 of ${shipments.length} loaded`);
+    await scan(page, ...waybillsOf(shipments));
+    await pressAndConfirm(page, 'Finalise');
+    await button(page, 'Create manifest').click();
+    await button(page, 'Save').click();
+    await pressAndConfirm(page, 'Dispatch');
+    await expect(button(page, 'Receive')).toBeVisible();
   }
 
   async function receive(number, shipments, confirmName) {
     await section('manifests');
-    await dock.row(number).click();
-    await dock.button('Receive').click();
-    await dock.scan(...waybillsOf(shipments));
-    await dock.pressAndConfirm('Receive', confirmName);
-    await dock.sees('Freight carried');
+    await row(page, number).click();
+    await button(page, 'Receive').click();
+    await scan(page, ...waybillsOf(shipments));
+    await pressAndConfirm(page, 'Receive', confirmName);
+    await sees(page, 'Freight carried');
   }
 
-  return { ...dock, openShipment, answer, schedulePickup, send, receive };
+  return { openShipment, schedulePickup, send, receive };
 }
 
 test('a day across three branches', async ({ page, firm, signIn }) => {
@@ -77,19 +82,19 @@ test('a day across three branches', async ({ page, firm, signIn }) => {
   await test.step('Delhi cancels one, and collects the rest after a failed pickup', async () => {
     await startShift('DEL dock');
     await clerk.openShipment(cancelled);
-    await clerk.fromMenu('Cancel booking');
-    await clerk.answer('Reason', 'Order withdrawn', 'Cancel booking');
-    await clerk.sees('Order withdrawn');
+    await fromMenu(page, 'Cancel booking');
+    await answer(page, 'Reason', 'Order withdrawn', 'Cancel booking');
+    await sees(page, 'Order withdrawn');
 
     await clerk.schedulePickup(notReady.waybill);
-    await clerk.button('Failed').click();
-    await clerk.answer('Reason', 'Not packed yet', 'Record failure');
-    await clerk.sees('Failed: Not packed yet');
+    await button(page, 'Failed').click();
+    await answer(page, 'Reason', 'Not packed yet', 'Record failure');
+    await sees(page, 'Failed: Not packed yet');
 
     await clerk.schedulePickup();
-    await clerk.sees('19 shipments');
-    await clerk.pressAndConfirm('Completed', 'Complete');
-    await expect(clerk.row(`${notReady.waybill} `)).toContainText('Picked up');
+    await sees(page, '19 shipments');
+    await pressAndConfirm(page, 'Completed', 'Complete');
+    await expect(row(page, `${notReady.waybill} `)).toContainText('Picked up');
   });
 
   await test.step('Delhi sends everything to Mumbai, the hub for Chennai', () =>
@@ -99,26 +104,26 @@ test('a day across three branches', async ({ page, firm, signIn }) => {
     await startShift('BOM dock');
     const arrived = carried.filter(shipment => shipment !== lost);
     await clerk.receive('MF000001', arrived, 'Receive short');
-    await clerk.sees('1 short');
+    await sees(page, '1 short');
     await clerk.send(BOM, MAA, forChennai);
   });
 
   await test.step('Mumbai finds the short one, returns one and delivers one', async () => {
     await clerk.openShipment(lost);
-    await clerk.button('Found…').click();
+    await button(page, 'Found…').click();
     await page.getByRole('menuitem', { name: 'BOM' }).click();
-    await expect(clerk.button('Out for delivery')).toBeVisible();
+    await expect(button(page, 'Out for delivery')).toBeVisible();
 
     await clerk.openShipment(refused);
-    await clerk.fromMenu('Returned');
-    await clerk.answer('Reason', 'Consignee refused it', 'Mark returned');
-    await expect(clerk.button('Book the return')).toBeVisible();
+    await fromMenu(page, 'Returned');
+    await answer(page, 'Reason', 'Consignee refused it', 'Mark returned');
+    await expect(button(page, 'Book the return')).toBeVisible();
 
     await clerk.openShipment(delivered);
-    await clerk.button('Out for delivery').click();
-    await clerk.button('Delivered…').click();
-    await clerk.answer('Receiver’s name', 'Stores desk', 'Mark delivered');
-    await clerk.sees('Stores desk');
+    await button(page, 'Out for delivery').click();
+    await button(page, 'Delivered…').click();
+    await answer(page, 'Receiver’s name', 'Stores desk', 'Mark delivered');
+    await sees(page, 'Stores desk');
   });
 
   await test.step('Chennai receives', async () => {
