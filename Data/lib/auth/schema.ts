@@ -11,7 +11,7 @@ const password = z
   .min(1, { error: 'Required', abort: true })
   .max(200, 'Use at most 200 characters');
 
-export const newPassword = password.min(
+const newPassword = password.min(
   PASSWORD_MIN_LENGTH,
   `Use at least ${PASSWORD_MIN_LENGTH} characters`,
 );

@@ -1,5 +1,5 @@
 /** How a country writes numbers. */
-export interface NumberStyle {
+interface NumberStyle {
   decimal: '.' | ',';
   group: string;
   /** Groups of two above the thousands: 1,50,000. */

@@ -5,7 +5,7 @@ import { LIMITS } from './limits';
 import type { Permission } from './roles';
 
 /** A schema that depends on the organisation's country, as phone numbers do. */
-export type PerCountry<Schema> = (country: string) => Schema;
+type PerCountry<Schema> = (country: string) => Schema;
 
 /**
  * One call of the API. The server's checks, the OpenAPI document and the app's

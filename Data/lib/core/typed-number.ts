@@ -3,7 +3,7 @@ import { numberStyleOf } from './number-style';
 import { toLatinDigits } from './text';
 
 /** `value` is a plain decimal string ("1500.5"), or "" when nothing was typed. */
-export type TypedNumber = { value: string } | { error: string };
+type TypedNumber = { value: string } | { error: string };
 
 const SIGN_BEFORE = /^(?:[a-z]{0,3}\p{Sc}|rs\.?|kr\.?|rp|rm|r|[a-z]{3})/iu;
 // "Lac" and "mil" multiply, so they must not pass for a currency's code.

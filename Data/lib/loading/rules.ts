@@ -20,7 +20,7 @@ const NOT_LOADABLE: Partial<Record<ShipmentStatus, string>> = {
   string
 >;
 
-export type SheetRoute = Pick<
+type SheetRoute = Pick<
   LoadingSheet,
   'id' | 'branchId' | 'branchCode' | 'destBranchId' | 'destCode'
 >;

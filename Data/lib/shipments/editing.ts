@@ -6,7 +6,7 @@ import type { Shipment } from './schema';
 
 export type BookingField = Exclude<keyof BookingChanges, 'status'>;
 
-export type EditableShipment = Pick<
+type EditableShipment = Pick<
   Shipment,
   'waybill' | 'status' | 'sheetId' | 'invoice'
 >;

@@ -44,7 +44,7 @@ export const packageLinesInput = z
     when: onceLinesAreValid,
   });
 
-export interface PackageTotals {
+interface PackageTotals {
   pieces: number;
   actualWeightKg: Kilograms;
   volumetricWeightKg: Kilograms;

@@ -50,7 +50,7 @@ export function readShipmentSearch(query: string, setting: SearchSetting) {
   };
 }
 
-export type ShipmentSearch = ReturnType<typeof readShipmentSearch>;
+type ShipmentSearch = ReturnType<typeof readShipmentSearch>;
 
 /** The twin of the server's search, for shipments that are already in hand. */
 export function matchesShipmentSearch(

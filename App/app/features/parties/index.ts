@@ -5,6 +5,7 @@ import type { Screens } from '@app/navigation';
 import { PartyDetailScreen } from './screens/PartyDetailScreen';
 import { PartyFormScreen } from './screens/PartyFormScreen';
 
+export { CarrierField } from './components/CarrierField';
 export { PartyField } from './components/PartyField';
 export { PartyPicker } from './components/PartyPicker';
 export { useParty } from './hooks/useParties';

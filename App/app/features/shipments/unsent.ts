@@ -15,8 +15,8 @@ import {
 
 import type { QueuedItem } from '@app/features/sync';
 
-export type UnsentBooking = QueuedItem<'createShipment'>;
-export type UnsentEvent = QueuedItem<'addShipmentEvent'>;
+type UnsentBooking = QueuedItem<'createShipment'>;
+type UnsentEvent = QueuedItem<'addShipmentEvent'>;
 type BranchOf = (id: string | null | undefined) => Branch | undefined;
 
 /** A shipment as it will be once this device's queue has been sent. */
@@ -107,7 +107,7 @@ function afterEvent(
   };
 }
 
-export interface Unsent {
+interface Unsent {
   bookings: UnsentBooking[];
   events: UnsentEvent[];
   payments: QueuedItem<'createPayment'>[];

@@ -9,7 +9,7 @@ import { applyTicks, newerThan, type SentTick, type Tick } from '../ticks';
 
 import { useSendTick } from './useSendTick';
 
-export interface FailedTick extends Tick {
+interface FailedTick extends Tick {
   detail: string;
   canRetry: boolean;
 }

@@ -9,7 +9,7 @@ import {
   useSchemaForm,
 } from '@app/components';
 import { BranchField, useHomeBranch } from '@app/features/branches';
-import { PartyField } from '@app/features/parties';
+import { CarrierField } from '@app/features/parties';
 import { type ScreenProps, useAppNavigation } from '@app/navigation';
 
 function SheetForm({ sheet }: { sheet?: LoadingSheet }) {
@@ -67,13 +67,7 @@ function SheetForm({ sheet }: { sheet?: LoadingSheet }) {
           label="Vehicle number"
           kind="code"
         />
-        <PartyField
-          control={control}
-          name="vendorId"
-          label="Vendor"
-          kind="VENDOR"
-          optional
-        />
+        <CarrierField control={control} name="vendorId" />
       </Group>
     </FormScreen>
   );

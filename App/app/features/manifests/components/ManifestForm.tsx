@@ -19,7 +19,7 @@ import {
   useSchemaForm,
 } from '@app/components';
 import { CargoFooter } from '@app/features/dock';
-import { PartyField } from '@app/features/parties';
+import { CarrierField } from '@app/features/parties';
 import { useAppNavigation } from '@app/navigation';
 
 import { SheetChoices } from './SheetChoices';
@@ -117,13 +117,7 @@ export function ManifestForm({ manifest, sheets }: Props) {
           label="Vehicle number"
           kind="code"
         />
-        <PartyField
-          control={control}
-          name="vendorId"
-          label="Vendor"
-          kind="VENDOR"
-          optional
-        />
+        <CarrierField control={control} name="vendorId" />
         <NumberField
           control={control}
           name="vendorCost"

@@ -16,7 +16,7 @@ import {
   useSchemaForm,
 } from '@app/components';
 import { addressOf, CargoFooter, CargoRow } from '@app/features/dock';
-import { PartyField } from '@app/features/parties';
+import { CarrierField } from '@app/features/parties';
 
 import type { PickupDraft } from '../hooks/usePickupDraft';
 import { type Choice, useShipmentChoices } from '../hooks/useShipmentChoices';
@@ -109,13 +109,7 @@ export function PickupForm({ title, draft, onSubmit }: Props) {
           label="Driver or vehicle"
           kind="name"
         />
-        <PartyField
-          control={control}
-          name="vendorId"
-          label="Vendor"
-          kind="VENDOR"
-          optional
-        />
+        <CarrierField control={control} name="vendorId" />
         <TextField
           control={control}
           name="address"

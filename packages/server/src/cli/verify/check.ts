@@ -18,7 +18,7 @@ export interface Check {
 }
 
 /** One broken figure can break a million rows. These are enough to go on. */
-export const MOST_MISMATCHES = 20;
+const MOST_MISMATCHES = 20;
 
 /** `rows` selects the four columns of a `Mismatch`, for every record. */
 export const compare =

@@ -1,6 +1,6 @@
 import escapeHtml from 'escape-html';
 
-export class Html {
+class Html {
   constructor(readonly markup: string) {}
 }
 
