@@ -30,3 +30,10 @@ input:not([type='checkbox'], [type='date'], [type='time']):focus-visible,
 textarea:focus-visible {
   outline: none;
 }
+
+/* A screen underneath keeps its layout, so going back to it needn't lay out every row again. */
+[role='main'] [aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  content-visibility: hidden;
+  pointer-events: none !important;
+}

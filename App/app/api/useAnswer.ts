@@ -82,6 +82,7 @@ export function useAnswer<Answer>(
     return {
       isLoading: !hasContent && !error,
       error,
+      isGone: isOnline && isGone(failure),
       refetch,
       fetchedAt: cachedAt ?? (fetchedAt || undefined),
     };

@@ -13,7 +13,7 @@ import {
 
 import { useIsWide } from '@app/theme';
 
-import { SCREENS } from './registry';
+import { SCREENS, TABS } from './registry';
 import { TabBar } from './TabBar';
 
 interface Props {
@@ -22,11 +22,21 @@ interface Props {
   children: ReactNode;
 }
 
+/** A screen opened by its address was reached through no tab, so its address decides. */
+function currentTab({ routes: [home, first] }: NavigationState) {
+  const [word = ''] = first?.path
+    ? (SCREENS[first.name]?.path.split('/') ?? [])
+    : [];
+  const owner = TABS.find(({ paths }) => paths.includes(word));
+  return (
+    owner?.name ?? (home && getFocusedRouteNameFromRoute(home)) ?? 'Dashboard'
+  );
+}
+
 /** Draws the tabs around the stack, so that they stay while a detail screen is open. */
 export function Shell({ state, navigation, children }: Props) {
   const isWide = useIsWide();
   const insets = useSafeAreaInsets();
-  const [home] = state.routes;
   const top = SCREENS[state.routes[state.index]?.name ?? ''];
   const hasBottomBar = !isWide && !top?.modal && !top?.hideTabs;
   const left = isWide ? 0 : insets.left;
@@ -38,7 +48,7 @@ export function Shell({ state, navigation, children }: Props) {
   const tabBar = (
     <TabBar
       isSidebar={isWide}
-      current={(home && getFocusedRouteNameFromRoute(home)) ?? 'Dashboard'}
+      current={currentTab(state)}
       onSelect={screen =>
         navigation.dispatch(StackActions.popTo('Home', { screen }))
       }

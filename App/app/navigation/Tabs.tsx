@@ -63,7 +63,7 @@ function TabScreen({
   }, [tab, asked, current, open]);
 
   return (
-    <View style={isShown ? styles.shown : styles.hidden}>
+    <View aria-hidden={!isShown} style={[styles.fill, !isShown && HIDDEN]}>
       <TabSection tab={tab} current={current} onOpen={open} />
     </View>
   );
@@ -100,8 +100,7 @@ const TabSection = memo(function Content({
   );
 });
 
-const styles = StyleSheet.create({
-  shown: { flex: 1 },
-  // A browser would otherwise let the Tab key reach the tabs underneath.
-  hidden: { display: 'none' },
-});
+// A browser would otherwise let the Tab key reach the tabs underneath. It is inline, for page.css to find.
+const HIDDEN = { display: 'none' } as const;
+
+const styles = StyleSheet.create({ fill: { flex: 1 } });

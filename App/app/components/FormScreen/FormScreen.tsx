@@ -7,6 +7,7 @@ import { Body } from '../Screen/Body';
 import { Frame } from '../Screen/Frame';
 import { Heading, type HeadingProps } from '../Screen/Heading';
 import { isUnsettled, Unsettled } from '../Screen/loading';
+import { useIsOpening } from '../Screen/useIsOpening';
 
 import { UnsavedGuard } from './UnsavedGuard';
 
@@ -37,13 +38,14 @@ export function FormScreen<T>({
   children,
 }: Props<T>) {
   const { failure, submit } = form;
+  const isOpening = useIsOpening();
   const fields = (
     <>
       <Heading
         {...{ title, subtitle, state }}
         hasContent={!list || Boolean(list.items?.length)}
       />
-      {children}
+      {!isOpening && children}
     </>
   );
 

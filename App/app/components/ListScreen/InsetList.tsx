@@ -1,9 +1,4 @@
-import {
-  type ReactElement,
-  type ReactNode,
-  useDeferredValue,
-  useRef,
-} from 'react';
+import { type ReactElement, type ReactNode, useRef } from 'react';
 import {
   FlatList,
   type RefreshControlProps,
@@ -17,6 +12,7 @@ import type { Action, Maybe } from '../action';
 import { GroupNote } from '../Group/Group';
 import { GroupHeader } from '../Group/GroupHeader';
 import { useBodyStyle } from '../Screen/Frame';
+import { useIsOpening } from '../Screen/useIsOpening';
 import { useRevealFocus } from '../Screen/useRevealFocus';
 
 import { Cell } from './Cell';
@@ -68,8 +64,7 @@ export function InsetList<T>({
     list.current?.scrollToOffset({ offset }),
   );
   const hasRows = items.length > 0;
-  // The tap that opens a list is answered first, and the rows follow.
-  const rowsWait = useDeferredValue(false, hasRows);
+  const isOpening = useIsOpening();
   const sectionAt = (index: number) => {
     const item = items[index];
     return item === undefined
@@ -81,7 +76,7 @@ export function InsetList<T>({
     <FlatList
       ref={list}
       {...reveal}
-      data={rowsWait ? [] : items}
+      data={isOpening ? [] : items}
       keyExtractor={keyOf}
       renderItem={({ item, index }) => {
         const section = sectionAt(index);
@@ -104,21 +99,21 @@ export function InsetList<T>({
         </>
       }
       ListEmptyComponent={
-        <View style={styles.empty}>{!hasRows && whenEmpty}</View>
+        <View style={styles.empty}>{!isOpening && whenEmpty}</View>
       }
       ListFooterComponent={
-        rowsWait ? null : (
+        isOpening ? null : (
           <>
             {hasRows && listNote ? <GroupNote>{listNote}</GroupNote> : null}
             {after ? <View style={styles.after}>{after}</View> : null}
           </>
         )
       }
-      onEndReached={() => hasRows && !rowsWait && onEndReached?.()}
+      onEndReached={() => hasRows && !isOpening && onEndReached?.()}
       onEndReachedThreshold={1}
-      initialNumToRender={20}
-      maxToRenderPerBatch={20}
-      windowSize={7}
+      initialNumToRender={12}
+      maxToRenderPerBatch={10}
+      windowSize={5}
       // Android would otherwise detach a focused field as it scrolls out of sight.
       removeClippedSubviews={false}
       keyboardShouldPersistTaps="handled"

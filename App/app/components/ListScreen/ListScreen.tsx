@@ -4,6 +4,7 @@ import { type EmptyProps, EmptyState } from '../EmptyState/EmptyState';
 import { Frame } from '../Screen/Frame';
 import { isUnsettled, Unsettled, usePullToRefresh } from '../Screen/loading';
 import type { PageProps } from '../Screen/Screen';
+import { useIsOpening } from '../Screen/useIsOpening';
 import { useHeading } from '../Screen/useHeading';
 import { SearchField, type SearchProps } from '../SearchField/SearchField';
 
@@ -36,6 +37,7 @@ export function ListScreen<T>({
   ...list
 }: ListScreenProps<T>) {
   const [searched, setSearched] = useState<string>();
+  const isOpening = useIsOpening();
   const hasContent = Boolean(list.items?.length);
   const isNarrowed = Boolean(searched || filtered);
   // With no records at all, there is nothing to search or filter.
@@ -63,7 +65,7 @@ export function ListScreen<T>({
             {search && !isBare && (
               <SearchField {...search} onSearch={onSearch} />
             )}
-            {children}
+            {!isOpening && children}
           </>
         }
         whenEmpty={

@@ -60,7 +60,7 @@ export function Heading({
       {tab?.switcher}
       {OfflineBanner && <OfflineBanner fetchedAt={state?.fetchedAt} />}
       {hasContent && state?.error ? (
-        <Banner tone="warning" action={retryOf(state)}>
+        <Banner tone="warning" action={!state.isGone && retryOf(state)}>
           {state.error}
         </Banner>
       ) : null}

@@ -5,6 +5,7 @@ import { Frame } from './Frame';
 import type { HeadingProps } from './Heading';
 import { isUnsettled, Unsettled, usePullToRefresh } from './loading';
 import type { BarProps } from './TopBar';
+import { useIsOpening } from './useIsOpening';
 import { useHeading } from './useHeading';
 
 export interface PageProps extends BarProps, HeadingProps {
@@ -26,13 +27,14 @@ export function Screen({
   ...top
 }: PageProps) {
   const { title, state } = top;
+  const isOpening = useIsOpening();
   const hasContent = Children.toArray(children).length > 0;
   const { heading, frame } = useHeading({ ...top, hasContent }, pinned);
   return (
     <Frame {...{ title, left, actions, menu, footer }} {...frame}>
       <Body refreshControl={usePullToRefresh(state)}>
         {heading}
-        {!hasContent && isUnsettled(state) ? (
+        {isOpening ? null : !hasContent && isUnsettled(state) ? (
           <Unsettled state={state} />
         ) : (
           children

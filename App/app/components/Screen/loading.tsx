@@ -7,6 +7,8 @@ import { EmptyState, Spinner } from '../EmptyState/EmptyState';
 export interface LoadState {
   isLoading: boolean;
   error?: string;
+  /** The record doesn't exist or may not be read, so a retry can't help. */
+  isGone?: boolean;
   refetch: () => unknown;
   fetchedAt?: number;
 }
@@ -22,7 +24,7 @@ export function Unsettled({ state }: { state: LoadState }) {
       icon="alert-circle-outline"
       title="Couldn’t load this"
       message={state.error}
-      action={retryOf(state)}
+      action={!state.isGone && retryOf(state)}
     />
   );
 }

@@ -13,25 +13,40 @@ export interface Tab {
   icon: IconName;
   sections: [SectionName, ...SectionName[]];
   permission?: Permission;
+  /** The first words of its screens' addresses. */
+  paths: string[];
 }
 
 export const TABS: Tab[] = [
-  { name: 'Dashboard', icon: 'view-dashboard', sections: ['Dashboard'] },
+  {
+    name: 'Dashboard',
+    icon: 'view-dashboard',
+    paths: [],
+    sections: ['Dashboard'],
+  },
   {
     name: 'Operations',
     icon: 'truck',
+    paths: ['bookings', 'loading-sheets', 'manifests', 'pickups', 'shipments'],
     sections: ['Bookings', 'Pickups', 'Loading', 'Manifests', 'Shipments'],
   },
   {
     name: 'Billing',
     icon: 'receipt-text',
+    paths: ['bills', 'invoices', 'outstanding', 'payments', 'reconciliations'],
     sections: ['Invoices', 'Payments', 'Outstanding', 'Reconciliation'],
     permission: 'readBilling',
   },
   {
     name: 'Parties',
     icon: 'account-group',
+    paths: ['parties', 'party'],
     sections: ['Customers', 'Vendors'],
   },
-  { name: 'Settings', icon: 'cog', sections: ['Settings'] },
+  {
+    name: 'Settings',
+    icon: 'cog',
+    paths: ['audit', 'branches', 'organisation', 'password', 'staff', 'sync'],
+    sections: ['Settings'],
+  },
 ];
