@@ -53,3 +53,14 @@ test('on a tablet the sidebar stays beside a form, and asks before leaving it', 
   await button(page, 'Discard').click();
   await expect(page).toHaveURL(/billing\/invoices$/);
 });
+
+test('a missing record, opened by its address, marks its tab and offers no Retry', async ({
+  page,
+  firm,
+  signIn,
+}) => {
+  await signIn(firm.admin, `invoices/${firm.customer.id}`);
+  await expect(page.getByText('Invoice not found')).toBeVisible();
+  await expect(button(page, 'Retry')).toHaveCount(0);
+  await expect(tab(page, 'Billing')).toHaveAttribute('aria-selected', 'true');
+});

@@ -4,8 +4,8 @@ import { type EmptyProps, EmptyState } from '../EmptyState/EmptyState';
 import { Frame } from '../Screen/Frame';
 import { isUnsettled, Unsettled, usePullToRefresh } from '../Screen/loading';
 import type { PageProps } from '../Screen/Screen';
-import { useIsOpening } from '../Screen/useIsOpening';
 import { useHeading } from '../Screen/useHeading';
+import { useIsOpening } from '../Screen/useIsOpening';
 import { SearchField, type SearchProps } from '../SearchField/SearchField';
 
 import { InsetList, type ListProps } from './InsetList';

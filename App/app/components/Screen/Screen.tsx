@@ -5,8 +5,8 @@ import { Frame } from './Frame';
 import type { HeadingProps } from './Heading';
 import { isUnsettled, Unsettled, usePullToRefresh } from './loading';
 import type { BarProps } from './TopBar';
-import { useIsOpening } from './useIsOpening';
 import { useHeading } from './useHeading';
+import { useIsOpening } from './useIsOpening';
 
 export interface PageProps extends BarProps, HeadingProps {
   /** Stays in sight under the title, such as a scan field and its answer. */
