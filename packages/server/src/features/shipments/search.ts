@@ -5,6 +5,7 @@ import {
   type Page,
   readShipmentSearch,
   type ShipmentListQuery,
+  waybillOf,
 } from '@haulbook/data';
 
 import {
@@ -79,7 +80,12 @@ async function tiersOf(store: Store, query: Search) {
 
   if (start) add(BY_WAYBILL, eb('waybill', 'in', waybills));
   if (lastDigits) {
-    const also = eb('waybill', 'like', `%${lastDigits}`);
+    // Within the padding the serial says it all, and a second test of the same
+    // digits would make PostgreSQL expect no rows and read the whole table.
+    const also =
+      lastDigits.length > waybillOf('', 0).length
+        ? eb('waybill', 'like', `%${lastDigits}`)
+        : undefined;
     add(BY_SERIAL, eb('serial', '=', Number(lastDigits)), { also });
     add(BY_SERIAL, endsWith(lastDigits, highest), { also, rows: few });
   }
