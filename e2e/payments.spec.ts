@@ -79,7 +79,11 @@ test('the form shows the server’s refusal, and saves nothing', async ({
   await sees(page, 'Settles it');
   await books.receive('100', paying(invoice, '100'));
   await press(page, 'Save');
+  await expect(
+    page.getByRole('checkbox', { name: /₹18.00.open/ }),
+  ).toBeVisible();
   await sees(page, 'INV-1 has only ₹18.00 open');
+  await expect(amount(page)).toHaveValue(/118/);
   expect(await payments(firm)).toHaveLength(1);
 });
 

@@ -84,7 +84,11 @@ export function useShares(
     setShares({ [following.docId]: share }, false);
   });
   const balances = documents?.map(one => one.id + one.balance).join();
-  useEffect(() => follow(), [following, amount, balances]);
+  // After Save, new balances must not change the figures or wipe a refusal.
+  const wasSent = form.isSubmitting || form.formState.submitCount > 0;
+  const followBalances = useEffectEvent(() => wasSent || follow());
+  useEffect(() => follow(), [following, amount]);
+  useEffect(() => void followBalances(), [balances]);
 
   const toggle = useLatestCallback(({ id, balance }: OpenDocument) => {
     const isTicked = isPositive(shares[id] || NO_MONEY);
