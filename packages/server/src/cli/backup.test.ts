@@ -78,7 +78,8 @@ test('backup overwrites no file, and makes no database where there is none', asy
 });
 
 test('restore replaces data only when asked, and keeps what it replaced', async () => {
-  const { firm, file } = await backedUp(await haulbook.newSettings());
+  const source = await haulbook.newSettings();
+  const { firm, file } = await backedUp(source);
   const target = await haulbook.newSettings();
   const other = await seedFirm(target, trade);
   const before = await overviewOf(target, other);
@@ -89,7 +90,9 @@ test('restore replaces data only when asked, and keeps what it replaced', async 
   expect(await overviewOf(target, other)).toEqual(before);
 
   const { stdout } = await haulbook.run(target, 'restore', file, '--replace');
-  expect((await overviewOf(target, firm)).invoices.items).toHaveLength(3);
+  expect(await overviewOf(target, firm)).toEqual(
+    await overviewOf(source, firm),
+  );
   await expect(overviewOf(target, other)).rejects.toThrow('401');
 
   const rescued = haulbook.sqliteSettings();

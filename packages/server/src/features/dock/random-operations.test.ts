@@ -17,16 +17,17 @@ const LEGAL_MOVES = {
   OUT_FOR_DELIVERY: ['DELIVERED', 'RETURNED'],
 };
 
-const TABLES = [
-  'shipments',
-  'shipmentEvents',
-  'pickups',
-  'pickupShipments',
-  'loadingSheets',
-  'sheetShipments',
-  'manifests',
-  'auditEntries',
-];
+// Each table's key. Ids rise with time, so the rows come in the same order on every run.
+const TABLES = {
+  shipments: ['id'],
+  shipmentEvents: ['shipmentId', 'number'],
+  pickups: ['id'],
+  pickupShipments: ['pickupId', 'shipmentId'],
+  loadingSheets: ['id'],
+  sheetShipments: ['sheetId', 'shipmentId'],
+  manifests: ['id'],
+  auditEntries: ['id'],
+};
 
 const readTables = firm =>
   server.database.read(async db => {
@@ -36,12 +37,10 @@ const readTables = firm =>
       .where('id', '=', firm.org.id)
       .executeTakeFirstOrThrow();
     const state = { org };
-    for (const table of TABLES) {
-      state[table] = await db
-        .selectFrom(table)
-        .selectAll()
-        .where('org', '=', org.key)
-        .orderBy(table === 'shipmentEvents' ? 'number' : 'org')
+    for (const [table, key] of Object.entries(TABLES)) {
+      const rows = db.selectFrom(table).selectAll().where('org', '=', org.key);
+      state[table] = await key
+        .reduce((query, column) => query.orderBy(column), rows)
         .execute();
     }
     return state;
