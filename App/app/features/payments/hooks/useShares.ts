@@ -86,9 +86,11 @@ export function useShares(
   const balances = documents?.map(one => one.id + one.balance).join();
   // After Save, new balances must not change the figures or wipe a refusal.
   const wasSent = form.isSubmitting || form.formState.submitCount > 0;
-  const followBalances = useEffectEvent(() => wasSent || follow());
+  const followBalances = useEffectEvent(() => {
+    if (!wasSent) follow();
+  });
   useEffect(() => follow(), [following, amount]);
-  useEffect(() => void followBalances(), [balances]);
+  useEffect(() => followBalances(), [balances]);
 
   const toggle = useLatestCallback(({ id, balance }: OpenDocument) => {
     const isTicked = isPositive(shares[id] || NO_MONEY);
